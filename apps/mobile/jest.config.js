@@ -1,0 +1,32 @@
+const reactNativePreset = require('@react-native/jest-preset');
+
+const UNTRANSPILED_PACKAGES = [
+  'react-native[^/]*',
+  '@react-native[^/]*',
+  '@react-navigation',
+  'standard-navigation',
+  'lucide-react-native',
+  'nativewind',
+];
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      displayName: 'rules',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/__tests__/**/*.test.ts'],
+      transform: reactNativePreset.transform,
+    },
+    {
+      displayName: 'screens',
+      preset: '@react-native/jest-preset',
+      testMatch: ['<rootDir>/__tests__/**/*.test.tsx'],
+      resolver: 'react-native-reanimated/jest/resolver.js',
+      setupFiles: ['react-native-gesture-handler/jestSetup.js'],
+      setupFilesAfterEnv: ['<rootDir>/__tests__/support/setupScreens.ts'],
+      transform: { '\\.mjs$': 'babel-jest' },
+      transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`],
+    },
+  ],
+};
