@@ -1,0 +1,47 @@
+// Request and response bodies of /save.
+import { z } from 'zod';
+import { clientIdSchema, timestampSchema } from './common';
+
+/** The limit on `data` as uncompressed UTF-8 JSON. */
+export const MAX_SAVE_BYTES = 5 * 1024 * 1024;
+export const MAX_SAVE_DEPTH = 32;
+
+function isWithinDepth(value: unknown, maxDepth: number): boolean {
+  if (typeof value !== 'object' || value === null) {
+    return true;
+  }
+  return maxDepth > 0 && Object.values(value).every(child => isWithinDepth(child, maxDepth - 1));
+}
+
+const saveDataSchema = z.record(z.string(), z.unknown());
+
+export const saveMetaSchema = z.object({
+  /** The cloud version that this device last saw, or 0. */
+  version: z.int().min(0),
+  deviceId: clientIdSchema,
+  lastSyncedAt: timestampSchema.nullable(),
+  dirty: z.boolean(),
+});
+
+export const putSaveRequestSchema = z.object({
+  data: saveDataSchema.refine(
+    data => isWithinDepth(data, MAX_SAVE_DEPTH),
+    `Expected at most ${MAX_SAVE_DEPTH} levels of nesting`,
+  ),
+  meta: saveMetaSchema,
+});
+
+export const putSaveResponseSchema = z.object({
+  version: z.int().min(1),
+  updatedAt: timestampSchema,
+});
+
+export const cloudSaveSchema = putSaveResponseSchema.extend({
+  deviceId: clientIdSchema,
+  data: saveDataSchema,
+});
+
+export type SaveMeta = z.infer<typeof saveMetaSchema>;
+export type PutSaveRequest = z.infer<typeof putSaveRequestSchema>;
+export type PutSaveResponse = z.infer<typeof putSaveResponseSchema>;
+export type CloudSave = z.infer<typeof cloudSaveSchema>;
