@@ -130,4 +130,6 @@ export interface Look {
   outfit: (typeof OUTFITS)[number];
   outfitColor: (typeof OUTFIT_COLORS)[number];
   accessories: (typeof ACCESSORIES)[number][];
+  /** Replaces `body` with a young adult of no particular gender. The player's avatar sets it. */
+  isAndrogynous?: boolean;
 }
