@@ -25,6 +25,14 @@ const LOANWORD_ROMAJI = {
   ゔぉ: 'vo',
 };
 
+/** Each loanword syllable, alone and after っ: スパゲッティ is supagetti. */
+const CUSTOM_ROMAJI = Object.fromEntries(
+  Object.entries(LOANWORD_ROMAJI).flatMap(([kana, romaji]) => [
+    [kana, romaji],
+    [`っ${kana}`, romaji[0] + romaji],
+  ]),
+);
+
 /** Set phrases that end in the particle は. */
 const TOPIC_PHRASES = [
   'こんにちは',
@@ -58,7 +66,7 @@ export function toPronunciation(reading: string, isParticle: boolean): string {
 
 /** Hepburn romaji with long vowels spelled as they are typed: toukyou, suupaa, kin'youbi. */
 export function toRomaji(kana: string): string {
-  return transliterate(toHiraganaScript(kana), { customRomajiMapping: LOANWORD_ROMAJI }).replace(
+  return transliterate(toHiraganaScript(kana), { customRomajiMapping: CUSTOM_ROMAJI }).replace(
     /([aiueo])-+/g,
     (longVowel, vowel: string) => vowel.repeat(longVowel.length),
   );
