@@ -1,0 +1,343 @@
+# Groups of characters that learners confuse. Each tip says what sets that member apart from the
+# rest of its group. A character may be in several groups.
+#
+# The grader refuses one member written for another. So pairs that handwriting cannot tell apart
+# stay out: へ ヘ, り リ, ー 一, カ 力, エ 工, ロ 口, タ 夕, ニ 二, ハ 八, and small and full-size kana.
+
+# Hiragana
+- あ: In あ the last stroke starts on its own at the upper right and crosses the upright.
+  お: In お the upright runs on into the loop, and a dot sits at the upper right.
+- あ: あ has a bar across the top.
+  め: め has no bar across the top.
+- ぬ: ぬ ends in a small loop.
+  め: め ends in an open sweep, with no small loop.
+- の: の is one stroke, and nothing sticks out at the top.
+  め: め has two strokes, and both stick out at the top.
+- わ: わ ends by curving back inwards.
+  れ: れ ends by kicking out to the right.
+  ね: ね ends in a small loop.
+- る: る ends in a small loop.
+  ろ: ろ ends in an open sweep, with no loop.
+- い: い is wide, and its right stroke is the shorter one.
+  り: り is narrow, and its right stroke is much longer.
+- い: The strokes of い stand side by side.
+  こ: The strokes of こ lie one above the other.
+- き: き has two bars.
+  さ: さ has only one bar.
+- さ: The bottom curve of さ opens to the right.
+  ち: The bottom curve of ち opens to the left.
+- ち: ち starts with a bar, and the second stroke crosses it.
+  ら: ら starts with a dot, and nothing crosses it.
+- う: In う the second stroke is one smooth curve.
+  ら: In ら the second stroke drops straight down before it curves.
+- う: う is tall and has a dot on top.
+  つ: つ is wide and has no dot.
+- は: は has one bar, and its looped stroke pokes out above it.
+  ほ: ほ has two bars, and nothing pokes out above the top one.
+- け: け ends in a long sweep, with no loop.
+  は: は ends in a loop.
+- ま: ま has no stroke on its left, and its upright pokes out at the top.
+  ほ: ほ has a stroke on its left, and nothing pokes out above its top bar.
+- ま: ま has two bars that cross the upright.
+  よ: よ has one short bar, on the right only.
+- ま: ま ends in a loop, and its bars come first.
+  も: も curves up like a fish hook, and its bars come last.
+- た: The lower right of た is two short strokes.
+  な: The lower right of な is a loop.
+- こ: こ is just two strokes, one above the other.
+  に: に has an upright stroke on its left.
+  た: た has a cross on its left.
+- す: After its loop, す sweeps down to the left.
+  む: After its loop, む swings to the right, and it has a dot.
+- そ: そ zigzags at the top before it curves.
+  て: て has a single bar before it curves.
+- く: く points to the left.
+  へ: へ points upwards.
+- し: し goes down, then curves up to the right.
+  つ: つ goes right, then curves down to the left.
+- ば: ば has two dashes at the upper right.
+  ぱ: ぱ has a small ring at the upper right.
+- び: び has two dashes at the upper right.
+  ぴ: ぴ has a small ring at the upper right.
+- ぶ: ぶ has two dashes at the upper right.
+  ぷ: ぷ has a small ring at the upper right.
+- べ: べ has two dashes at the upper right.
+  ぺ: ぺ has a small ring at the upper right.
+- ぼ: ぼ has two dashes at the upper right.
+  ぽ: ぽ has a small ring at the upper right.
+
+# Katakana
+- シ: In シ the last stroke sweeps up, and the dots are stacked on the left.
+  ツ: In ツ the last stroke sweeps down, and the dots line up along the top.
+- ジ: In ジ the long stroke sweeps up, and the dots are stacked on the left.
+  ヅ: In ヅ the long stroke sweeps down, and the dots line up along the top.
+- ソ: In ソ a slanting dot comes first, and the long stroke sweeps down.
+  ン: In ン the long stroke sweeps up from the bottom.
+  リ: In リ both strokes start straight down, side by side.
+- ノ: ノ is a single sweep.
+  ソ: ソ has a dot beside its sweep, not touching it.
+  メ: In メ the second stroke crosses the sweep.
+- コ: In コ the bottom bar stops at the corner.
+  ユ: In ユ the bottom bar runs well past the corner.
+- コ: コ is open on the left and empty inside.
+  ヨ: ヨ has a bar in the middle.
+  ロ: ロ is closed on all four sides.
+- エ: In エ the upright hangs from the middle of the top bar.
+  ユ: In ユ the top bar turns down at its right end.
+- ス: In ス the last stroke starts on the sweep and does not cross it.
+  ヌ: In ヌ the last stroke crosses the sweep.
+- ク: ク is narrow, and its first stroke slants down to the left.
+  ワ: ワ is wide, and its first stroke goes straight down.
+- ク: ク is empty inside, and its top bar turns into the sweep.
+  タ: タ has a short stroke inside.
+  ケ: In ケ the bar sticks out to the right of the sweep.
+- ウ: ウ has a short stroke on top.
+  ワ: ワ has a short stroke on the left and none on top.
+  フ: フ is one stroke, with nothing on its left or on top.
+- フ: フ is a single stroke.
+  ラ: ラ has a separate short bar on top.
+  ヲ: In ヲ two bars both meet the sweep.
+- ア: In ア the last stroke is a long sweep down to the left.
+  マ: In マ the last stroke is a short dot down to the right.
+- マ: The corner of マ is at the upper right.
+  ム: The corner of ム is at the lower left.
+- チ: チ starts with a sweep to the left, and its last stroke crosses the bar.
+  テ: テ starts with a level bar, and its last stroke hangs below the second bar.
+- ナ: ナ starts with a level bar.
+  メ: Both strokes of メ slant.
+- ニ: ニ has two level bars.
+  ミ: ミ has three slanting strokes.
+- ル: ル has a sweep on its left.
+  レ: レ is a single stroke.
+- オ: オ has one long sweep, on the left.
+  ホ: ホ has a short, separate stroke on each side.
+- バ: バ has two dashes at the upper right.
+  パ: パ has a small ring at the upper right.
+- ビ: ビ has two dashes at the upper right.
+  ピ: ピ has a small ring at the upper right.
+- ブ: ブ has two dashes at the upper right.
+  プ: プ has a small ring at the upper right.
+- ベ: ベ has two dashes at the upper right.
+  ペ: ペ has a small ring at the upper right.
+- ボ: ボ has two dashes at the upper right.
+  ポ: ポ has a small ring at the upper right.
+
+# Hiragana and katakana
+- か: か is rounded and has a dot on its right.
+  カ: カ is angular and has no dot.
+- や: や has a dot on top.
+  ヤ: ヤ is angular and has no dot.
+- せ: せ has two uprights crossing its bar.
+  セ: セ has one upright, and its bar folds back at the end.
+- し: し has a round bottom.
+  レ: レ has a sharp corner at the bottom.
+
+# Kanji
+- 土: In 土 the bottom bar is the longer one.
+  士: In 士 the top bar is the longer one.
+- 未: In 未 the top bar is the shorter one.
+  末: In 末 the top bar is the longer one.
+- 人: In 人 the left stroke is the taller one, and the right one props it up.
+  入: In 入 the right stroke is the taller one, and it leans over the left.
+  八: In 八 the two strokes do not touch.
+- 千: 千 starts with a sweep down to the left.
+  干: 干 starts with a level bar, drawn left to right.
+- 刀: In 刀 nothing pokes out at the top.
+  力: In 力 the sweep pokes out at the top.
+- 午: In 午 the upright starts at the top bar.
+  牛: In 牛 the upright pokes out above the top bar.
+- 失: In 失 the long sweep pokes out above the top bar.
+  矢: In 矢 the long sweep starts at the top bar.
+- 右: In 右 the sweep comes first and pokes out above the bar.
+  石: In 石 the bar comes first, and the sweep hangs below it.
+- 右: 右 has a box, 口, under its bar.
+  左: 左 has 工 under its bar.
+  友: 友 has 又 under its bar.
+- 待: 待 has two sweeps and an upright on its left.
+  持: '持 has a hand on its left: a hooked upright with two strokes across it.'
+  特: 特 has a narrow 牛, cow, on its left.
+  時: 時 has 日, sun, on its left.
+- 大: 大 has no dot.
+  犬: 犬 has a dot at the upper right.
+  太: 太 has a dot between its legs.
+- 天: In 天 nothing pokes out above the top bar.
+  夫: In 夫 the sweep pokes out above the top bar.
+- 日: 日 has one bar inside and nothing on top.
+  目: 目 has two bars inside and nothing on top.
+  白: 白 has one bar inside and a short sweep on top.
+  自: 自 has two bars inside and a short sweep on top.
+- 白: 白 has no bar above it.
+  百: 百 has a long bar across the top.
+- 木: 木 has no short bar near its foot.
+  本: 本 has a short bar near its foot.
+- 休: The right side of 休 is 木.
+  体: The right side of 体 is 本, with a short bar near its foot.
+- 九: 九 ends in a curve that swings right and hooks up.
+  力: In 力 the bent stroke hooks back to the left.
+- 九: 九 has no dot.
+  丸: 丸 has a dot across its sweep.
+- 万: 万 has nothing above its bar.
+  方: 方 has a dot above its bar.
+- 小: 小 has three strokes, with nothing below them.
+  少: 少 has a long sweep underneath.
+- 水: 水 has no dot.
+  氷: 氷 has a dot at the upper left.
+- 上: 上 has one short bar, on the right of the upright.
+  土: In 土 the upper bar crosses the upright.
+- 上: 上 has only one upright.
+  止: 止 has a second, short upright on the left.
+  正: 正 is 止 with a bar across the top.
+- 工: In 工 the upright stays between the two bars.
+  土: In 土 the upright pokes out at the top.
+- 王: 王 has no dot.
+  玉: 玉 has a dot at the lower right.
+  主: 主 has a dot on top.
+- 十: 十 is a plain cross.
+  千: 千 has a sweep on top of its cross.
+- 手: The upright of 手 hooks to the left.
+  毛: The last stroke of 毛 bends to the right.
+- 牛: 牛 has two bars, and its upright runs out at the bottom.
+  生: 生 has three bars, and its upright stops on the last.
+- 金: 金 has two dots above its bottom bar.
+  全: 全 has no dots.
+- 学: 学 has three small strokes on top.
+  字: 字 has one dot on top.
+- 子: 子 has a bar across its middle.
+  了: 了 has no bar across its middle.
+- 見: The right leg of 見 bends and hooks up.
+  貝: 貝 stands on two short, straight legs.
+- 四: 四 is a box with nothing above it.
+  西: 西 has a bar above its box.
+- 名: 名 starts with 夕, which has a dot inside.
+  各: The top of 各 ends in a long sweep to the right.
+- 名: 名 has a box, 口, under 夕.
+  多: 多 is 夕 twice.
+- 車: 車 has a long bar near the bottom.
+  東: 東 has two sweeps at the bottom.
+- 円: 円 has an upright and a bar inside.
+  内: 内 has 人 inside, poking out at the top.
+- 山: 山 is one row of three uprights.
+  出: 出 has two rows, on one long upright.
+- 先: 先 starts with a short sweep and has two bars.
+  光: 光 has a small stroke on each side of its upright, and one bar.
+- 間: 間 has 日, sun, inside the gate.
+  聞: 聞 has 耳, ear, inside the gate.
+  問: 問 has 口, mouth, inside the gate.
+  門: 門 is the empty gate.
+- 開: 開 has two bars and two legs inside the gate.
+  閉: 閉 has 才 inside the gate.
+- 今: 今 has a bar and one bent stroke under its roof.
+  会: 会 has two bars and a ム shape under its roof.
+  合: 合 has a bar and a box under its roof.
+- 話: The right side of 話 is 舌, tongue.
+  語: The right side of 語 is 五 over 口.
+  読: The right side of 読 is 売, sell.
+  説: The right side of 説 is two dots over 兄.
+- 来: 来 has a bar above its two dots.
+  米: 米 has no bar above its two dots.
+- 半: In 半 the upright pokes out at the top, between the dots.
+  平: 平 has a bar across the very top.
+- 北: The two halves of 北 face away from each other.
+  比: The two halves of 比 face the same way.
+- 母: 母 has two dots inside and nothing on top.
+  毎: 毎 has a sweep and a bar on top, and one line through its middle.
+- 毎: 毎 has nothing on its left.
+  海: 海 has three drops of water on its left.
+- 古: 古 has a cross on top of its box.
+  占: In 占 the short bar is on the right of the upright only.
+- 買: 買 has a wide box with two uprights on top.
+  員: 員 has a small, empty box on top.
+  貝: 貝 has nothing on top.
+- 父: 父 starts with two separate, slanting strokes.
+  文: 文 starts with a dot and a bar.
+- 電: 電 ends in a tail that bends right and hooks up.
+  雷: 雷 has a plain 田 under the rain, with no tail.
+  雪: 雪 has a ヨ shape under the rain.
+- 雨: 雨 has four dots inside.
+  両: 両 has a 山 shape inside.
+- 書: 書 has a stack of bars on one upright above 日.
+  昼: 昼 has 尺 above 日, and a bar below it.
+- 新: The right side of 新 is 斤, axe.
+  親: The right side of 親 is 見, see.
+- 何: 何 has a person on its left, and its bar sticks out to the right.
+  同: 同 has a frame on three sides, with a bar and a box inside.
+  向: 向 has a short sweep on top, and only a box inside.
+- 耳: In 耳 the top and bottom strokes stick out, and the right side runs long.
+  目: 目 is a closed box with nothing sticking out.
+- 足: 足 has a box on top.
+  走: 走 has 土 on top.
+- 安: 安 has 女, woman, under its roof.
+  字: 字 has 子, child, under its roof.
+- 駅: The right side of 駅 is 尺.
+  験: The right side of 験 has a roof over a box and 人.
+- 田: In 田 the upright stays inside the box.
+  由: In 由 the upright pokes out at the top.
+  申: In 申 the upright pokes out at the top and the bottom.
+- 林: 林 is two trees.
+  森: 森 is three trees.
+- 村: The right side of 村 is 寸, with a hook and a dot.
+  林: The right side of 林 is a second tree.
+- 地: 地 has 土, earth, on its left.
+  池: 池 has three drops of water on its left.
+  他: 他 has a person on its left.
+- 住: 住 has a person on its left.
+  注: 注 has three drops of water on its left.
+- 使: In 使 the box is empty but for the sweep, which pokes out at the top.
+  便: In 便 the box has a bar inside, and nothing pokes out at the top.
+- 鳥: 鳥 has four dots at the bottom.
+  島: 島 has 山, mountain, at the bottom.
+- 姉: The right side of 姉 is 市.
+  妹: The right side of 妹 is 未.
+- 用: 用 has an upright through its middle.
+  月: 月 has only two bars inside.
+- 心: 心 has no sweep through it.
+  必: 必 has a long sweep through it.
+- 元: 元 has two bars above its legs.
+  兄: 兄 has a box above its legs.
+- 考: 考 ends in a bent stroke that hooks to the left.
+  老: 老 ends in a ヒ shape.
+  者: 者 ends in 日.
+- 知: The left side of 知 is 矢, arrow.
+  和: The left side of 和 is a tree with a sweep on top.
+- 室: 室 has a roof with a dot on top.
+  屋: 屋 has a long sweep down its left side.
+- 動: 動 has nothing to the left of 重.
+  働: 働 has a person on its left.
+- 運: 運 has a cover above 車.
+  連: 連 has no cover above 車.
+- 遠: 遠 sits on a road that sweeps along the bottom.
+  園: 園 is closed in a box.
+- 旅: The lower right of 旅 has no bar.
+  族: The lower right of 族 is 矢, arrow.
+- 暑: 暑 has 日, sun, on top.
+  署: 署 has a wide box with two uprights on top.
+- 料: The left side of 料 is 米, rice.
+  科: The left side of 科 is a tree with a sweep on top.
+- 飲: The right side of 飲 is 欠.
+  飯: The right side of 飯 is 反.
+- 貸: The top of 貸 is 代.
+  質: The top of 質 is 斤 twice.
+- 軽: The right side of 軽 is 又 over 土.
+  転: The right side of 転 is two bars over a ム shape.
+- 究: 究 has 九 at the bottom.
+  空: 空 has 工 at the bottom.
+- 黒: 黒 has four dots at the bottom.
+  里: 里 has no dots.
+- 肉: 肉 has 人 twice inside.
+  内: 内 has 人 once inside.
+- 公: 公 has a ム shape at the bottom.
+  分: 分 has 刀, knife, at the bottom.
+- 思: 思 has 田 over 心.
+  恩: 恩 has 因 over 心.
+- 計: 計 has 言, words, on its left.
+  針: 針 has 金, metal, on its left.
+- 銀: 銀 has 金, metal, on its left.
+  根: 根 has 木, tree, on its left.
+- 民: 民 has a closed box at the top.
+  氏: 氏 starts with a sweep and has no box.
+- 弟: 弟 has two dots on top.
+  第: 第 has bamboo, a small 竹, on top.
+- 理: 理 has 王 on its left.
+  埋: 埋 has 土 on its left.
+- 建: 建 has no person on its left.
+  健: 健 has a person on its left.

@@ -1,0 +1,58 @@
+/** Writes the stroke models, kanji references and look-alikes to src/data/generated/. */
+import { mkdirSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+import type { PackedGlyph } from '../../src/data/types/glyph';
+import { KANA_CHARACTERS, readKanaAnnotations } from './kanaStrokes';
+import { readKanjiReferences } from './kanjidic';
+import { getKanjiEnding } from './kanjiEndings';
+import { readKanjiVgGlyph } from './kanjivg';
+import { readLookAlikeGroups } from './lookAlikes';
+
+const OUTPUT_DIRECTORY = path.join(__dirname, '../../src/data/generated');
+
+function packGlyph(character: string): PackedGlyph {
+  const { strokes, components } = readKanjiVgGlyph(character);
+  const isKana = KANA_CHARACTERS.includes(character);
+  const { endings, printedFormNote } = isKana
+    ? readKanaAnnotations(character)
+    : { endings: strokes.map(({ type = '' }) => getKanjiEnding(type)), printedFormNote: null };
+  if (endings.length !== strokes.length) {
+    throw new Error(
+      `content/kana-strokes.yaml: "${character}" has ${strokes.length} strokes but ${endings.length} endings`,
+    );
+  }
+  return [
+    strokes.map((stroke, index) => [
+      stroke.path,
+      endings[index],
+      stroke.labelPosition.x,
+      stroke.labelPosition.y,
+    ]),
+    isKana ? [] : components.map(({ element, strokeIndices }) => [element, strokeIndices]),
+    printedFormNote,
+  ];
+}
+
+/** Hermes stores a string with any non-ASCII character as UTF-16, at twice the size. */
+function stringifyAsAscii(value: unknown): string {
+  return JSON.stringify(value).replace(
+    /[^ -~]/g,
+    codeUnit => `\\u${codeUnit.charCodeAt(0).toString(16).padStart(4, '0')}`,
+  );
+}
+
+/** The values are JSON text, so that importing the file builds no object graph. */
+function writeStringTable(fileName: string, table: Record<string, string>): void {
+  writeFileSync(path.join(OUTPUT_DIRECTORY, fileName), JSON.stringify(table));
+}
+
+const kanjiReferences = readKanjiReferences();
+const glyphEntries = [...KANA_CHARACTERS, ...kanjiReferences.keys()].map(character => [
+  character,
+  stringifyAsAscii(packGlyph(character)),
+]);
+
+mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
+writeStringTable('glyphs.json', Object.fromEntries(glyphEntries));
+writeStringTable('kanjiReferences.json', { json: JSON.stringify([...kanjiReferences.values()]) });
+writeStringTable('lookAlikes.json', { json: JSON.stringify(readLookAlikeGroups()) });

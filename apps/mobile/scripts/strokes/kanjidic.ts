@@ -1,0 +1,14 @@
+/** Reads the committed KANJIDIC extract, which `npm run kanjidic` remakes. */
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+import type { KanjiReference } from '../../src/data/types/glyph';
+import { createLazy } from '../../src/lib/lazy';
+
+export const KANJIDIC_EXTRACT_PATH = path.join(__dirname, '../../content/kanjidic.jsonl');
+
+/** All jōyō kanji by character, ordered by school grade and frequency. */
+export const readKanjiReferences = createLazy((): Map<string, KanjiReference> => {
+  const lines = readFileSync(KANJIDIC_EXTRACT_PATH, 'utf8').trim().split('\n');
+  const references = lines.map((line): KanjiReference => JSON.parse(line));
+  return new Map(references.map(reference => [reference.character, reference]));
+});

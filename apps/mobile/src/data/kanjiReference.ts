@@ -1,0 +1,20 @@
+/** KANJIDIC readings, meanings and levels of the jōyō kanji, parsed on first use. */
+import { createLazy } from '../lib/lazy';
+import packedReferences from './generated/kanjiReferences.json';
+import type { KanjiReference } from './types/glyph';
+
+export { KANJI_JLPT_LEVELS } from './types/glyph';
+export type { KanjiJlptLevel, KanjiReference } from './types/glyph';
+
+/** Ordered by school grade, then by frequency. */
+export const listKanjiReferences = createLazy((): readonly KanjiReference[] =>
+  JSON.parse(packedReferences.json),
+);
+
+const getReferencesByCharacter = createLazy(
+  () => new Map(listKanjiReferences().map(reference => [reference.character, reference])),
+);
+
+export function findKanjiReference(character: string): KanjiReference | undefined {
+  return getReferencesByCharacter().get(character);
+}
