@@ -3,8 +3,9 @@
 # mnemonic  One sentence that ties the shape to the sound. Capitals mark the sound.
 # example   jp       the word in kana, as the player writes it
 #           speech   its ordinary spelling, for the synthesizer (default: jp)
-#           romaji   only where a particle makes it irregular
+#           romaji   only where it cannot be derived from jp
 #           picture  a Fluent Emoji icon or a file of content/pictures
+#           unlisted true for a casual spelling that EDICT lacks
 
 あ:
   mnemonic: An acrobat slides down a pole with a crossbar, then loops right round it as the crowd sighs "AH".
@@ -50,7 +51,7 @@
   example: { jp: せっけん, speech: 石鹸, en: soap, picture: soap }
 そ:
   mnemonic: A bar of SOAp skids right, left and right again, then slides round the curve of the bath.
-  example: { jp: そら, speech: 空, en: sky, picture: sun-behind-cloud }
+  example: { jp: そら, speech: 空, en: sky, picture: blue-sky }
 た:
   mnemonic: A TAxi sign leans on the left, with two cabs waiting beside it.
   example: { jp: たこ, speech: 蛸, en: octopus, picture: octopus }
@@ -73,7 +74,7 @@
   mnemonic: A NEon sign has one tall tube, with two short ones glowing beside it.
   example: { jp: にく, speech: 肉, en: meat, picture: cut-of-meat }
 ぬ:
-  mnemonic: A lasso swings round two crossed sticks and ends in a tiny NOOse.
+  mnemonic: A caNOE swings round two crossed logs and ends up spinning in a tiny whirlpool.
   example: { jp: いぬ, speech: 犬, en: dog, picture: dog }
 ね:
   mnemonic: A NEcklace is draped over a post, with one round pearl at its very end.
@@ -221,20 +222,20 @@
   mnemonic: POke the round bubble that comes out of the hose, and "ho" pops into "po".
   example: { jp: さんぽ, speech: 散歩, en: a walk, picture: person-walking }
 ぁ:
-  mnemonic: A shrunken あ lets the "a" before it trail on, like a gasp in a comic.
-  example: { jp: わぁ, en: wow!, picture: star-struck }
+  mnemonic: A shrunken あ lets the "a" before it trail on, like a child calling across the garden.
+  example: { jp: ばぁば, en: granny, picture: old-woman }
 ぃ:
   mnemonic: A tiny い stretches the "i" before it into a thin squeal.
-  example: { jp: ひぃ, en: eek!, picture: face-screaming-in-fear }
+  example: { jp: じぃじ, romaji: jiiji, en: grandpa, picture: old-man }
 ぅ:
   mnemonic: A little う is the last of your breath leaking out after a "u".
-  example: { jp: ふぅ, en: phew, picture: face-exhaling }
+  example: { jp: ふぅ, en: phew, picture: face-exhaling, unlisted: true }
 ぇ:
   mnemonic: A half-size え draws out an "e" while the surprise sinks in.
   example: { jp: へぇ, en: 'oh, really?', picture: hushed-face }
 ぉ:
   mnemonic: A small お is the echo that an "o" leaves behind.
-  example: { jp: おぉ, en: oh!, picture: astonished-face }
+  example: { jp: おぉ, en: wow!, picture: star-struck, unlisted: true }
 ゃ:
   mnemonic: 'A small や pushes the "i" out of the kana before it, so "chi" and "ya" make one beat: "cha".'
   example: { jp: おちゃ, speech: お茶, en: green tea, picture: teacup-without-handle }
@@ -354,7 +355,7 @@
   example: { jp: レモン, en: lemon, picture: lemon }
 ヤ:
   mnemonic: A rope is thrown across a leaning post, and you YAnk its end sharply back.
-  example: { jp: タイヤ, en: tyre, picture: wheel }
+  example: { jp: ダイヤ, en: diamond, picture: gem-stone }
 ユ:
   mnemonic: YOU slide an iron with a square handle along a long board.
   example: { jp: ユーロ, en: euro, picture: euro-banknote }
@@ -498,5 +499,5 @@
   mnemonic: Two ticks on "u" stand for a foreign V, though most people still say it as a B.
   example: { jp: ヴィオラ, en: viola, picture: violin }
 ー:
-  mnemonic: One long line pulls the vowel before it out like toffee, for one more beat.
-  example: { jp: スープ, en: soup, picture: bowl-with-spoon }
+  mnemonic: One long noodle of a line pulls out the vowel before it for one more beat.
+  example: { jp: ラーメン, en: ramen, picture: steaming-bowl }

@@ -18,6 +18,8 @@ export interface KanaEntry extends KanaClassification {
     romaji: string;
     en: string;
     picture: string;
+    /** True for a casual spelling that EDICT lacks. */
+    isUnlisted: boolean;
   };
   line: number;
 }
@@ -36,6 +38,7 @@ const entrySchema = z.strictObject({
     picture: textSchema.refine(hasPicture, {
       error: issue => `Unknown or unsupported picture "${issue.input}"`,
     }),
+    unlisted: z.boolean().default(false),
   }),
 });
 
@@ -88,9 +91,12 @@ export function parseKana(source: string): KanaEntry[] {
     ...classifyKana(glyph),
     mnemonic,
     exampleWord: {
-      ...example,
+      jp: example.jp,
       speech: example.speech ?? example.jp,
       romaji: example.romaji ?? toRomaji(example.jp),
+      en: example.en,
+      picture: example.picture,
+      isUnlisted: example.unlisted,
     },
     line: getKeyLine([glyph]),
   }));
