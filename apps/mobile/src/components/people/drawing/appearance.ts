@@ -1,6 +1,6 @@
 /** Resolves the names in a look to the proportions and colours that every part is drawn with. */
 import type { Look } from '../../../data/types/look';
-import { getBuild, type Build } from './bodies';
+import { getBuild, type Build } from './builds';
 import {
   HAIR_PALETTE,
   MATCHING_COLORS,

@@ -6,7 +6,7 @@ import { fillPath, strokePath, type Shape } from './shapes';
 export type Grip = 'open' | 'low' | 'chest';
 
 export interface Sleeve {
-  cut: 'short' | 'long' | 'loose' | 'kimono';
+  cut: 'short' | 'long' | 'loose' | 'kimono' | 'haori';
   tone: Tone;
   cuffColor?: string;
   stripeColor?: string;
@@ -37,6 +37,10 @@ const HANGING_SLEEVES: Record<Sleeve['cut'], [base: string, shadow: string]> = {
     `${SHOULDER} 35,116 41,141! 41,160 37,173 18,172! 14,102!`,
     '19.4,98! 24,124 25.6,172.2! 18,172! 14,102!',
   ],
+  haori: [
+    '12,81! 29,82.6 34,92 42,116 48,141! 49,166 44,183 18,181! 14,102!',
+    '22,98! 27,124 31,181.4! 18,181! 14,102!',
+  ],
 };
 
 const BENT_FOREARMS: Record<Sleeve['cut'], string | undefined> = {
@@ -44,6 +48,7 @@ const BENT_FOREARMS: Record<Sleeve['cut'], string | undefined> = {
   long: '19,114.6! 27,116 32,115! 35,127 28,131 16.4,124.6!',
   loose: '22,114! 32,112! 37,128 31,135 19,131!',
   kimono: '19,113.6! 32,111! 37,124 37,148 33,158 20,157 17,146!',
+  haori: '19,113.6! 34,108! 42,124 43,156 38,170 21,168 17,150!',
 };
 
 function drawHangingArm(skin: SkinTone, { cut, tone, cuffColor, stripeColor }: Sleeve): Shape[] {

@@ -1,13 +1,12 @@
 /** Assembles the parts of a look into the drawing of a whole figure or of a portrait. */
 import type { Expression, Look } from '../../../data/types/look';
 import { getAppearance } from './appearance';
-import { drawArm } from './arms';
-import { getBuild, getFigureY, getHeadY, getWidthScale } from './bodies';
-import { drawFeatures, drawSkull } from './face';
-import { drawLegs, type Pose } from './legs';
-import { drawOutfit } from './outfits';
+import { drawBody } from './body';
+import { getBuild, getFigureY, getHeadY, getProgress, HIP_Y, type Build } from './builds';
+import { drawHead } from './head';
+import type { Pose } from './legs';
 import { mergeShapes, type Bounds, type SvgPath } from './paths';
-import { drawPair, fillSymmetric, transformShapes, type Shape } from './shapes';
+import { rotateShapes, transformShapes, type Shape } from './shapes';
 
 export type Facing = 'left' | 'right';
 
@@ -16,30 +15,38 @@ export interface Drawing {
   paths: SvgPath[];
 }
 
-const FIGURE_BOUNDS: Bounds = { left: -60, top: 0, right: 60, bottom: 240 };
-export const FIGURE_ASPECT_RATIO = 0.5;
+const FIGURE_BOUNDS: Bounds = { left: -60, top: -3, right: 60, bottom: 237 };
+export const FIGURE_ASPECT_RATIO =
+  (FIGURE_BOUNDS.right - FIGURE_BOUNDS.left) / (FIGURE_BOUNDS.bottom - FIGURE_BOUNDS.top);
+
+const PORTRAIT_RADIUS = 48;
+const STOOP_DISTANCE = 6;
+const WALK_LEAN_DISTANCE = 3;
+const HEAD_TILT_DEGREES_PER_LEAN = 0.6;
+
+/** Returns how far the head is ahead of the hips. */
+function getLean(build: Build, pose: Pose): number {
+  return (build.age === 'elder' ? STOOP_DISTANCE : 0) + (pose === 'stand' ? 0 : WALK_LEAN_DISTANCE);
+}
 
 function drawShapes(look: Look, expression: Expression, facing: Facing, pose: Pose): Shape[] {
   const appearance = getAppearance(look);
-  const { build, skin } = appearance;
-  const outfit = drawOutfit(appearance, look.outfit);
-  const body = [
-    ...drawLegs(skin, outfit.legwear, outfit.footwear, pose, facing === 'right' ? 1 : -1),
-    ...drawPair(...drawArm(skin, outfit.sleeve, 'open').upper),
-    ...outfit.torso,
-  ];
-  const head = [
-    ...drawSkull(appearance, look.face),
-    ...drawFeatures(appearance, look.face, expression),
-    fillSymmetric(appearance.hair.base, '14,-29 26,-14 21,4! 18,-12'),
-  ];
-  return [
-    ...transformShapes(body, (x, y) => [x * getWidthScale(build, y), getFigureY(build, y)]),
-    ...transformShapes(head, (x, y) => [
-      x * build.headScale,
-      getHeadY(build) + y * build.headScale,
-    ]),
-  ];
+  const { build } = appearance;
+  const direction = facing === 'right' ? 1 : -1;
+  const lean = getLean(build, pose);
+  const headY = getHeadY(build);
+  const hipY = getFigureY(build, HIP_Y);
+  const head = drawHead(appearance, look, expression);
+  const moveToNeck = (shapes: Shape[]): Shape[] =>
+    transformShapes(rotateShapes(shapes, lean * HEAD_TILT_DEGREES_PER_LEAN, 0, 0), (x, y) => [
+      direction * (x * build.headScale + lean),
+      headY + y * build.headScale,
+    ]);
+  const body = transformShapes(drawBody(appearance, look, pose, direction), (x, y) => [
+    x + direction * lean * getProgress(y, hipY, headY),
+    y,
+  ]);
+  return [...moveToNeck(head.back), ...body, ...moveToNeck(head.front)];
 }
 
 function createDrawing(shapes: Shape[], bounds: Bounds): Drawing {
@@ -60,11 +67,13 @@ export function drawFigure(
 }
 
 export function drawPortrait(look: Look, expression: Expression): Drawing {
-  const headY = getHeadY(getBuild(look));
+  const build = getBuild(look);
+  const centerX = getLean(build, 'stand');
+  const centerY = getHeadY(build) + 2;
   return createDrawing(drawShapes(look, expression, 'right', 'stand'), {
-    left: -49,
-    right: 49,
-    top: headY - 46,
-    bottom: headY + 52,
+    left: centerX - PORTRAIT_RADIUS,
+    top: centerY - PORTRAIT_RADIUS,
+    right: centerX + PORTRAIT_RADIUS,
+    bottom: centerY + PORTRAIT_RADIUS,
   });
 }

@@ -1,5 +1,5 @@
 /** Legs and footwear on the template body, standing or in a walking frame. */
-import { getProgress, HIP_Y } from './bodies';
+import { getProgress, HIP_Y } from './builds';
 import { LEATHER, WHITE, type SkinTone, type Tone } from './palette';
 import {
   drawPair,
@@ -16,7 +16,7 @@ export type Pose = (typeof POSES)[number];
 
 export interface Legwear {
   /** `bare` is for a skirt, and `robe` for an ankle-length garment that shortens the stride. */
-  cut: 'trousers' | 'shorts' | 'cropped' | 'hakama' | 'bare' | 'robe';
+  cut: 'trousers' | 'shorts' | 'cropped' | 'hakama' | 'socks' | 'bare' | 'robe';
   tone: Tone;
   stripeColor?: string;
 }
@@ -109,6 +109,8 @@ function drawLegwear({ cut, tone, stripeColor }: Legwear): Shape[] {
         fillPath(tone.shadow, '-3,142! 2,225! -1.2,224.8!'),
         fillPath(tone.shadow, '-9.6,142! -6.6,224.3! -9.6,224!'),
       ];
+    case 'socks':
+      return [fillPath(tone.base, '-5.6,201! 6,201! 4,218 4.4,224! 0,226 -4.4,224! -4,218')];
     case 'bare':
     case 'robe':
       return [];

@@ -81,3 +81,5 @@ export function drawPockets(color: string, topY: number): Shape[] {
 export function getCasualLegwear({ build, bottom }: Appearance): Legwear {
   return { cut: build.age === 'child' ? 'shorts' : 'trousers', tone: bottom };
 }
+
+export type OutfitDrawer = (appearance: Appearance) => Outfit;

@@ -1,14 +1,17 @@
-/** Dresses a figure. */
+/** Dresses the template body in an outfit. */
 import type { Look } from '../../../../data/types/look';
 import type { Appearance } from '../appearance';
-import { drawBodice, drawNeck, getCasualLegwear, type Outfit } from './garments';
+import { CASUAL_OUTFITS } from './casual';
+import type { Outfit, OutfitDrawer } from './garments';
+import { TRADITIONAL_OUTFITS } from './traditional';
+import { WORK_OUTFITS } from './work';
+
+const OUTFIT_DRAWERS: Record<Look['outfit'], OutfitDrawer> = {
+  ...CASUAL_OUTFITS,
+  ...WORK_OUTFITS,
+  ...TRADITIONAL_OUTFITS,
+};
 
 export function drawOutfit(appearance: Appearance, name: Look['outfit']): Outfit {
-  const { cloth, skin, accent } = appearance;
-  return {
-    torso: [...drawBodice(cloth, 148), ...drawNeck(skin, 'round')],
-    sleeve: { cut: name === 't-shirt' ? 'short' : 'long', tone: cloth },
-    legwear: getCasualLegwear(appearance),
-    footwear: { kind: 'sneakers', tone: accent },
-  };
+  return OUTFIT_DRAWERS[name](appearance);
 }
