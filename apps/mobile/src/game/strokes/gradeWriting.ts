@@ -1,0 +1,109 @@
+/** Grades a whole character: marks, missing strokes, look-alike, stars and tip. */
+import { listLookAlikes } from '../../data/lookAlikes';
+import { rateWriting } from './advice';
+import { alignFromMemory, alignGuided } from './alignment';
+import type { Alignment } from './alignment';
+import { getMean } from './geometry';
+import { createFailedMark, markStroke } from './mark';
+import { getModel } from './model';
+import { getDirectedError } from './shape';
+import type { Stroke, StrokeMark, Tip, WritingGrade } from './types';
+
+const LOOK_ALIKE_ERROR_RATIO = 0.9;
+
+/** Grades the strokes that `gradeGuidedStroke` accepted one by one. */
+export function gradeGuidedWriting(character: string, strokes: readonly Stroke[]): WritingGrade {
+  return gradeWriting(character, strokes, alignGuided(strokes, getModel(character)));
+}
+
+export function gradeWritingFromMemory(
+  character: string,
+  strokes: readonly Stroke[],
+): WritingGrade {
+  return gradeWriting(character, strokes, alignFromMemory(strokes, getModel(character)));
+}
+
+function gradeWriting(
+  character: string,
+  strokes: readonly Stroke[],
+  alignment: Alignment,
+): WritingGrade {
+  const { model, modelIndices, transform } = alignment;
+  const marks = markStrokes(alignment);
+  const missingStrokeIndices = model
+    .map((_, index) => index)
+    .filter(index => !modelIndices.includes(index));
+
+  const lookAlike = findLookAlike(character, strokes, alignment);
+  if (lookAlike) {
+    const errors = listStrokeErrors(alignment);
+    const worstIndex = errors.indexOf(Math.max(...errors));
+    const fault = { kind: 'look-alike', character: lookAlike } as const;
+    marks[worstIndex] = { pass: marks[worstIndex].pass, clean: false, fault };
+  }
+
+  const faultTip = selectFaultTip(marks, missingStrokeIndices);
+  const rating = faultTip ? ({ stars: 0, tip: faultTip } as const) : rateWriting(alignment);
+  return { clean: !faultTip, marks, missingStrokeIndices, lookAlike, transform, ...rating };
+}
+
+function markStrokes({ model, shapes, modelIndices }: Alignment): StrokeMark[] {
+  // Order is judged among the matched strokes, so one omission does not fail all that follow.
+  const actualOrder = modelIndices.filter(index => index !== null);
+  const expectedOrder = [...actualOrder].sort((a, b) => a - b);
+  return modelIndices.map((actualIndex, index) => {
+    if (actualIndex === null) {
+      return createFailedMark({ kind: 'extra-stroke' });
+    }
+    const expectedIndex = expectedOrder[actualOrder.indexOf(actualIndex)];
+    return actualIndex === expectedIndex
+      ? markStroke(shapes[index], model[actualIndex])
+      : createFailedMark({ kind: 'out-of-order', actualIndex, expectedIndex });
+  });
+}
+
+function listStrokeErrors({ model, shapes, modelIndices }: Alignment): number[] {
+  return modelIndices.map((modelIndex, index) =>
+    modelIndex === null ? Infinity : getDirectedError(shapes[index], model[modelIndex]),
+  );
+}
+
+function getWritingError(alignment: Alignment): number {
+  const isComplete = alignment.shapes.length === alignment.model.length;
+  return isComplete ? getMean(listStrokeErrors(alignment)) : Infinity;
+}
+
+function findLookAlike(
+  character: string,
+  strokes: readonly Stroke[],
+  alignment: Alignment,
+): string | null {
+  let bestCharacter = null;
+  let bestError = getWritingError(alignment) * LOOK_ALIKE_ERROR_RATIO;
+  for (const lookAlike of listLookAlikes(character)) {
+    const model = getModel(lookAlike);
+    if (model.length === strokes.length) {
+      const other = alignFromMemory(strokes, model);
+      const error = getWritingError(other);
+      if (error < bestError && markStrokes(other).every(mark => mark.clean)) {
+        bestCharacter = lookAlike;
+        bestError = error;
+      }
+    }
+  }
+  return bestCharacter;
+}
+
+/** The wrong character explains the most, then the wrong stroke count, then the first fault. */
+function selectFaultTip(marks: StrokeMark[], missingStrokeIndices: number[]): Tip | null {
+  const tips: Tip[] = [
+    ...missingStrokeIndices.map(strokeIndex => ({ kind: 'missing-stroke', strokeIndex }) as const),
+    ...marks.flatMap(({ fault }, strokeIndex) => (fault ? [{ ...fault, strokeIndex }] : [])),
+  ];
+  return (
+    tips.find(tip => tip.kind === 'look-alike') ??
+    tips.find(tip => tip.kind === 'extra-stroke') ??
+    tips[0] ??
+    null
+  );
+}

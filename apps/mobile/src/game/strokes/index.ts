@@ -1,0 +1,9 @@
+/** Handwriting grading, as the rest of the app uses it. See docs/grading.md. */
+export { decodeHandwriting, encodeHandwriting, isEncodedHandwriting } from './codec';
+export { getStrokeLength } from './geometry';
+export { gradeGuidedStroke, gradeMissingStroke, isTap } from './gradeStroke';
+export { gradeGuidedWriting, gradeWritingFromMemory } from './gradeWriting';
+export { getReferencePoints } from './model';
+export { resampleStroke } from './sampling';
+export { transformStroke } from './transform';
+export type * from './types';
