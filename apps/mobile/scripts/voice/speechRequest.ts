@@ -21,8 +21,8 @@ export interface SpeechRequest {
 /** Relative to the repository root. */
 export const VOICE_DIRECTORY = 'apps/mobile/assets/voice';
 
-/** Replaces the player's name, which a clip cannot contain. */
-export const PAUSE_TOKEN: SpeechToken = { spelling: '、', pronunciation: '' };
+/** Replaces the player's name, which a clip cannot contain. Open JTalk pauses at a space. */
+export const PAUSE_TOKEN: SpeechToken = { spelling: '\u3000', pronunciation: '' };
 
 const HASH_LENGTH = 12;
 

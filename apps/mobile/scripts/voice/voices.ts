@@ -12,6 +12,12 @@ export interface Voice {
   speed: number;
 }
 
+const MODEL_PITCHES_HZ: Record<VoiceModel, number> = {
+  'mei-normal': 340,
+  'mei-happy': 400,
+  m001: 125,
+};
+
 const BODY_VOICES: Record<BodyType, Voice> = {
   girl: { model: 'mei-happy', allPassConstant: 0.5, pitchSemitones: 1, speed: 1.05 },
   boy: { model: 'mei-normal', allPassConstant: 0.51, pitchSemitones: -2, speed: 1.05 },
@@ -54,4 +60,8 @@ export function getCharacterVoice(body: BodyType, seed: string): Voice {
     pitchSemitones: applyOffset(voice.pitchSemitones, 0.5, pitchByte),
     speed: applyOffset(voice.speed, 0.015, speedByte),
   };
+}
+
+export function getTypicalPitchHz(voice: Voice): number {
+  return MODEL_PITCHES_HZ[voice.model] * 2 ** (voice.pitchSemitones / 12);
 }
