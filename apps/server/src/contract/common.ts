@@ -1,7 +1,7 @@
 // Schemas that several endpoints share.
 import { z } from 'zod';
 
-export const timestampSchema = z.iso.datetime({ offset: true });
+export const timestampSchema = z.iso.datetime({ offset: true }).max(40);
 
 /** An id that the client generates, such as a UUID. */
 export const clientIdSchema = z

@@ -1,0 +1,8 @@
+// Used by `npm run migration:generate`.
+import { defineConfig } from 'drizzle-kit';
+
+export default defineConfig({
+  dialect: 'postgresql',
+  schema: './src/*/tables.ts',
+  out: './migrations',
+});

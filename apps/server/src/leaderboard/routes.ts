@@ -1,0 +1,34 @@
+// The routes of the leaderboard.
+import { authenticateToken } from '../accounts/sessions';
+import {
+  leaderboardQuerySchema,
+  leaderboardSchema,
+  postScoreRequestSchema,
+} from '../contract/leaderboard';
+import type { RoutePlugin } from '../http/context';
+import { createWriteHook, getBearerToken } from '../http/hooks';
+import { getLeaderboard, postScore } from './service';
+
+export const registerLeaderboardRoutes: RoutePlugin = async (app, context) => {
+  const { database } = context;
+
+  app.post(
+    '/scores',
+    { onRequest: createWriteHook(context), schema: { body: postScoreRequestSchema } },
+    async (request, reply) => {
+      await postScore(database, request.accountId, request.body);
+      return reply.code(204).send();
+    },
+  );
+
+  app.get(
+    '/leaderboard',
+    { schema: { querystring: leaderboardQuerySchema, response: { 200: leaderboardSchema } } },
+    async request => {
+      const accountId = request.headers.authorization
+        ? await authenticateToken(database, getBearerToken(request))
+        : null;
+      return getLeaderboard(database, request.query.game, accountId);
+    },
+  );
+};

@@ -1,0 +1,10 @@
+// The interface through which the server sends mail.
+export interface MailMessage {
+  to: string;
+  subject: string;
+  text: string;
+}
+
+export interface Mailer {
+  sendMail(message: MailMessage): Promise<void>;
+}
