@@ -7,7 +7,11 @@ const UNTRANSPILED_PACKAGES = [
   'standard-navigation',
   'lucide-react-native',
   'nativewind',
+  'uuid',
 ];
+
+/** Lets the API contract in apps/server find Babel's runtime helpers. */
+const MODULE_PATHS = ['<rootDir>/node_modules'];
 
 module.exports = {
   testTimeout: 60_000,
@@ -17,12 +21,14 @@ module.exports = {
       testEnvironment: 'node',
       testMatch: ['<rootDir>/__tests__/**/*.test.ts'],
       transform: reactNativePreset.transform,
+      modulePaths: MODULE_PATHS,
     },
     {
       displayName: 'screens',
       preset: '@react-native/jest-preset',
       testMatch: ['<rootDir>/__tests__/**/*.test.tsx'],
       resolver: 'react-native-reanimated/jest/resolver.js',
+      modulePaths: MODULE_PATHS,
       setupFiles: ['react-native-gesture-handler/jestSetup.js'],
       setupFilesAfterEnv: ['<rootDir>/__tests__/support/setupScreens.ts'],
       transform: { '\\.mjs$': 'babel-jest' },

@@ -1,0 +1,53 @@
+/** The providers and the root navigator. Each entry point hands in its own services. */
+import { useEffect, useState, type ReactElement } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { I18nextProvider } from 'react-i18next';
+import { StatusBar, useColorScheme } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { AudioProvider } from './src/components/AudioProvider';
+import { ToastHost } from './src/components/ToastHost';
+import { ServicesContext } from './src/hooks/useServices';
+import { createI18n } from './src/i18n';
+import { pickLocale } from './src/i18n/locales';
+import { BackgroundTasks } from './src/navigation/BackgroundTasks';
+import { RootNavigator } from './src/navigation/RootNavigator';
+import { SaveGate } from './src/navigation/SaveGate';
+import { CrashScreen } from './src/screens/recovery/CrashScreen';
+import type { Services } from './src/services';
+import { ThemeScope } from './src/theme/ThemeScope';
+
+export function App({ services }: { services: Services }): ReactElement {
+  const [i18n] = useState(() => createI18n(pickLocale(services.deviceLanguages)));
+  const isDark = useColorScheme() === 'dark';
+
+  useEffect(() => {
+    services.hideSplash();
+  }, [services]);
+
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <ServicesContext value={services}>
+          <I18nextProvider i18n={i18n}>
+            <ThemeScope>
+              <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
+              <ErrorBoundary
+                FallbackComponent={CrashScreen}
+                onError={error => services.crashReporter.reportError(error, 'render')}
+              >
+                <SaveGate>
+                  <AudioProvider>
+                    <BackgroundTasks />
+                    <RootNavigator />
+                  </AudioProvider>
+                </SaveGate>
+              </ErrorBoundary>
+              <ToastHost />
+            </ThemeScope>
+          </I18nextProvider>
+        </ServicesContext>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

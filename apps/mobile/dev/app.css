@@ -1,0 +1,27 @@
+/* What the native projects give the app: its fonts and a full-screen root view. */
+@font-face {
+  font-family: 'Pretendard-Regular';
+  src: url('../assets/fonts/Pretendard-Regular.otf');
+}
+@font-face {
+  font-family: 'Pretendard-SemiBold';
+  src: url('../assets/fonts/Pretendard-SemiBold.otf');
+}
+@font-face {
+  font-family: 'Pretendard-Bold';
+  src: url('../assets/fonts/Pretendard-Bold.otf');
+}
+@font-face {
+  font-family: 'KleeOne-SemiBold';
+  src: url('../assets/fonts/KleeOne-SemiBold.ttf');
+}
+html,
+body,
+#root {
+  height: 100%;
+  overflow: hidden;
+}
+#root {
+  display: flex;
+  flex-direction: column;
+}

@@ -1,0 +1,59 @@
+/** A sheet for a decision or a detail. It is open while it is mounted. */
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ThemeScope } from '../theme/ThemeScope';
+import { IconButton } from './IconButton';
+import { Typography } from './Typography';
+
+interface BottomSheetProps {
+  title: string;
+  onClose(): void;
+  children: ReactNode;
+}
+
+export function BottomSheet({ title, onClose, children }: BottomSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <ThemeScope>
+        <KeyboardAvoidingView behavior="padding" className="flex-1 bg-backdrop">
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            className="min-h-target grow"
+            style={{ marginTop: insets.top }}
+            onPress={() => onClose()}
+          />
+          <View
+            className="w-full max-w-content shrink self-center rounded-t-sheet bg-raised"
+            style={{ paddingBottom: insets.bottom }}
+          >
+            <View className="flex-row items-center gap-2 pl-5 pr-3 pt-3">
+              <Typography role="heading" variant="subtitle" className="flex-1">
+                {title}
+              </Typography>
+              <IconButton icon={X} label={t('close')} color="muted" onPress={() => onClose()} />
+            </View>
+            <ScrollView
+              contentContainerClassName="gap-3 px-5 pb-5 pt-1"
+              keyboardShouldPersistTaps="handled"
+            >
+              {children}
+            </ScrollView>
+          </View>
+        </KeyboardAvoidingView>
+      </ThemeScope>
+    </Modal>
+  );
+}

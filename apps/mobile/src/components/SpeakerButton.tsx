@@ -1,0 +1,35 @@
+/** Plays a voice clip. Shows the speaker-off icon after the clip has failed. */
+import Snail from 'lucide-react-native/icons/snail';
+import Volume2 from 'lucide-react-native/icons/volume-2';
+import VolumeOff from 'lucide-react-native/icons/volume-off';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAudio, useClipStatus } from '../hooks/useAudio';
+import { IconButton } from './IconButton';
+
+interface SpeakerButtonProps {
+  path: string;
+  isSlow?: boolean;
+  isLarge?: boolean;
+}
+
+export function SpeakerButton({ path, isSlow = false, isLarge }: SpeakerButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const audio = useAudio();
+  const status = useClipStatus(path);
+  const playable = isSlow
+    ? { icon: Snail, label: t('audio.playSlowly') }
+    : { icon: Volume2, label: t('audio.play') };
+  const { icon, label } =
+    status === 'failed' ? { icon: VolumeOff, label: t('audio.failed') } : playable;
+  return (
+    <IconButton
+      icon={icon}
+      label={label}
+      variant="filled"
+      color={status === 'playing' ? 'accent' : 'ink'}
+      isLarge={isLarge}
+      onPress={() => audio.playClip(path, { isSlow })}
+    />
+  );
+}

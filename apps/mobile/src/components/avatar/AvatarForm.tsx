@@ -1,0 +1,90 @@
+/** The screen-sized form for the name and the avatar, with a live preview. */
+import { useFormik, type FormikErrors } from 'formik';
+import { useCallback, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import {
+  findDisplayNameProblem,
+  MAX_DISPLAY_NAME_LENGTH,
+  normalizeDisplayName,
+} from '../../../../server/src/contract/displayName';
+import { getAvatarLook, type Avatar } from '../../data/avatar';
+import { useIsCompact } from '../../hooks/useIsCompact';
+import { Button } from '../Button';
+import { PersonFigure } from '../people';
+import { Screen } from '../Screen';
+import { TextField } from '../TextField';
+import { TopBar } from '../TopBar';
+import { AvatarPartPicker } from './AvatarPartPicker';
+
+const PREVIEW_HEIGHTS = { compact: 130, regular: 210 };
+
+interface AvatarFormValues {
+  displayName: string;
+  avatar: Avatar;
+}
+
+interface AvatarFormProps {
+  initialValues: AvatarFormValues;
+  submitLabel: string;
+  onSubmit(values: AvatarFormValues): void;
+}
+
+export function AvatarForm({
+  initialValues,
+  submitLabel,
+  onSubmit,
+}: AvatarFormProps): ReactElement {
+  const { t } = useTranslation('onboarding');
+  const isCompact = useIsCompact();
+
+  function validateName({ displayName }: AvatarFormValues): FormikErrors<AvatarFormValues> {
+    const problem = findDisplayNameProblem(displayName);
+    return problem
+      ? { displayName: t(`avatar.nameProblem.${problem}`, { max: MAX_DISPLAY_NAME_LENGTH }) }
+      : {};
+  }
+
+  const form = useFormik({
+    initialValues,
+    validate: validateName,
+    onSubmit: ({ displayName, avatar }) =>
+      onSubmit({ displayName: normalizeDisplayName(displayName), avatar }),
+  });
+
+  // A stable callback keeps typing a name from redrawing every option.
+  const { setFieldValue } = form;
+  const changeAvatar = useCallback(
+    (avatar: Avatar) => setFieldValue('avatar', avatar),
+    [setFieldValue],
+  );
+
+  return (
+    <Screen
+      layout="fixed"
+      header={<TopBar leading="back" title={t('avatar.title')} />}
+      footer={<Button label={submitLabel} isBusy={form.isSubmitting} onPress={form.submitForm} />}
+    >
+      <View className={`gap-3 px-5 pb-1 ${isCompact ? 'flex-row items-center' : ''}`}>
+        <View className="items-center rounded-card bg-accent-tint px-4 py-2">
+          <PersonFigure
+            look={getAvatarLook(form.values.avatar)}
+            height={PREVIEW_HEIGHTS[isCompact ? 'compact' : 'regular']}
+          />
+        </View>
+        <View className={isCompact ? 'flex-1' : ''}>
+          <TextField
+            label={t('avatar.name')}
+            value={form.values.displayName}
+            error={form.submitCount > 0 ? form.errors.displayName : undefined}
+            autoCapitalize="words"
+            autoCorrect={false}
+            enterKeyHint="done"
+            onChangeText={form.handleChange('displayName')}
+          />
+        </View>
+      </View>
+      <AvatarPartPicker avatar={form.values.avatar} onChange={changeAvatar} />
+    </Screen>
+  );
+}

@@ -1,0 +1,38 @@
+/** Reads the save from a component, which renders again when what it read changes. */
+import { createContext, useSyncExternalStore } from 'react';
+import { getProfile } from '../store/profile';
+import type { SaveStore } from '../store/save/SaveStore';
+import type { TableName, TableRecord } from '../store/tables';
+import type { Profile } from '../store/tables/profile';
+import { useRequiredContext } from './useRequiredContext';
+
+export const SaveContext = createContext<SaveStore | null>(null);
+
+/** The store to pass to actions. Does not subscribe. */
+export function useSave(): SaveStore {
+  return useRequiredContext(SaveContext, 'SaveContext');
+}
+
+/** `select` must return a primitive, or a value that keeps its identity until the save changes. */
+export function useSaveSelector<Value>(select: (save: SaveStore) => Value): Value {
+  const save = useSave();
+  return useSyncExternalStore(save.subscribe, () => select(save));
+}
+
+export function useRecord<Name extends TableName>(
+  table: Name,
+  key: string,
+): TableRecord<Name> | undefined {
+  return useSaveSelector(save => save.getRecord(table, key));
+}
+
+export function useTable<Name extends TableName>(
+  table: Name,
+): ReadonlyMap<string, TableRecord<Name>> {
+  return useSaveSelector(save => save.getTable(table));
+}
+
+/** For screens that exist only once there is a profile. */
+export function useProfile(): Profile {
+  return useSaveSelector(getProfile);
+}

@@ -1,0 +1,3 @@
+import { defineMessages } from '../defineMessages';
+
+export const account = defineMessages({ en: {}, es: {}, fr: {} });

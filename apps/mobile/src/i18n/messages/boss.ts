@@ -1,0 +1,3 @@
+import { defineMessages } from '../defineMessages';
+
+export const boss = defineMessages({ en: {}, es: {}, fr: {} });

@@ -1,0 +1,3 @@
+import { defineMessages } from '../defineMessages';
+
+export const city = defineMessages({ en: {}, es: {}, fr: {} });

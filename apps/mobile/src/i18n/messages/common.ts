@@ -1,0 +1,133 @@
+import { defineMessages } from '../defineMessages';
+
+export const common = defineMessages({
+  en: {
+    back: 'Back',
+    close: 'Close',
+    cancel: 'Cancel',
+    continue: 'Continue',
+    done: 'Done',
+    next: 'Next',
+    retry: 'Try again',
+    save: 'Save',
+    check: 'Check',
+    pickTime: 'Choose a time',
+    tabs: {
+      map: 'Map',
+      dictionary: 'Dictionary',
+      kanjidex: 'Kanjidex',
+      review: 'Review',
+      games: 'Minigames',
+      profile: 'Profile',
+    },
+    audio: {
+      play: 'Play sound',
+      playSlowly: 'Play slowly',
+      failed: 'Sound unavailable. Tap to try again',
+    },
+    choice: { correct: '{{label}}, right answer', wrong: '{{label}}, wrong answer' },
+    language: {
+      label: 'Language',
+      note: 'For menus and buttons. Lessons and meanings are in English.',
+    },
+    difficulty: {
+      label: 'Difficulty',
+      easy: { name: 'Easy', note: 'New to Japanese? Sounds and translations stay on screen.' },
+      normal: { name: 'Normal', note: 'Translations on tap, and you can test out of lessons.' },
+      hard: { name: 'Hard', note: 'No furigana, quick duels, and lessons start as a test.' },
+    },
+    itemKind: { word: 'Words', kana: 'Kana', kanji: 'Kanji', grammar: 'Grammar' },
+  },
+  es: {
+    back: 'Atrás',
+    close: 'Cerrar',
+    cancel: 'Cancelar',
+    continue: 'Continuar',
+    done: 'Listo',
+    next: 'Siguiente',
+    retry: 'Reintentar',
+    save: 'Guardar',
+    check: 'Comprobar',
+    pickTime: 'Elige una hora',
+    tabs: {
+      map: 'Mapa',
+      dictionary: 'Diccionario',
+      kanjidex: 'Kanjidex',
+      review: 'Repaso',
+      games: 'Juegos',
+      profile: 'Perfil',
+    },
+    audio: {
+      play: 'Escuchar',
+      playSlowly: 'Escuchar despacio',
+      failed: 'Sonido no disponible. Toca para reintentar',
+    },
+    choice: { correct: '{{label}}, respuesta correcta', wrong: '{{label}}, respuesta incorrecta' },
+    language: {
+      label: 'Idioma',
+      note: 'Para menús y botones. Las lecciones y los significados están en inglés.',
+    },
+    difficulty: {
+      label: 'Dificultad',
+      easy: {
+        name: 'Fácil',
+        note: '¿Empiezas de cero? La pronunciación y la traducción quedan a la vista.',
+      },
+      normal: {
+        name: 'Normal',
+        note: 'Traducción al tocar, y puedes saltarte lecciones con una prueba.',
+      },
+      hard: {
+        name: 'Difícil',
+        note: 'Sin furigana, con duelos rápidos y una prueba antes de cada lección.',
+      },
+    },
+    itemKind: { word: 'Palabras', kana: 'Kana', kanji: 'Kanji', grammar: 'Gramática' },
+  },
+  fr: {
+    back: 'Retour',
+    close: 'Fermer',
+    cancel: 'Annuler',
+    continue: 'Continuer',
+    done: 'Terminé',
+    next: 'Suivant',
+    retry: 'Réessayer',
+    save: 'Enregistrer',
+    check: 'Vérifier',
+    pickTime: 'Choisissez une heure',
+    tabs: {
+      map: 'Carte',
+      dictionary: 'Lexique',
+      kanjidex: 'Kanjidex',
+      review: 'Révision',
+      games: 'Jeux',
+      profile: 'Profil',
+    },
+    audio: {
+      play: 'Écouter',
+      playSlowly: 'Écouter lentement',
+      failed: 'Son indisponible. Touchez pour réessayer',
+    },
+    choice: { correct: '{{label}}, bonne réponse', wrong: '{{label}}, mauvaise réponse' },
+    language: {
+      label: 'Langue',
+      note: 'Pour les menus et les boutons. Les leçons et les définitions sont en anglais.',
+    },
+    difficulty: {
+      label: 'Difficulté',
+      easy: {
+        name: 'Facile',
+        note: 'Vous débutez ? La prononciation et la traduction restent affichées.',
+      },
+      normal: {
+        name: 'Normal',
+        note: 'Traduction sur demande, et un test permet de passer une leçon.',
+      },
+      hard: {
+        name: 'Difficile',
+        note: 'Pas de furigana, des duels rapides et un test avant chaque leçon.',
+      },
+    },
+    itemKind: { word: 'Mots', kana: 'Kana', kanji: 'Kanji', grammar: 'Grammaire' },
+  },
+});

@@ -1,0 +1,3 @@
+import { defineMessages } from '../defineMessages';
+
+export const dialogue = defineMessages({ en: {}, es: {}, fr: {} });

@@ -1,0 +1,3 @@
+import { defineMessages } from '../defineMessages';
+
+export const dictionary = defineMessages({ en: {}, es: {}, fr: {} });

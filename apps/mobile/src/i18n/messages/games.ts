@@ -1,0 +1,3 @@
+import { defineMessages } from '../defineMessages';
+
+export const games = defineMessages({ en: {}, es: {}, fr: {} });

@@ -1,0 +1,23 @@
+/** Interface text: one namespace for each area of the app. */
+export { account } from './account';
+export { boss } from './boss';
+export { city } from './city';
+export { common } from './common';
+export { dialogue } from './dialogue';
+export { dictionary } from './dictionary';
+export { ending } from './ending';
+export { games } from './games';
+export { japanese } from './japanese';
+export { journal } from './journal';
+export { lesson } from './lesson';
+export { map } from './map';
+export { onboarding } from './onboarding';
+export { profile } from './profile';
+export { progress } from './progress';
+export { questions } from './questions';
+export { recovery } from './recovery';
+export { review } from './review';
+export { setPieces } from './setPieces';
+export { teacher } from './teacher';
+export { writing } from './writing';
+export { writingHub } from './writingHub';

@@ -1,0 +1,3 @@
+import { defineMessages } from '../defineMessages';
+
+export const journal = defineMessages({ en: {}, es: {}, fr: {} });

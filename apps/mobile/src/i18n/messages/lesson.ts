@@ -1,0 +1,3 @@
+import { defineMessages } from '../defineMessages';
+
+export const lesson = defineMessages({ en: {}, es: {}, fr: {} });

@@ -1,0 +1,3 @@
+import { defineMessages } from '../defineMessages';
+
+export const map = defineMessages({ en: {}, es: {}, fr: {} });

@@ -1,0 +1,3 @@
+import { defineMessages } from '../defineMessages';
+
+export const review = defineMessages({ en: {}, es: {}, fr: {} });

@@ -1,0 +1,3 @@
+import { defineMessages } from '../defineMessages';
+
+export const setPieces = defineMessages({ en: {}, es: {}, fr: {} });

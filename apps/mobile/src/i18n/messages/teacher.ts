@@ -1,0 +1,3 @@
+import { defineMessages } from '../defineMessages';
+
+export const teacher = defineMessages({ en: {}, es: {}, fr: {} });

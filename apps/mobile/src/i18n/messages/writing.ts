@@ -1,0 +1,3 @@
+import { defineMessages } from '../defineMessages';
+
+export const writing = defineMessages({ en: {}, es: {}, fr: {} });

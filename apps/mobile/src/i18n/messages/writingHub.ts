@@ -1,0 +1,3 @@
+import { defineMessages } from '../defineMessages';
+
+export const writingHub = defineMessages({ en: {}, es: {}, fr: {} });

@@ -1,0 +1,23 @@
+/** Durations, and the two date formats of the save. */
+import moment from 'moment';
+
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+const LOCAL_DATE_FORMAT = 'YYYY-MM-DD';
+
+/** ISO 8601 in UTC. Two such strings compare in time order. */
+export function formatTimestamp(epochMs: number): string {
+  return new Date(epochMs).toISOString();
+}
+
+/** The calendar date in the device's time zone. */
+export function formatLocalDate(epochMs: number): string {
+  return moment(epochMs).format(LOCAL_DATE_FORMAT);
+}
+
+/** Calendar arithmetic, unaffected by time zones and daylight saving. */
+export function addDays(localDate: string, dayCount: number): string {
+  return moment.utc(localDate).add(dayCount, 'days').format(LOCAL_DATE_FORMAT);
+}

@@ -1,0 +1,48 @@
+/** Opens the save, and shows its children only when that worked. */
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useIsForeground } from '../hooks/useIsForeground';
+import { SaveContext } from '../hooks/useSave';
+import { useServices } from '../hooks/useServices';
+import { DamagedSaveScreen } from '../screens/recovery/DamagedSaveScreen';
+import { UpdateNeededScreen } from '../screens/recovery/UpdateNeededScreen';
+import { openSave, type OpenSaveResult } from '../store/save/openSave';
+import type { SaveProblem } from '../store/save/SaveStore';
+import { postToast } from '../store/toast';
+
+export function SaveGate({ children }: { children: ReactNode }): ReactElement {
+  const { storage, clock, crashReporter } = useServices();
+  const { i18n } = useTranslation();
+  const isForeground = useIsForeground();
+
+  function reportProblem(problem: SaveProblem, error: unknown): void {
+    crashReporter.reportError(error, 'save');
+    // A lazy record is read during a render, when React allows no state change.
+    setTimeout(() => postToast(i18n.t(problem, { ns: 'recovery' }), 'error'));
+  }
+
+  const openStoredSave = (): OpenSaveResult =>
+    openSave({ storage, clock, onProblem: reportProblem });
+  const [result, setResult] = useState(openStoredSave);
+
+  useEffect(() => {
+    if (result.status === 'damaged') {
+      crashReporter.reportError(result.error, 'save');
+    }
+  }, [result, crashReporter]);
+
+  useEffect(() => {
+    if (result.status === 'ready') {
+      result.save.retryPendingWrites();
+    }
+  }, [result, isForeground]);
+
+  switch (result.status) {
+    case 'ready':
+      return <SaveContext value={result.save}>{children}</SaveContext>;
+    case 'damaged':
+      return <DamagedSaveScreen onReplaced={() => setResult(openStoredSave())} />;
+    case 'newer-format':
+      return <UpdateNeededScreen />;
+  }
+}

@@ -1,0 +1,2 @@
+/** Routes of the account screens. */
+export const ACCOUNT_SCREENS = {};

@@ -1,0 +1,2 @@
+/** Routes of the boss screens. */
+export const BOSS_SCREENS = {};

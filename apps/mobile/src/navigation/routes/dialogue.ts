@@ -1,0 +1,2 @@
+/** Routes of the dialogue screens. */
+export const DIALOGUE_SCREENS = {};

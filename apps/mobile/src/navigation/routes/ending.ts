@@ -1,0 +1,2 @@
+/** Routes of the ending screens. */
+export const ENDING_SCREENS = {};

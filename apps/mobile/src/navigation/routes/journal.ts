@@ -1,0 +1,2 @@
+/** Routes of the journal screens. */
+export const JOURNAL_SCREENS = {};

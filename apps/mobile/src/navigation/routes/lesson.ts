@@ -1,0 +1,2 @@
+/** Routes of the lesson screens. */
+export const LESSON_SCREENS = {};

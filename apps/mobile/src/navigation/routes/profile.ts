@@ -1,0 +1,4 @@
+/** Routes of the profile screens. */
+export const PROFILE_SCREENS = {};
+
+export const PROFILE_TABS = {};

@@ -1,0 +1,2 @@
+/** Routes of the story screens. */
+export const STORY_SCREENS = {};

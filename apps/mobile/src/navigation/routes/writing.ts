@@ -1,0 +1,2 @@
+/** Routes of the writing screens. */
+export const WRITING_SCREENS = {};

@@ -1,0 +1,2 @@
+/** Routes of the writingHub screens. */
+export const WRITING_HUB_SCREENS = {};

@@ -1,0 +1,22 @@
+/** Makes the avatar. Saving creates the profile, which switches the navigator to the game. */
+import type { StaticScreenProps } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AvatarForm } from '../../components/avatar/AvatarForm';
+import { DEFAULT_AVATAR } from '../../data/avatar';
+import { useSave } from '../../hooks/useSave';
+import { createProfile, type NewProfile } from '../../store/profile';
+
+type AvatarCreatorScreenProps = StaticScreenProps<Pick<NewProfile, 'difficulty' | 'locale'>>;
+
+export function AvatarCreatorScreen({ route }: AvatarCreatorScreenProps): ReactElement {
+  const { t } = useTranslation('onboarding');
+  const save = useSave();
+  return (
+    <AvatarForm
+      initialValues={{ displayName: '', avatar: DEFAULT_AVATAR }}
+      submitLabel={t('avatar.submit')}
+      onSubmit={values => createProfile(save, { ...route.params, ...values })}
+    />
+  );
+}

@@ -1,0 +1,58 @@
+/** How a save is laid out in storage: one header, and one key for each record. */
+import { z } from 'zod';
+import type { KeyValueStorage } from '../../services/storage';
+import { countSchema, timestampSchema } from '../tables/fields';
+
+export const HEADER_KEY = 'header';
+const RECORD_KEY_PREFIX = 'record/';
+
+const saveMetaSchema = z.object({
+  /** The cloud version that this device last saw; 0 if none. */
+  version: countSchema,
+  deviceId: z.string().min(1),
+  lastSyncedAt: timestampSchema.nullable(),
+  dirty: z.boolean(),
+  /** Rises with each local change, so that an upload can tell whether it is still current. */
+  revision: countSchema,
+});
+
+export const headerSchema = z.object({
+  format: z.int().positive(),
+  /** Reveals a record that has vanished from storage. */
+  recordCount: countSchema,
+  meta: saveMetaSchema,
+});
+
+export type SaveMeta = z.infer<typeof saveMetaSchema>;
+export type SaveHeader = z.infer<typeof headerSchema>;
+
+export interface RecordAddress {
+  table: string;
+  key: string;
+}
+
+export function getStorageKey({ table, key }: RecordAddress): string {
+  return `${RECORD_KEY_PREFIX}${table}/${key}`;
+}
+
+export function listRecordAddresses(storage: KeyValueStorage): RecordAddress[] {
+  return storage
+    .getAllKeys()
+    .filter(storageKey => storageKey.startsWith(RECORD_KEY_PREFIX))
+    .map(storageKey => {
+      const separatorIndex = storageKey.indexOf('/', RECORD_KEY_PREFIX.length);
+      return {
+        table: storageKey.slice(RECORD_KEY_PREFIX.length, separatorIndex),
+        key: storageKey.slice(separatorIndex + 1),
+      };
+    });
+}
+
+export function readJson(storage: KeyValueStorage, storageKey: string): unknown {
+  try {
+    return JSON.parse(storage.getString(storageKey) ?? '');
+  } catch {
+    // The parser's own message quotes the stored text, which must stay out of crash reports.
+    throw new Error(`Storage key "${storageKey}" does not hold valid JSON`);
+  }
+}

@@ -1,0 +1,2 @@
+/** Handwriting progress and ink. */
+export const WRITING_TABLES = {};
