@@ -24,8 +24,14 @@ test.each([
   expect(formatFurigana(spelling, reading)).toBe(expected);
 });
 
-test.each([['今日', 'きょう'], ['大人', 'おとな'], ['神戸', 'こうべ'], ['明日', 'あした'], ['時計', 'とけい'], ['二十歳', 'はたち']])(
-  '%s has one reading over the whole word', (spelling, reading) => {
+test.each([
+  ['今日', 'きょう'],
+  ['大人', 'おとな'],
+  ['神戸', 'こうべ'],
+  ['明日', 'あした'],
+  ['時計', 'とけい'],
+  ['二十歳', 'はたち'],
+])('%s has one reading over the whole word', (spelling, reading) => {
   expect(formatFurigana(spelling, reading)).toBe(`[${spelling}|${reading}]`);
 });
 
@@ -40,6 +46,10 @@ test.each([
   expect(formatFurigana(spelling, reading)).toBe(expected);
 });
 
+test('an indivisible word stays whole inside a compound', () => {
+  expect(formatFurigana('日本人', 'にほんじん')).toBe('[日本|にほん][人|じん]');
+});
+
 test('a compound stays whole without kanji readings', () => {
   expect(alignFurigana('電車', 'でんしゃ')).toEqual([{ text: '電車', reading: 'でんしゃ' }]);
 });
@@ -49,7 +59,13 @@ test('rejects a reading that lacks the kana of the spelling', () => {
 });
 
 test('segments always join back into the spelling and the reading', () => {
-  const part = fc.constantFrom(['犬', 'いぬ'], ['飼', 'か'], ['今日', 'きょう'], ['い', 'い'], ['(', '(']);
+  const part = fc.constantFrom(
+    ['犬', 'いぬ'],
+    ['飼', 'か'],
+    ['今日', 'きょう'],
+    ['い', 'い'],
+    ['(', '('],
+  );
   fc.assert(
     fc.property(fc.array(part, { maxLength: 6 }), parts => {
       const spelling = parts.map(([text]) => text).join('');

@@ -5,20 +5,23 @@ import { toHiraganaScript } from './transcription';
 /** Returns readings in KANJIDIC notation: ニチ, た.べる, -び. */
 type KanjiReadingLookup = (kanji: string) => readonly string[];
 
-const KANJI_RUN = /([\u3400-\u9fff々〆〇ヶ0-9０-９]+)/;
+type KanjiSegment = RubySegment & { reading: string };
 
-/** Words read as a whole (jukujikun), although their kanji's readings could spell them. */
-const WHOLE_WORD_READINGS = new Set([
-  '神戸:こうべ',
-  '時計:とけい',
-  '部屋:へや',
-  '一人:ひとり',
-  '二人:ふたり',
-  '日本:にほん',
-  '二日:ふつか',
-  '下手:へた',
-  '眼鏡:めがね',
-]);
+const KANJI_RUN = /([\u3400-\u9fff々〆〇ヵヶ0-9０-９]+)/;
+
+/** Words that keep one reading, alone (神戸) or inside a compound (日本人). */
+const INDIVISIBLE_WORDS: KanjiSegment[] = [
+  { text: '日本', reading: 'にほん' },
+  { text: '神戸', reading: 'こうべ' },
+  { text: '時計', reading: 'とけい' },
+  { text: '時計', reading: 'どけい' },
+  { text: '部屋', reading: 'へや' },
+  { text: '一人', reading: 'ひとり' },
+  { text: '二人', reading: 'ふたり' },
+  { text: '二日', reading: 'ふつか' },
+  { text: '下手', reading: 'へた' },
+  { text: '眼鏡', reading: 'めがね' },
+];
 
 const VOICING_MARKS = ['\u3099', '\u309a'];
 const U_ROW = 'うくぐすつぬぶむる';
@@ -48,13 +51,24 @@ function listReadingVariants(dictionaryReadings: readonly string[]): string[] {
     .flatMap(stem => [stem, stem.replace(/(.)[つちくきりう]$/, '$1っ'), `${stem}っ`]);
 }
 
-/** Splits `reading` into one of each kanji's `variants`, or returns null if none fits. */
-function splitReading(reading: string, variants: string[][]): string[] | null {
-  if (variants.length === 0) {
+/** Covers `text` and `reading` with a sequence of `candidates`, or returns null if none does. */
+function findSegmentation(
+  text: string,
+  reading: string,
+  candidates: KanjiSegment[],
+): KanjiSegment[] | null {
+  if (text === '') {
     return reading === '' ? [] : null;
   }
-  for (const prefix of new Set(variants[0].filter(variant => reading.startsWith(variant)))) {
-    const remainder = splitReading(reading.slice(prefix.length), variants.slice(1));
+  const prefixes = candidates.filter(
+    candidate => text.startsWith(candidate.text) && reading.startsWith(candidate.reading),
+  );
+  for (const prefix of prefixes) {
+    const remainder = findSegmentation(
+      text.slice(prefix.text.length),
+      reading.slice(prefix.reading.length),
+      candidates,
+    );
     if (remainder !== null) {
       return [prefix, ...remainder];
     }
@@ -67,16 +81,16 @@ function splitCompound(
   reading: string,
   getKanjiReadings: KanjiReadingLookup,
 ): RubySegment[] {
-  const glyphs = [...text];
-  if (glyphs.length === 1 || WHOLE_WORD_READINGS.has(`${text}:${reading}`)) {
-    return [{ text, reading }];
-  }
-  const variants = glyphs.map((glyph, index) =>
-    listReadingVariants(getKanjiReadings(glyph === '々' ? glyphs[index - 1] : glyph)),
-  );
-  const readings = splitReading(reading, variants);
+  const kanjiCandidates = [...text].flatMap((glyph, index, glyphs) => {
+    const variants = listReadingVariants(
+      getKanjiReadings(glyph === '々' ? glyphs[index - 1] : glyph),
+    );
+    return [...new Set(variants)].map(variant => ({ text: glyph, reading: variant }));
+  });
   return (
-    readings?.map((part, index) => ({ text: glyphs[index], reading: part })) ?? [{ text, reading }]
+    findSegmentation(text, reading, [...INDIVISIBLE_WORDS, ...kanjiCandidates]) ?? [
+      { text, reading },
+    ]
   );
 }
 
