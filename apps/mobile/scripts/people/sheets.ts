@@ -73,7 +73,7 @@ function createLook(index: number, overrides: Partial<Look> = {}): Look {
 
 const crowd = Array.from({ length: CROWD_SIZE }, (_, index): Cell => {
   const look = createLook(index, { accessories: [getCyclic(ACCESSORIES, index * 3)] });
-  return { label: look.outfit, look };
+  return { label: `${index + 1}`, look };
 });
 
 export const SHEETS: Record<string, Sheet> = {

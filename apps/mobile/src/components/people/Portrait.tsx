@@ -3,7 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { View, type ViewStyle } from 'react-native';
 import type { Expression, Look } from '../../data/types/look';
 import { drawPortrait } from './drawing/figure';
-import { OUTFIT_PALETTE } from './drawing/palette';
+import { BACKDROP_COLORS } from './drawing/palette';
 import { DrawingView } from './DrawingView';
 import { getCachedDrawing } from './drawingCache';
 
@@ -11,7 +11,7 @@ interface PortraitProps {
   look: Look;
   size: number;
   expression?: Expression;
-  /** A pale disc keeps dark hair visible in the dark theme. Without it the bust is a cut-out. */
+  /** A tinted disc keeps any hair visible in both themes. Without it the bust is a cut-out. */
   hasBackdrop?: boolean;
 }
 
@@ -29,7 +29,7 @@ function PortraitView({
     height: size,
     borderRadius: size / 2,
     overflow: 'hidden',
-    backgroundColor: OUTFIT_PALETTE[look.outfitColor].tint,
+    backgroundColor: BACKDROP_COLORS[look.outfitColor],
   };
   return (
     <View style={hasBackdrop && backdropStyle}>

@@ -1,7 +1,7 @@
 /** Keeps recent drawings, so that walking frames and repeated expressions are computed once. */
 import type { Drawing } from './drawing/figure';
 
-const MAX_ENTRY_COUNT = 120;
+export const MAX_ENTRY_COUNT = 120;
 
 const drawings = new Map<string, Drawing>();
 

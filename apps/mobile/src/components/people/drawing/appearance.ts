@@ -15,6 +15,7 @@ export interface Appearance {
   build: Build;
   skin: SkinTone;
   hair: HairTone;
+  browColor: string;
   cloth: FabricTone;
   accent: FabricTone;
   bottom: FabricTone;
@@ -29,10 +30,12 @@ export function getAppearance(look: Look): Appearance {
   const cloth = OUTFIT_PALETTE[look.outfitColor];
   const accent = OUTFIT_PALETTE[matching.accent];
   const isWhite = look.outfitColor === 'white';
+  const hasDarkSkin = look.skin === 'brown' || look.skin === 'dark';
   return {
     build: getBuild(look),
     skin: SKIN_PALETTE[look.skin],
     hair: HAIR_PALETTE[look.hairColor],
+    browColor: HAIR_PALETTE[hasDarkSkin ? 'black' : look.hairColor].brow,
     cloth,
     accent,
     bottom: OUTFIT_PALETTE[matching.bottom],

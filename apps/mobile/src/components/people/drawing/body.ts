@@ -1,37 +1,47 @@
 /** Assembles everything below the head and stretches it from the template to a build. */
 import type { Look } from '../../../data/types/look';
-import { listHeldItems, type HeldItem } from './accessories/held';
+import { listHeldItems } from './accessories/held';
 import { drawBackpackBag, drawWornAccessories } from './accessories/worn';
 import type { Appearance } from './appearance';
-import { drawArm, type Sleeve } from './arms';
-import { getFigureY, getWidthScale } from './builds';
+import { drawArm, getStance } from './arms';
+import { SHOULDER_X, SHOULDER_Y, type Arm, type Sleeve } from './arms/sleeves';
+import { getFigureY, getWidthScale, type Build } from './builds';
 import { drawLegs, type Pose } from './legs';
 import { drawOutfit } from './outfits';
-import { rotateShapes, transformShapes, type Shape } from './shapes';
+import { fillPath, rotateShapes, transformShapes, type Shape } from './shapes';
 
-const SHOULDER_X = 20;
-const SHOULDER_Y = 90;
-const ARM_SWING_DEGREES: Record<Pose, number> = { stand: 0, 'walk-1': -11, 'walk-2': 3 };
+const ARM_SWING_DEGREES: Record<Pose, number> = { stand: 0, 'walk-1': -9, 'walk-2': 2 };
+const STOOPED_BACK = '4,72! -12,71 -24,79 -28,95! 0,100! 24,88! 17,77';
 
-/** `side` is 1 for the arm on the right of the picture and -1 for the other. */
-function drawFittedArm(
+/** Scales `shapes` by the width of the shoulders alone. A `side` of -1 mirrors them. */
+function fitToShoulders(shapes: Shape[], build: Build, side: number): Shape[] {
+  const [shoulderScale] = build.widths;
+  return transformShapes(shapes, (x, y) => [x * side * shoulderScale, getFigureY(build, y)]);
+}
+
+function drawArms(
   appearance: Appearance,
+  look: Look,
   sleeve: Sleeve,
   pose: Pose,
-  side: number,
-  item: HeldItem | undefined,
-): { back: Shape[]; front: Shape[] } {
+  direction: number,
+): Arm[] {
   const { build, skin } = appearance;
-  const [shoulderScale] = build.widths;
-  const arm = drawArm(skin, sleeve, item?.grip ?? 'open');
-  const fitToBuild = (shapes: Shape[]): Shape[] =>
-    transformShapes(shapes, (x, y) => [x * side * shoulderScale, getFigureY(build, y)]);
-  return {
-    back: fitToBuild(
-      rotateShapes(arm.upper, item ? 0 : ARM_SWING_DEGREES[pose], SHOULDER_X, SHOULDER_Y),
-    ),
-    front: fitToBuild([...arm.forearm, ...(item?.draw(appearance) ?? []), ...arm.fist]),
-  };
+  const heldItems = listHeldItems(look);
+  const stance = getStance(look, build, sleeve, heldItems.length > 0);
+  return [direction, -direction].map((side, index) => {
+    const item = heldItems.at(index);
+    const freeGesture = pose === 'stand' ? stance[index] : 'hanging';
+    const arm = drawArm(skin, sleeve, item?.gesture ?? freeGesture);
+    const swingDegrees = item ? 0 : ARM_SWING_DEGREES[pose];
+    const fitLayer = (shapes: Shape[]): Shape[] =>
+      fitToShoulders(rotateShapes(shapes, swingDegrees, SHOULDER_X, SHOULDER_Y), build, side);
+    return {
+      back: fitLayer(arm.back),
+      forearm: fitLayer(arm.forearm),
+      hand: fitLayer([...(item?.draw(appearance) ?? []), ...arm.hand]),
+    };
+  });
 }
 
 /** `direction` is 1 to face right and -1 to face left. It never mirrors the clothes. */
@@ -43,23 +53,21 @@ export function drawBody(
 ): Shape[] {
   const { build, skin } = appearance;
   const { torso, sleeve, legwear, footwear } = drawOutfit(appearance, look.outfit);
-  const heldItems = listHeldItems(look);
-  const arms = [direction, -direction].map((side, index) =>
-    drawFittedArm(appearance, sleeve, pose, side, heldItems[index]),
-  );
-  const fitToBuild = (shapes: Shape[]): Shape[] =>
-    transformShapes(shapes, (x, y) => [x * getWidthScale(build, y), getFigureY(build, y)]);
+  const arms = drawArms(appearance, look, sleeve, pose, direction);
+  const back = [
+    ...drawBackpackBag(appearance, look),
+    ...(build.age === 'elder' ? [fillPath(sleeve.tone.base, STOOPED_BACK)] : []),
+  ];
+  const trunk = [
+    ...drawLegs(skin, legwear, footwear, pose, direction),
+    ...torso,
+    ...drawWornAccessories(appearance, look),
+  ];
   return [
-    ...transformShapes(drawBackpackBag(appearance, look), (x, y) => [
-      x * direction * build.widths[0],
-      getFigureY(build, y),
-    ]),
+    ...fitToShoulders(back, build, direction),
     ...arms.flatMap(arm => arm.back),
-    ...fitToBuild([
-      ...drawLegs(skin, legwear, footwear, pose, direction),
-      ...torso,
-      ...drawWornAccessories(appearance, look),
-    ]),
-    ...arms.flatMap(arm => arm.front),
+    ...transformShapes(trunk, (x, y) => [x * getWidthScale(build, y), getFigureY(build, y)]),
+    ...arms.flatMap(arm => arm.forearm),
+    ...arms.flatMap(arm => arm.hand),
   ];
 }

@@ -3,12 +3,13 @@
  * below, and are then stretched to each build.
  */
 import type { BodyType, Look } from '../../../data/types/look';
+import { clampValue } from '../../../game/strokes/geometry';
 
 const NECK_Y = 80;
 const CHEST_Y = 100;
 const WAIST_Y = 128;
 export const HIP_Y = 150;
-export const GROUND_Y = 236;
+const GROUND_Y = 236;
 
 export interface Build {
   age: 'child' | 'young' | 'adult' | 'elder';
@@ -84,7 +85,7 @@ const BUILDS: Record<BodyType, Build> = {
     torsoScale: 0.86,
     legScale: 0.8,
     headScale: 1.03,
-    headRise: 21.5,
+    headRise: 24.5,
   },
   'older-man': {
     age: 'elder',
@@ -93,7 +94,7 @@ const BUILDS: Record<BodyType, Build> = {
     torsoScale: 0.95,
     legScale: 0.88,
     headScale: 1.05,
-    headRise: 22.5,
+    headRise: 25.8,
   },
 };
 
@@ -111,9 +112,13 @@ export function getBuild(look: Look): Build {
   return look.isAndrogynous ? ANDROGYNOUS_BUILD : BUILDS[look.body];
 }
 
+export function isMan({ gender, age }: Build): boolean {
+  return gender === 'male' && age !== 'child';
+}
+
 /** Returns how far `value` is from `start` to `end`, clamped to 0–1. */
 export function getProgress(value: number, start: number, end: number): number {
-  return Math.min(1, Math.max(0, (value - start) / (end - start)));
+  return clampValue((value - start) / (end - start), 0, 1);
 }
 
 export function getWidthScale({ widths }: Build, templateY: number): number {

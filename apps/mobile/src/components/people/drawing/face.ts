@@ -1,13 +1,14 @@
-/** The head and its features. The origin is the centre of the head, which is 43 wide and 49 tall. */
+/** The head and its features. The origin is the centre of the head, which is 43 wide and 50 tall. */
 import type { Expression, Look } from '../../../data/types/look';
 import type { Appearance } from './appearance';
-import { INK, WHITE, type SkinTone } from './palette';
+import { isMan } from './builds';
+import { drawEyes } from './eyes';
+import { WHITE, type SkinTone } from './palette';
 import {
   drawPair,
   fillEllipse,
   fillPath,
   fillSymmetric,
-  rotateShapes,
   strokePath,
   translateShapes,
   type Shape,
@@ -15,95 +16,48 @@ import {
 
 type Face = Look['face'];
 
-const EYE_X = 9;
-const EYE_Y = 4.5;
-const LINE_WIDTH = 1.3;
+const LIP_WIDTH = 1.3;
 const WRINKLE_WIDTH = 0.8;
-const WATER_COLOR = '#8FCDEB';
+const MOUSTACHE_CLEARANCE = 1.4;
+const SWEAT_COLOR = '#8FCDEB';
 const TONGUE_COLOR = '#EE8A80';
 
-const JAW_WIDTHS: Record<Face, number> = {
-  round: 14,
-  gentle: 11,
-  bright: 10.5,
-  sharp: 8,
-  sleepy: 13,
-  freckled: 12,
+const JAW_OUTLINES: Record<Face, [soft: string, angular: string]> = {
+  round: ['22,14 10.6,24.2', '22,17 11.6,25.4'],
+  gentle: ['21.4,13 12,22.6 2,24.8', '21,16 12,24 3,25.8'],
+  bright: ['21.6,13 11,22.4 1.6,24.6', '21,15.6 11,23.6 3,25.8'],
+  sharp: ['21,12 10,22 1.4,25.6', '21,12 18,18 8,25.4 2.6,26.4'],
+  sleepy: ['21.4,14.6 9,24.6', '21,13 19.6,21 8,26'],
+  freckled: ['21.8,13.4 8.6,24.4', '21,17 9,25.6'],
 };
 
-const BROW_OUTLINES: Record<Expression, string> = {
-  neutral: '5.8,-3.2! 9.2,-4.8 12.8,-3!',
-  happy: '5.8,-3.8! 9.2,-6 12.8,-3.6!',
-  surprised: '5.8,-5.4! 9.2,-8.2 12.8,-5!',
-  worried: '5,-5.6! 8,-3 12.8,-2.8!',
-  sad: '5,-4.2! 9,-1.8 13.2,-1!',
-  stern: '4.6,-1.2! 9,-3 13.2,-4.6!',
+const SMILE_OUTLINES: Record<Face, string> = {
+  round: '-3.8,15! 0,18.4 3.8,15!',
+  gentle: '-3.4,15.4! 0,17.8 3.4,15.4!',
+  bright: '-5,14.6! 0,19.4 5,14.6!',
+  sharp: '-3.8,15.8! 0,17.6 3.8,15.6!',
+  sleepy: '-3,15.8! 0,17.8 3,15.8!',
+  freckled: '-3.8,15.6! 1,18.6 4.6,14.6!',
 };
 
-/** The eye on the right of the picture, centred on the origin. */
-const OPEN_EYES: Record<Face, Shape[]> = {
-  round: [fillEllipse(INK, 0, 0, 2.7, 3.1), fillEllipse(WHITE.base, -0.7, -1.1, 0.9)],
-  gentle: [
-    fillEllipse(INK, 0, 0.4, 2.2, 2.4),
-    strokePath(INK, LINE_WIDTH, '-2.8,-1! 0.4,-3 3.8,0.2!'),
-    fillEllipse(WHITE.base, -0.6, -0.3, 0.65),
-  ],
-  bright: [
-    fillEllipse(WHITE.base, 0.3, 0, 3.9, 3.7),
-    fillEllipse(INK, -0.1, 0, 2.9, 3.6),
-    strokePath(INK, LINE_WIDTH, '-3.2,-1.8! -1.6,-3.8 2.4,-3.8 4.2,-1!'),
-    fillEllipse(WHITE.base, -1, -1.3, 1.1),
-    fillEllipse(WHITE.base, 1, 1.6, 0.55),
-  ],
-  sharp: [
-    fillPath(WHITE.base, '-3.6,0.4! -1,-2.2 4.4,-1.8! 3.4,2.4 -2,2.4'),
-    fillEllipse(INK, 0, 0.2, 2.1),
-    strokePath(INK, LINE_WIDTH, '-3.6,0! -1,-2 4.6,-2!'),
-  ],
-  sleepy: [
-    fillSymmetric(INK, '2.5,0! 2.3,2.9'),
-    strokePath(INK, LINE_WIDTH, '-3.4,0! 0,-0.6 3.8,0.3!'),
-  ],
-  freckled: [fillEllipse(INK, 0, 0, 2.1, 3.1), fillEllipse(WHITE.base, -0.5, -1.2, 0.75)],
-};
+const WRINKLE_OUTLINES = [
+  '6,12.6! 8,14.4 7.8,17.4!',
+  '14.8,5.2! 16.8,5!',
+  '14.2,7! 16,8!',
+  '6.8,9! 9,9.9 11.2,9!',
+  '0,-9.4! 3,-9.4 6,-8.8!',
+  '0,-12! 2,-12 4,-11.7!',
+];
+const FRECKLE_POSITIONS = [
+  [8.6, 10.6],
+  [11.2, 12.4],
+  [13.4, 10.4],
+];
 
-const EXPRESSION_EYES: Partial<Record<Expression, Shape[]>> = {
-  happy: [strokePath(INK, 1.7, '-3.2,1! -1.6,-1.8 1.6,-1.8 3.2,1!')],
-  surprised: [
-    fillEllipse(WHITE.base, 0, -0.2, 3.9, 4.3),
-    fillEllipse(INK, -0.2, -0.1, 2.2, 2.6),
-    strokePath(INK, LINE_WIDTH, '-3.4,-2.2! -1.8,-4.5 1.8,-4.5 3.6,-1.8!'),
-  ],
-  sad: [
-    fillPath(INK, '-2.5,-1.4! 2.5,0! 2.4,3.4 -2.8,3.4'),
-    strokePath(INK, LINE_WIDTH, '-2.8,-1.5! 0,-1.2 3.8,0.6!'),
-    fillEllipse(WHITE.base, -0.6, 1.4, 0.8),
-  ],
-  stern: [
-    fillPath(INK, '-2.4,-0.2! 2.4,-1.6! 2.7,2.9 -2.3,2.9'),
-    strokePath(INK, LINE_WIDTH, '-3.4,0! 3.8,-1.9!'),
-  ],
-};
-
-function drawEyes({ build }: Appearance, face: Face, expression: Expression): Shape[] {
-  const eye = EXPRESSION_EYES[expression] ?? OPEN_EYES[face];
-  const lashes =
-    build.gender === 'female' ? [fillPath(INK, '1.6,-1.6! 3.6,-1.2 5.6,-2.8! 4.8,0.2 2,0.4!')] : [];
-  return drawPair(...translateShapes([...lashes, ...eye], EYE_X, EYE_Y));
-}
-
-function drawDroplet(x: number, y: number): Shape[] {
-  return translateShapes(
-    rotateShapes([fillSymmetric(WATER_COLOR, '0,-3.4! 2.4,0.6 1.4,2.6')], -8, 0, 0),
-    x,
-    y,
-  );
-}
-
-function drawMouth({ line }: SkinTone, expression: Expression): Shape[] {
+function drawMouth({ line }: SkinTone, face: Face, expression: Expression): Shape[] {
   switch (expression) {
     case 'neutral':
-      return [strokePath(line, LINE_WIDTH, '-3.8,15! 0,18.2 3.8,15!')];
+      return [strokePath(line, LIP_WIDTH, SMILE_OUTLINES[face])];
     case 'happy':
       return [
         fillSymmetric(line, '0,14.4! 5.4,13.8! 4.4,20.8'),
@@ -111,73 +65,53 @@ function drawMouth({ line }: SkinTone, expression: Expression): Shape[] {
         fillEllipse(TONGUE_COLOR, 0, 19.2, 2.5, 1.3),
       ];
     case 'surprised':
-      return [fillEllipse(line, 0, 17.2, 2.5, 3.2), fillEllipse(TONGUE_COLOR, 0, 18.8, 1.6, 1.1)];
+      return [fillEllipse(line, 0, 17.2, 2.5, 3), fillEllipse(TONGUE_COLOR, 0, 18.6, 1.6, 1.1)];
     case 'worried':
       return [
-        strokePath(line, LINE_WIDTH, '-3.8,17! -1.8,15.2 1,17.6 3.6,16.2!'),
-        ...drawDroplet(16.4, 0),
+        strokePath(line, LIP_WIDTH, '-3.6,17! -1.6,15.6 1,17.2 3.4,16.4!'),
+        fillPath(SWEAT_COLOR, '17,-5! 19.6,-0.6 18.4,1.4 15.6,1.4 14.6,-0.6'),
       ];
     case 'sad':
-      return [
-        strokePath(line, LINE_WIDTH, '-3.4,17.8! 0,14.6 3.4,17.8!'),
-        ...drawDroplet(-11, 11.4),
-      ];
+      return [strokePath(line, LIP_WIDTH, '-3.2,17.6! 0,15 3.2,17.6!')];
     case 'stern':
-      return [strokePath(line, LINE_WIDTH, '-4,16.9! 0,15.7 4,16.9!')];
+      return [strokePath(line, LIP_WIDTH, '-4,16.8! 0,16 4,16.8!')];
   }
 }
 
-function drawAgeLines({ build, skin }: Appearance): Shape[] {
-  const outlines = {
-    child: [],
-    young: [],
-    adult: build.gender === 'male' ? ['7,9.2! 9,9.9 11.2,9.2!'] : [],
-    elder: [
-      '5,11.6! 8,14 7.8,18!',
-      '14.4,5! 16.6,4.6!',
-      '14,7! 16,8!',
-      '6.6,8.8! 9,10 11.6,8.8!',
-      '0,-8.4! 3,-8.4 6,-7.8!',
-      '0,-11! 4,-11 7.5,-10.3!',
-    ],
-  }[build.age];
-  return drawPair(...outlines.map(outline => strokePath(skin.shadow, WRINKLE_WIDTH, outline)));
+function drawComplexion({ build, skin }: Appearance, face: Face): Shape[] {
+  const hasBlush = !isMan(build) || face === 'round' || face === 'bright';
+  return drawPair(
+    ...(hasBlush ? [fillEllipse(skin.blush, 12.4, 11.6, 3.6, 2.3)] : []),
+    ...(face === 'freckled'
+      ? FRECKLE_POSITIONS.map(([x, y]) => fillEllipse(skin.line, x, y, 0.45))
+      : []),
+    ...(build.age === 'elder'
+      ? WRINKLE_OUTLINES.map(outline => strokePath(skin.shadow, WRINKLE_WIDTH, outline))
+      : []),
+  );
 }
 
-function drawCheeks({ build, skin }: Appearance, face: Face): Shape[] {
-  const isGrownMan = build.gender === 'male' && (build.age === 'adult' || build.age === 'elder');
-  const blush = isGrownMan ? [] : [fillEllipse(skin.blush, 12.6, 11.6, 3.7, 2.4)];
-  const frecklePositions =
-    face === 'freckled'
-      ? [
-          [8.4, 10.6],
-          [11.2, 12.2],
-          [13.4, 10.2],
-          [5.6, 9.4],
-        ]
-      : [];
-  return drawPair(...blush, ...frecklePositions.map(([x, y]) => fillEllipse(skin.line, x, y, 0.5)));
-}
-
-export function drawFeatures(appearance: Appearance, face: Face, expression: Expression): Shape[] {
-  const { build, skin, hair } = appearance;
-  const isMan = build.gender === 'male' && build.age !== 'child';
+export function drawFeatures(
+  appearance: Appearance,
+  { face, accessories }: Look,
+  expression: Expression,
+): Shape[] {
+  const { build, skin } = appearance;
+  const mouthOffsetY = accessories.includes('moustache') ? MOUSTACHE_CLEARANCE : 0;
+  const nose = isMan(build) ? '1.2,8.6 3.2,11.2 1,12.4' : '0.9,9.4 2.1,11 0.7,11.9';
   return [
-    ...drawCheeks(appearance, face),
-    ...drawAgeLines(appearance),
-    fillSymmetric(skin.shadow, isMan ? '1.2,8.6 3.2,11.2 1,12.4' : '0.9,9.4 2.1,11 0.7,11.9'),
+    ...drawComplexion(appearance, face),
+    fillSymmetric(skin.shadow, nose),
     ...drawEyes(appearance, face, expression),
-    ...drawPair(strokePath(hair.brow, isMan ? 2.2 : LINE_WIDTH, BROW_OUTLINES[expression])),
-    ...drawMouth(skin, expression),
+    ...translateShapes(drawMouth(skin, face, expression), 0, mouthOffsetY),
   ];
 }
 
 export function drawSkull({ build, skin }: Appearance, face: Face): Shape[] {
-  const hasSquareJaw = build.gender === 'male' && build.age !== 'child';
-  const jaw = `${hasSquareJaw ? '20.6,18.5' : '21.4,15'} ${JAW_WIDTHS[face]},${hasSquareJaw ? 25.4 : 24}`;
+  const [softJaw, angularJaw] = JAW_OUTLINES[face];
   return [
     ...drawPair(fillEllipse(skin.base, 21.8, 6.5, 3.8, 4.8)),
-    fillSymmetric(skin.base, `11,-24.5 21.8,-13 ${jaw}`),
+    fillSymmetric(skin.base, `9.4,-25 21.8,-12 ${isMan(build) ? angularJaw : softJaw}`),
     ...drawPair(fillEllipse(skin.shadow, 22.6, 6.6, 1.5, 2.6)),
   ];
 }

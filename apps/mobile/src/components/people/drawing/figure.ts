@@ -5,7 +5,7 @@ import { drawBody } from './body';
 import { getBuild, getFigureY, getHeadY, getProgress, HIP_Y, type Build } from './builds';
 import { drawHead } from './head';
 import type { Pose } from './legs';
-import { mergeShapes, type Bounds, type SvgPath } from './paths';
+import { getBounds, mergeShapes, type Bounds, type SvgPath } from './paths';
 import { rotateShapes, transformShapes, type Shape } from './shapes';
 
 export type Facing = 'left' | 'right';
@@ -19,10 +19,11 @@ const FIGURE_BOUNDS: Bounds = { left: -60, top: -3, right: 60, bottom: 237 };
 export const FIGURE_ASPECT_RATIO =
   (FIGURE_BOUNDS.right - FIGURE_BOUNDS.left) / (FIGURE_BOUNDS.bottom - FIGURE_BOUNDS.top);
 
-const PORTRAIT_RADIUS = 48;
-const STOOP_DISTANCE = 6;
+const PORTRAIT_SIZE = 94;
+const PORTRAIT_TOP_MARGIN = 6;
+const STOOP_DISTANCE = 8;
 const WALK_LEAN_DISTANCE = 3;
-const HEAD_TILT_DEGREES_PER_LEAN = 0.6;
+const HEAD_TILT_DEGREES_PER_LEAN = 0.5;
 
 /** Returns how far the head is ahead of the hips. */
 function getLean(build: Build, pose: Pose): number {
@@ -67,13 +68,14 @@ export function drawFigure(
 }
 
 export function drawPortrait(look: Look, expression: Expression): Drawing {
-  const build = getBuild(look);
-  const centerX = getLean(build, 'stand');
-  const centerY = getHeadY(build) + 2;
-  return createDrawing(drawShapes(look, expression, 'right', 'stand'), {
-    left: centerX - PORTRAIT_RADIUS,
-    top: centerY - PORTRAIT_RADIUS,
-    right: centerX + PORTRAIT_RADIUS,
-    bottom: centerY + PORTRAIT_RADIUS,
+  const shapes = drawShapes(look, expression, 'right', 'stand');
+  const left = getLean(getBuild(look), 'stand') - PORTRAIT_SIZE / 2;
+  const top =
+    Math.round(Math.min(...shapes.map(shape => getBounds(shape).top))) - PORTRAIT_TOP_MARGIN;
+  return createDrawing(shapes, {
+    left,
+    top,
+    right: left + PORTRAIT_SIZE,
+    bottom: top + PORTRAIT_SIZE,
   });
 }

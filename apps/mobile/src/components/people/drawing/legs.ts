@@ -5,6 +5,7 @@ import {
   drawPair,
   fillPath,
   fillRect,
+  mirrorShapes,
   strokePath,
   transformShapes,
   translateShapes,
@@ -15,7 +16,7 @@ export const POSES = ['stand', 'walk-1', 'walk-2'] as const;
 export type Pose = (typeof POSES)[number];
 
 export interface Legwear {
-  /** `bare` is for a skirt, and `robe` for an ankle-length garment that shortens the stride. */
+  /** `bare` is for a skirt, and `robe` for a long or narrow garment that shortens the stride. */
   cut: 'trousers' | 'shorts' | 'cropped' | 'hakama' | 'socks' | 'bare' | 'robe';
   tone: Tone;
   stripeColor?: string;
@@ -29,15 +30,23 @@ export interface Footwear {
 const LEG_X = 9.6;
 const ANKLE_Y = 222;
 
-/** The offsets of the rear and front foot, for a figure that walks to the right. */
-const FOOT_OFFSETS: Record<Exclude<Pose, 'stand'>, { x: number; lift: number; tilt: number }[]> = {
+interface LegOffsets {
+  footX: number;
+  kneeX: number;
+  lift: number;
+  /** The slope of the sole; a positive value points the toes down. */
+  tilt: number;
+}
+
+/** The rear and the front leg of a figure that walks to the right. */
+const WALK_OFFSETS: Record<Exclude<Pose, 'stand'>, LegOffsets[]> = {
   'walk-1': [
-    { x: -13, lift: 4, tilt: 0.4 },
-    { x: 11, lift: 1, tilt: -0.25 },
+    { footX: -14, kneeX: 3, lift: 4.6, tilt: 0.4 },
+    { footX: 11, kneeX: 3, lift: 1, tilt: -0.25 },
   ],
   'walk-2': [
-    { x: 9, lift: 0, tilt: 0 },
-    { x: -19, lift: 8, tilt: 0.5 },
+    { footX: 0, kneeX: 11, lift: 11, tilt: 0.5 },
+    { footX: -5, kneeX: 0, lift: 0, tilt: 0 },
   ],
 };
 
@@ -68,7 +77,7 @@ function drawFoot(skin: SkinTone, { kind, tone }: Footwear): Shape[] {
         fillPath(skin.base, sandalFoot),
         fillPath(
           LEATHER.base,
-          '-6.6,231.6! 11,231.6! 11,234! 8,234! 8,237! 5,237! 5,234! -1,234! -1,237! -4,237! -4,234! -6.6,234!',
+          '-6.6,231.6! 11,231.6! 11,234! 8,234! 8,236.6! 5,236.6! 5,234! -1,234! -1,236.6! -4,236.6! -4,234! -6.6,234!',
         ),
         thong,
       ];
@@ -81,9 +90,9 @@ function drawLegwear({ cut, tone, stripeColor }: Legwear): Shape[] {
       return [
         fillPath(
           tone.base,
-          '-10,138! 9.4,138! 10.2,156 7.8,190 6.4,223.6! -6,223.6! -7,190 -8.6,163! -10,161!',
+          '-10,138! 9.4,138! 10.2,156 7.8,190 6.4,225! -6,225! -7,190 -8.6,163! -10,161!',
         ),
-        fillPath(tone.shadow, '-9.6,160! -4.6,168 -3,223.6! -6,223.6! -7,190 -8.6,163!'),
+        fillPath(tone.shadow, '-9.6,160! -4.6,168 -3,225! -6,225! -7,190 -8.6,163!'),
         ...(stripeColor ? [strokePath(stripeColor, 1.7, '7.6,154! 5.6,190 4.2,221!')] : []),
       ];
     case 'shorts':
@@ -104,7 +113,7 @@ function drawLegwear({ cut, tone, stripeColor }: Legwear): Shape[] {
       ];
     case 'hakama':
       return [
-        fillPath(tone.base, '-10,140! 10.6,140! 19.6,223! 6,226 -9,224! -10,180!'),
+        fillPath(tone.base, '-10,140! 10.6,140! 19.6,223! 6,226 -10,224!'),
         fillPath(tone.shadow, '4,142! 12,224.4! 8.6,224.8!'),
         fillPath(tone.shadow, '-3,142! 2,225! -1.2,224.8!'),
         fillPath(tone.shadow, '-9.6,142! -6.6,224.3! -9.6,224!'),
@@ -117,14 +126,13 @@ function drawLegwear({ cut, tone, stripeColor }: Legwear): Shape[] {
   }
 }
 
-/** One leg, centred on x = 0, with its toes to the right. */
-function drawLeg(skin: SkinTone, legwear: Legwear, footwear: Footwear): Shape[] {
+/** One leg in `clothing`, centred on x = 0, with its toes to the right. */
+function drawLeg(skin: SkinTone, clothing: Shape[], footwear: Footwear): Shape[] {
   const bareLeg = fillPath(
     skin.base,
-    '-6,170! 7,170! 5.4,192 6,203 3.6,219 4,227! -4,227! -3.6,219 -5.6,203 -5,192',
+    '-5,174! 6,174! 5.4,192 6,203 3.6,219 4,227! -4,227! -3.6,219 -5.6,203 -5,192',
   );
   const foot = drawFoot(skin, footwear);
-  const clothing = drawLegwear(legwear);
   return footwear.kind === 'boots'
     ? [bareLeg, ...clothing, ...foot]
     : [bareLeg, ...foot, ...clothing];
@@ -138,16 +146,22 @@ export function drawLegs(
   pose: Pose,
   direction: number,
 ): Shape[] {
-  const leg = drawLeg(skin, legwear, footwear);
+  const clothing = drawLegwear(legwear);
+  const leg = drawLeg(skin, clothing, footwear);
   if (pose === 'stand') {
     return drawPair(...translateShapes(leg, LEG_X, 0));
   }
-  const strideScale = legwear.cut === 'robe' ? 0.4 : 1;
-  return FOOT_OFFSETS[pose].flatMap((foot, index) =>
-    transformShapes(leg, (x, y) => {
+  const rearLeg = drawLeg(skin, mirrorShapes(clothing), footwear);
+  const strideScale = legwear.cut === 'robe' || legwear.cut === 'hakama' ? 0.4 : 1;
+  return WALK_OFFSETS[pose].flatMap(({ footX, kneeX, lift, tilt }, index) =>
+    transformShapes(index === 0 ? rearLeg : leg, (x, y) => {
       const hipX = index === 0 ? -LEG_X : LEG_X;
-      const swing = getProgress(y, HIP_Y, ANKLE_Y) * strideScale;
-      return [direction * (hipX + x + foot.x * swing), y + (x * foot.tilt - foot.lift) * swing];
+      const progress = getProgress(y, HIP_Y, ANKLE_Y);
+      const offsetX = footX * progress + kneeX * Math.sin(progress * Math.PI);
+      return [
+        direction * (hipX + x + offsetX * strideScale),
+        y + (x * tilt - lift) * progress * strideScale,
+      ];
     }),
   );
 }

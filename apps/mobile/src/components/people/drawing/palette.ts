@@ -17,7 +17,7 @@ export interface HairTone extends Tone {
 }
 
 export interface FabricTone extends Tone {
-  /** Woven patterns, and the backdrop of a portrait. */
+  /** The colour of patterns on the fabric. */
   tint: string;
 }
 
@@ -25,17 +25,17 @@ export const SKIN_PALETTE: Record<Look['skin'], SkinTone> = {
   fair: { base: '#FCE0CB', shadow: '#EFBFA4', blush: '#F9C0B0', line: '#A5503F' },
   light: { base: '#F6CFA9', shadow: '#E4AC84', blush: '#F4B096', line: '#9A4736' },
   tan: { base: '#E2AB7B', shadow: '#C98B5D', blush: '#E0926F', line: '#833828' },
-  brown: { base: '#BA7F55', shadow: '#9C633F', blush: '#BC6C4F', line: '#5E251B' },
-  dark: { base: '#8C5A3C', shadow: '#70432B', blush: '#95503B', line: '#3D1712' },
+  brown: { base: '#C48A5E', shadow: '#A76D46', blush: '#C87858', line: '#5E251B' },
+  dark: { base: '#9A6543', shadow: '#7D4C30', blush: '#A55B43', line: '#3D1712' },
 };
 
 export const HAIR_PALETTE: Record<Look['hairColor'], HairTone> = {
   black: { base: '#38333F', shadow: '#25212B', brow: '#25212B' },
-  brown: { base: '#62412F', shadow: '#472D21', brow: '#3D261C' },
-  chestnut: { base: '#A35A33', shadow: '#7F4125', brow: '#63301A' },
+  brown: { base: '#5C3C2C', shadow: '#42291E', brow: '#3D261C' },
+  chestnut: { base: '#9A4E2B', shadow: '#74361E', brow: '#63301A' },
   blond: { base: '#E9BD62', shadow: '#CB9843', brow: '#A2722E' },
   grey: { base: '#A3A3A9', shadow: '#83838C', brow: '#6C6B74' },
-  white: { base: '#ECE9E5', shadow: '#C8C4C4', brow: '#ABA6A6' },
+  white: { base: '#ECE9E5', shadow: '#C8C4C4', brow: '#999393' },
   pink: { base: '#EE91AE', shadow: '#D06E90', brow: '#AD5373' },
 };
 
@@ -56,6 +56,23 @@ export const OUTFIT_PALETTE: Record<Look['outfitColor'], FabricTone> = {
 };
 
 type OutfitColor = Look['outfitColor'];
+
+/** Mid tones, so that both white hair and black hair stand out in a portrait. */
+export const BACKDROP_COLORS: Record<OutfitColor, string> = {
+  red: '#A9CFCB',
+  orange: '#A8CBD9',
+  yellow: '#A9CBA6',
+  green: '#B7D4AC',
+  teal: '#A3D2C8',
+  blue: '#AECBE8',
+  navy: '#B2BEDD',
+  purple: '#C9B8E0',
+  pink: '#C3B4DC',
+  brown: '#BFC99E',
+  grey: '#B0C6D4',
+  black: '#D6AFAB',
+  white: '#9DBBD8',
+};
 
 /** What is worn with each outfit colour: `accent` for sashes and hats, `bottom` for trousers. */
 export const MATCHING_COLORS: Record<OutfitColor, { accent: OutfitColor; bottom: OutfitColor }> = {

@@ -1,7 +1,7 @@
 /** Glasses and facial hair, relative to the centre of the head. */
 import type { Look } from '../../../../data/types/look';
 import type { Appearance } from '../appearance';
-import { INK, LEATHER, OUTFIT_PALETTE } from '../palette';
+import { INK, OUTFIT_PALETTE } from '../palette';
 import { drawPair, fillPath, fillSymmetric, strokePath, type Shape } from '../shapes';
 import { selectAccessories, type AccessoryTable } from './selection';
 
@@ -26,7 +26,7 @@ const GLASSES: AccessoryTable<Shape[]> = {
     '9,-0.2! 16,-0.2 16,3! 16,9.6 12,9.6! 6.6,9.6! 2.6,9.6 2.6,3! 2.6,-0.2 9,-0.2!',
   ),
   'round-glasses': drawFrames(
-    LEATHER.shadow,
+    INK,
     '15.8,4.8! 15.8,7.5 11.9,11.4 6.5,11.4 2.6,7.5 2.6,2.1 6.5,-1.8 11.9,-1.8 15.8,2.1 15.8,4.8!',
   ),
 };
@@ -38,7 +38,7 @@ export function drawGlasses(look: Look): Shape[] {
 
 export function drawMoustache({ hair }: Appearance, look: Look): Shape[] {
   return look.accessories.includes('moustache')
-    ? drawPair(fillPath(hair.shadow, '0,12.4! 3.6,11 7.4,13 9.6,16.4! 4,16 0,14.4!'))
+    ? drawPair(fillPath(hair.shadow, '0,12.2! 3.6,10.8 7.4,12.4 9.8,15.4! 4,16 0,14.2!'))
     : [];
 }
 

@@ -10,13 +10,14 @@ import {
   fillRect,
   fillSymmetric,
   strokePath,
+  translateShapes,
   type Shape,
 } from '../shapes';
 import { selectAccessories, type AccessoryDrawer, type AccessoryTable } from './selection';
 
 const HATS: AccessoryTable<AccessoryDrawer> = {
   helmet: () => [
-    fillSymmetric(GOLD.base, '15,-35 26.6,-23 26.6,-10!'),
+    fillSymmetric(GOLD.base, '12,-36 26.6,-24 26.6,-10!'),
     fillSymmetric(GOLD.shadow, '0,-14! 16,-14 27,-12! 31,-8 28,-5.4! 15,-9.6 0,-9.6!'),
     fillRect(OUTFIT_PALETTE.green.shadow, -1.7, -28.6, 3.4, 10.4),
     fillRect(OUTFIT_PALETTE.green.shadow, -5.2, -25.1, 10.4, 3.4),
@@ -34,13 +35,13 @@ const HATS: AccessoryTable<AccessoryDrawer> = {
     fillSymmetric(trim.base, '0,-23.6! 13,-23.6 22.8,-23! 23.9,-18! 13,-18.4 0,-18.4!'),
   ],
   cap: ({ accent }) => [
-    fillSymmetric(accent.base, '15,-33 26,-22 25.6,-6! 14,-12 0,-12!'),
+    fillSymmetric(accent.base, '12.6,-33.6 26,-22 25.6,-6! 14,-12 0,-12!'),
     fillEllipse(accent.shadow, 0, -33, 2.8, 1.8),
     fillPath(accent.shadow, '-21,-8! -10,-17 16,-17.6 30,-12 36,-6! 26,-5 10,-10 -8,-10'),
     fillEllipse(WHITE.base, 2.6, -23, 3.8),
   ],
   beanie: ({ accent }) => [
-    fillEllipse(accent.tint, 0, -37.6, 5.6),
+    fillEllipse(accent.shadow, 0, -37.6, 5.6),
     fillSymmetric(accent.base, '14,-35 25,-25 25.6,-12!'),
     fillSymmetric(accent.shadow, '0,-19! 15,-19 26.4,-15! 27.6,-9 26,-4! 15,-9.4 0,-9.4!'),
     ...drawPair(
@@ -50,7 +51,7 @@ const HATS: AccessoryTable<AccessoryDrawer> = {
   ],
   headscarf: ({ accent }) => [
     fillPath(accent.shadow, '-23,-7! -31,-14 -37,-9! -32,-4 -27,-5! -33,0 -32,8! -25,4'),
-    fillSymmetric(accent.base, '15,-31.6 27,-19 25.4,-2! 16,-12 0,-12!'),
+    fillSymmetric(accent.base, '13,-32 27,-19 25.4,-2! 16,-12 0,-12!'),
     ...drawPair(
       ...[
         [0, -26],
@@ -63,11 +64,25 @@ const HATS: AccessoryTable<AccessoryDrawer> = {
   ],
 };
 
+/** The twists of a headband follow the parabola y = x² / HEADBAND_CURVE_DIVISOR. */
+const HEADBAND_CURVE_DIVISOR = 200;
+
 const HAIR_ORNAMENTS: AccessoryTable<AccessoryDrawer> = {
   headband: () => [
-    fillPath(WHITE.shadow, '-23,-11! -27,-21 -34,-21! -33,-13 -27,-10! -34,-7 -35,0! -27,-1'),
-    fillSymmetric(WHITE.base, '0,-17.4! 14,-17.4 23.6,-14! 25,-7! 14,-10 0,-10!'),
-    fillEllipse(RED.base, 1.6, -13.7, 2.8),
+    fillPath(WHITE.base, '-22,-11! -25,-22 -33,-23! -33,-14 -27,-10! -34,-8 -35,-1! -26,-2'),
+    fillSymmetric(WHITE.base, '0,-17! 13,-17 22,-14! 25,-11 23.6,-7.4! 14,-10.4 0,-10.4!'),
+    ...[-21, -14, -7, 0, 7, 14].flatMap(x =>
+      translateShapes(
+        [
+          fillPath(
+            OUTFIT_PALETTE.blue.shadow,
+            '0,-10.4! 1,-15 4.6,-17! 6.8,-17! 3.4,-15 2.2,-10.4!',
+          ),
+        ],
+        x,
+        (x + 3.4) ** 2 / HEADBAND_CURVE_DIVISOR,
+      ),
+    ),
   ],
   hairpin: () => [
     strokePath(GOLD.base, 1.3, '17,-9! 32,-18!'),
@@ -76,7 +91,10 @@ const HAIR_ORNAMENTS: AccessoryTable<AccessoryDrawer> = {
     fillEllipse(GOLD.base, 21, -10.6, 1.9),
   ],
   headphones: ({ accent }) => [
-    fillSymmetric(accent.shadow, '0,-32! 17,-32 28,-17 27,2! 23.6,2! 24.6,-16 15,-28 0,-28!'),
+    fillSymmetric(
+      accent.shadow,
+      '0,-29.4! 12,-29.4 26,-15 26,2! 22,2! 21.6,-13 9.6,-24.6 0,-24.6!',
+    ),
     ...drawPair(
       fillEllipse(accent.base, 25.6, 5.6, 5, 7.6),
       fillEllipse(CHARCOAL.shadow, 22, 5.6, 2.8, 8.6),

@@ -1,7 +1,7 @@
-/** Things held in the hand on the right of the template body: at (31, 152) low, (12, 117) at the chest. */
+/** Things held in the hand on the right of the template body: at (31, 152), or (12, 117) when raised. */
 import type { Look } from '../../../../data/types/look';
-import type { Grip } from '../arms';
-import { CHARCOAL, GOLD, INK, LEATHER, RED, STRAW, WHITE } from '../palette';
+import type { Gesture } from '../arms';
+import { CHARCOAL, GOLD, INK, LEATHER, OUTFIT_PALETTE, RED, STRAW, WHITE } from '../palette';
 import {
   fillEllipse,
   fillPath,
@@ -15,7 +15,7 @@ import {
 import { selectAccessories, type AccessoryDrawer, type AccessoryTable } from './selection';
 
 export interface HeldItem {
-  grip: Grip;
+  gesture: Gesture;
   draw: AccessoryDrawer;
 }
 
@@ -38,7 +38,7 @@ function drawFan(): Shape[] {
 
 const HELD_ITEMS: AccessoryTable<HeldItem> = {
   brush: {
-    grip: 'chest',
+    gesture: 'chest',
     draw: () =>
       moveToChest(
         [
@@ -50,22 +50,24 @@ const HELD_ITEMS: AccessoryTable<HeldItem> = {
         30,
       ),
   },
-  fan: { grip: 'chest', draw: () => moveToChest(drawFan(), 22) },
+  fan: { gesture: 'chest', draw: () => moveToChest(drawFan(), 22) },
   book: {
-    grip: 'chest',
-    draw: ({ accent }) =>
-      moveToChest(
+    gesture: 'chest',
+    draw: ({ cloth, accent }) => {
+      const cover = cloth === RED || accent === RED ? OUTFIT_PALETTE.teal : RED;
+      return moveToChest(
         [
           fillRect(WHITE.base, -15, -20.4, 18.6, 4),
-          fillRect(accent.base, -16, -18.4, 21, 26),
-          fillRect(accent.shadow, -17, -20.4, 3.6, 28),
+          fillRect(cover.base, -16, -18.4, 21, 26),
+          fillRect(cover.shadow, -17, -20.4, 3.6, 28),
           fillRect(WHITE.base, -10, -14, 11, 5),
         ],
         -8,
-      ),
+      );
+    },
   },
   broom: {
-    grip: 'low',
+    gesture: 'gripping',
     draw: () =>
       translateShapes(
         rotateShapes(
@@ -77,7 +79,7 @@ const HELD_ITEMS: AccessoryTable<HeldItem> = {
             ),
             fillSymmetric(RED.shadow, '5,47! 6,50.6!'),
           ],
-          -7,
+          -5,
           0,
           0,
         ),
@@ -86,7 +88,7 @@ const HELD_ITEMS: AccessoryTable<HeldItem> = {
       ),
   },
   umbrella: {
-    grip: 'low',
+    gesture: 'gripping',
     draw: ({ accent }) => [
       strokePath(CHARCOAL.base, 1.7, '32,156! 32,235!'),
       strokePath(LEATHER.base, 2.8, '32,162! 32,145! 32,139 41,139 41,146!'),
@@ -102,7 +104,7 @@ const HELD_ITEMS: AccessoryTable<HeldItem> = {
     ],
   },
   cane: {
-    grip: 'low',
+    gesture: 'gripping',
     draw: () => [
       strokePath(LEATHER.shadow, 2.8, '24,157! 24,151 38,150 38.6,160! 39.6,234.6!'),
       fillRect(GOLD.base, 37, 163, 3.4, 2.6),

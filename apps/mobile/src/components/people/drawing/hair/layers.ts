@@ -5,7 +5,7 @@ import type { Shape } from '../shapes';
 export interface Hair {
   /** Drawn behind the body. */
   back: Shape[];
-  /** Drawn over the face. */
+  /** Drawn over the face. The first shape is the fringe, which shades the forehead. */
   front: Shape[];
 }
 

@@ -1,5 +1,5 @@
 /** Hair styles that are long, loose or tied up. */
-import { GOLD, RED, WHITE, type Tone } from '../palette';
+import { GOLD, RED, type Tone } from '../palette';
 import { drawPair, fillEllipse, fillPath, fillSymmetric, type Shape } from '../shapes';
 import type { HairDrawer } from './layers';
 
@@ -7,7 +7,7 @@ function drawSweptFringe({ base, shadow }: Tone): Shape[] {
   return [
     fillPath(
       base,
-      '-19.6,13! -23,6 -27,-13 -16,-29.6 16,-29.6 27,-13 23,6 19.6,13! 20,-2 15,-9 9.6,-16.6! 4,-8.6 -10,-6.4 -18.6,-4.6! -20.4,3',
+      '-19.6,13! -23,6 -27.6,-13 -13,-30.6 13,-30.6 27.6,-13 23,6 19.6,13! 20,-2 15,-9 9.6,-16.6! 4,-8.6 -10,-6.4 -18.6,-4.6! -20.4,3',
     ),
     fillPath(shadow, '9.6,-16.6! 10,-23 7,-28! 12.6,-23'),
     fillPath(shadow, '5,-21! -3,-12.6 -17,-11! -5,-15'),
@@ -16,7 +16,7 @@ function drawSweptFringe({ base, shadow }: Tone): Shape[] {
 
 function drawCenterParting({ base, shadow }: Tone): Shape[] {
   return [
-    fillSymmetric(base, '0,-28.4! 15,-30 27.4,-15 25,1 20.4,7! 19.6,-4 7,-9 0,-18!'),
+    fillSymmetric(base, '0,-28.6! 13,-30 27.4,-15 25,1 20.4,7! 19.6,-4 7,-9 0,-18!'),
     ...drawPair(fillPath(shadow, '3,-23! 11,-14 22,-9! 13,-17.6')),
   ];
 }
@@ -35,7 +35,7 @@ export const LONG_STYLES = {
     front: [
       fillSymmetric(
         base,
-        '0,-29.6! 17,-29.6 27,-15 29.6,12 26,24 16,25! 20.4,16 19.6,1 17,-7! 9,-8 0,-8!',
+        '0,-31! 13,-31 26.6,-16 30,12 26,24 16,25! 20.4,16 19.6,1 17,-7! 9,-8 0,-8!',
       ),
       fillPath(shadow, '17,-7! 16.6,-15 13,-22! 21,-14 24.6,8 21,20! 21.6,6'),
       fillPath(shadow, '-17,-7! -17,-14 -14,-20! -19.6,-14 -19,-1!'),
@@ -43,22 +43,25 @@ export const LONG_STYLES = {
     ],
   }),
   long: ({ base, shadow }) => ({
-    back: [fillSymmetric(shadow, '24,-8! 28,20 28,46 20,52!')],
+    back: [fillSymmetric(shadow, '24,-8! 28,20 26,40 20,44!')],
     front: [
       fillPath(
         base,
-        '-17,57! -26,52 -29,32 -27.4,8 -27.4,-16 -15,-30 16,-30 27.4,-16 27.4,8 29,32 26,52 17,57! 15,42 20,22 20.4,4 18,-5! 4,-7 -6,-17.6! -10,-9 -19,-5 -20.6,6 -20,22 -15,42',
+        '-19,48! -28,43 -29,28 -27.4,8 -27,-15 -12.6,-31 12.6,-31 27,-15 27.4,8 29,28 28,43 19,48! 17,38 20.6,22 20.4,4 18,-5! 4,-7 -6,-17.6! -10,-9 -19,-5 -20.6,6 -20.6,22 -17,38',
       ),
-      ...drawPair(fillPath(shadow, '23,6! 25,28 21,49! 22,28')),
+      ...drawPair(fillPath(shadow, '23,6! 25,26 22,43! 22,28')),
       fillPath(shadow, '-6,-17.6! -7,-23 -4.6,-28! -4.6,-22'),
       fillPath(shadow, '0,-22! 8,-13.6 20,-10.6! 10,-16'),
     ],
   }),
   ponytail: tone => ({
     back: [
-      fillPath(tone.shadow, '13,-25! 20,-37 35,-33 40,-15 35,6 38,20 32,32! 31,24 23,16 23,-10'),
-      fillPath(tone.base, '17,-27! 23,-35 35,-31 38,-15 33,4 34,18! 29,6 32,-14 28,-26'),
-      fillEllipse(RED.base, 18.6, -24.6, 4.6),
+      fillPath(
+        tone.shadow,
+        '-13,-25! -20,-37 -34,-33 -39,-15 -34,6 -37,20 -31,32! -30,24 -22,16 -22,-10',
+      ),
+      fillPath(tone.base, '-17,-27! -23,-35 -34,-31 -37,-15 -32,4 -33,18! -28,6 -31,-14 -27,-26'),
+      fillEllipse(RED.base, -18, -24.4, 4.6),
     ],
     front: drawSweptFringe(tone),
   }),
@@ -71,13 +74,13 @@ export const LONG_STYLES = {
     front: [
       fillSymmetric(
         base,
-        '0,-28.4! 16,-30 27,-14 23.4,4 19.8,11! 19.6,-2 15.6,-11! 14.4,-7! 8,-7.6! 6.6,-12! 5,-7.6! 0,-7.4!',
+        '0,-29! 14,-30.6 27,-14 23.4,4 19.8,11! 19.6,-2 15.6,-11! 14.4,-7! 8,-7.6! 6.6,-12! 5,-7.6! 0,-7.4!',
       ),
       fillSymmetric(shadow, '0,-28.4! 1.4,-23 0,-17!'),
     ],
   }),
   braid: tone => ({
-    back: [fillSymmetric(tone.shadow, '23,-8! 25,16 14,24!')],
+    back: [fillPath(tone.shadow, '23,-8! 27,12 22,22! 4,24!')],
     front: [
       ...drawSweptFringe(tone),
       fillPath(tone.base, '18,49! 23,56 18,64! 13,56'),
@@ -101,8 +104,8 @@ export const LONG_STYLES = {
   }),
   topknot: ({ base, shadow }) => ({
     back: [
-      fillSymmetric(base, '0,-42! 7,-41.6 6.6,-35 3,-32! 3.4,-25!'),
-      fillSymmetric(WHITE.shadow, '3.8,-32.4! 3.8,-26!'),
+      fillSymmetric(base, '0,-41! 5,-41 8.6,-35 4,-29.6! 4,-25!'),
+      fillSymmetric(RED.base, '4.8,-30.6! 4.8,-26!'),
     ],
     front: [
       fillSymmetric(

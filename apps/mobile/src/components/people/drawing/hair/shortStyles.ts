@@ -2,21 +2,17 @@
 import { drawPair, fillEllipse, fillPath, fillSymmetric, strokePath, type Shape } from '../shapes';
 import type { HairDrawer } from './layers';
 
-function drawNape(color: string): Shape[] {
-  return [fillSymmetric(color, '23,-8! 23,12 15,21!')];
-}
-
 function drawCurls(color: string, curls: number[][]): Shape[] {
   return drawPair(...curls.map(([x, y, radius]) => fillEllipse(color, x, y, radius)));
 }
 
 export const SHORT_STYLES = {
   short: ({ base, shadow }) => ({
-    back: drawNape(shadow),
+    back: [],
     front: [
       fillPath(
         base,
-        '-20.4,7! -24,0! -27,-16 -17,-28.6 -3,-29.4! -2,-33! 3,-29.6! 8,-32! 8.6,-28.8! 20,-27 26.6,-14 24,0! 20.4,7! 19,-3 15.6,-11! 14,-8 10.6,-6.8! 11,-10 9.6,-13.4! 5,-8 -1.4,-7! 1,-10 1,-13! -5,-8 -12,-7.4! -10.4,-9.6 -10,-12.4! -15,-9 -18,-7! -19.6,-1',
+        '-20.4,7! -24,0! -27.6,-14 -17,-29 -3,-30.6! -2,-33 -4,-35! 2,-34.6 3.6,-30.6! 7,-33 10.6,-32.6! 8.6,-29.6! 20,-26 27,-13 24,0! 20.4,7! 19,-3 15.6,-11! 14,-8 10.6,-6.8! 11,-10 9.6,-13.4! 5,-8 -1.4,-7! 1,-10 1,-13! -5,-8 -12,-7.4! -10.4,-9.6 -10,-12.4! -15,-9 -18,-7! -19.6,-1',
       ),
       fillPath(shadow, '9.6,-13.4! 10,-19 6,-24! 12,-20.6 11.6,-15'),
       fillPath(shadow, '1,-13! 3,-18 1,-23! 5.4,-18'),
@@ -24,18 +20,18 @@ export const SHORT_STYLES = {
     ],
   }),
   'side-part': ({ base, shadow }) => ({
-    back: drawNape(shadow),
+    back: [],
     front: [
       fillPath(
         base,
-        '-20.4,7! -23.6,0! -27,-15 -21,-28 -4,-33 8,-30.6 12,-26.4! 21,-26 26,-13 23.6,0! 20.4,7! 19.4,-2 18,-11 12,-17! 4,-10 -10,-9 -17.6,-9.6! -19.6,-2',
+        '-20.4,7! -23.6,0! -27,-15 -20,-27 -5,-33 7,-31 12,-27! 21,-25 26,-13 23.6,0! 20.4,7! 19.4,-2 18,-11 12,-17! 4,-10 -10,-9 -17.6,-9.6! -19.6,-2',
       ),
-      fillPath(shadow, '12,-17! 13.4,-22 12,-26.4! 21,-26 26,-13 23.6,0! 20.4,7! 19.4,-2 18,-11'),
+      fillPath(shadow, '12,-17! 13.4,-22 12,-27! 21,-25 26,-13 23.6,0! 20.4,7! 19.4,-2 18,-11'),
       fillPath(shadow, '8,-22! -3,-15 -19,-15.6! -4,-18'),
     ],
   }),
   spiky: ({ base, shadow }) => ({
-    back: drawNape(shadow),
+    back: [],
     front: [
       fillPath(
         base,
@@ -51,7 +47,7 @@ export const SHORT_STYLES = {
     front: [
       fillSymmetric(
         base,
-        '0,-26.6! 13,-26.6 23.8,-15 22.4,1! 20.4,5! 19.4,-5 16.4,-8! 16.6,-15 10,-15.6 0,-15!',
+        '0,-27.4! 11,-27.4 24.4,-14 22.4,1! 20.4,5! 19.4,-5 16.4,-8! 16.6,-15 10,-15.6 0,-15!',
       ),
       ...drawPair(fillPath(shadow, '22.2,-11! 23,-5 22.4,1! 20.4,5! 19.4,-5 16.4,-8!')),
     ],
@@ -92,18 +88,18 @@ export const SHORT_STYLES = {
     ],
   }),
   bowl: ({ base, shadow }) => ({
-    back: drawNape(shadow),
+    back: [],
     front: [
-      fillSymmetric(base, '0,-30! 17,-30 27.4,-15 25.6,3.6! 19.6,3.6! 18.4,-6! 9,-7.6 0,-7.6!'),
+      fillSymmetric(base, '0,-31! 14,-31 28,-15 25.6,3.6! 19.6,3.6! 18.4,-6! 9,-7.6 0,-7.6!'),
       fillPath(shadow, '8,-7.4! 8.4,-15 6,-22! 11,-15 10.6,-7.1!'),
       fillPath(shadow, '-12,-7! -12,-14 -9,-20! -10,-13 -9.8,-7.2!'),
       fillPath(shadow, '19.6,3.6! 18.4,-6! 18,-15 15,-22! 23,-13 22.6,3.6!'),
     ],
   }),
   receding: ({ base, shadow }) => ({
-    back: drawNape(shadow),
+    back: [],
     front: drawPair(
-      fillPath(base, '13.6,-21.6! 22,-20 26.6,-9 24.4,1.6! 20.4,7! 19.4,-1 16.4,-7 18,-14'),
+      fillPath(base, '14.6,-19.6! 22,-17 26.6,-7 24.4,1.6! 20.4,7! 19.4,-1 16.4,-7 18,-14'),
       fillPath(shadow, '20,-12! 24,-7 23,0! 21.6,-6'),
     ),
   }),

@@ -1,6 +1,15 @@
 /** Everyday clothes. */
-import { CHARCOAL, GOLD, LEATHER, WHITE } from '../palette';
-import { drawPair, fillEllipse, fillPath, fillRect, fillSymmetric, strokePath } from '../shapes';
+import type { Appearance } from '../appearance';
+import { CHARCOAL, GOLD, LEATHER } from '../palette';
+import {
+  drawPair,
+  fillEllipse,
+  fillPath,
+  fillRect,
+  fillSymmetric,
+  strokePath,
+  type Shape,
+} from '../shapes';
 import {
   drawBodice,
   drawButtons,
@@ -13,15 +22,29 @@ import {
   type OutfitDrawer,
 } from './garments';
 
+/** Children wear stripes, young people Mount Fuji, and everyone else a plain pocket. */
+function drawShirtPrint({ build, cloth, accent, lining }: Appearance): Shape[] {
+  switch (build.age) {
+    case 'child':
+      return [102, 114, 126].map(y => fillRect(lining.base, -19.7, y, 39.4, 5));
+    case 'young':
+      return [
+        fillEllipse(accent.base, 5.6, 102.6, 3.8),
+        fillPath(lining.base, '-12,116! -6,111 -3.4,103.6! 1.4,103.6! 4,111 10,116!'),
+      ];
+    default:
+      return [fillPath(cloth.shadow, '5,100! 13.6,100! 13.6,108! 9.3,110! 5,108!')];
+  }
+}
+
 export const CASUAL_OUTFITS = {
   't-shirt': appearance => {
-    const { cloth, lining, accent, skin } = appearance;
+    const { cloth, accent, skin } = appearance;
     return {
       torso: [
         ...drawBodice(cloth, 147),
         fillSymmetric(cloth.shadow, '7,79.6! 10,81.4! 8,91'),
-        fillEllipse(GOLD.base, 5.6, 102.6, 3.8),
-        fillPath(lining.base, '-12,116! -6,111 -3.4,103.6! 1.4,103.6! 4,111 10,116!'),
+        ...drawShirtPrint(appearance),
         ...drawNeck(skin, 'round'),
       ],
       sleeve: { cut: 'short', tone: cloth },

@@ -1,6 +1,6 @@
 /** What an outfit consists of, and the pieces that several outfits share. */
 import type { Appearance } from '../appearance';
-import type { Sleeve } from '../arms';
+import type { Sleeve } from '../arms/sleeves';
 import type { Footwear, Legwear } from '../legs';
 import type { SkinTone, Tone } from '../palette';
 import { drawPair, fillEllipse, fillPath, fillSymmetric, type Shape } from '../shapes';
@@ -21,7 +21,7 @@ const NECKLINES = {
 export function drawNeck(skin: SkinTone, neckline: keyof typeof NECKLINES): Shape[] {
   return [
     fillSymmetric(skin.base, NECKLINES[neckline]),
-    fillSymmetric(skin.shadow, '5.8,68! 6.1,78! 3.4,82.4'),
+    fillSymmetric(skin.shadow, '5.8,68! 6.2,79! 4,84'),
   ];
 }
 
