@@ -35,7 +35,7 @@ export function drawHead(
   const hair = drawHair(look.hair, appearance.hair, hat.length > 0);
   const fringe = look.hair === 'receding' ? [] : hair.front.slice(0, 1);
   const features = [
-    ...drawFeatures(appearance, look.face, expression),
+    ...drawFeatures(appearance, look, expression),
     ...drawMoustache(appearance, look),
   ];
   return {
