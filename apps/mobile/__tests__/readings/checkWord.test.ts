@@ -8,9 +8,15 @@ const lookUp = parseEdict(`帰る [かえる] /(v5r,vi) to go home/(P)/
 林檎 [りんご] /(n) (uk) apple/
 東京 [とうきょう] /(n) Tokyo/
 東京 [とうけい] /(ok) (n) Tokyo/
+Ｔシャツ [ティーシャツ] /(n) T-shirt/
 パン /(n) bread/`);
 
-function checkEntry(spelling: string, reading: string, partOfSpeech: AuthoredWord['partOfSpeech'], { isUnlisted = false } = {}) {
+function checkEntry(
+  spelling: string,
+  reading: string,
+  partOfSpeech: AuthoredWord['partOfSpeech'],
+  { isUnlisted = false } = {},
+) {
   return checkWord({ spelling, reading, partOfSpeech, isUnlisted }, lookUp);
 }
 
@@ -20,6 +26,7 @@ test.each([
   ['勉強', 'べんきょう', 'noun'],
   ['きれい', 'きれい', 'na-adjective'],
   ['リンゴ', 'リンゴ', 'noun'],
+  ['Tシャツ', 'ティーシャツ', 'noun'],
   ['パン', 'パン', null],
 ] as const)('accepts %s (%s) as %s', (spelling, reading, partOfSpeech) => {
   expect(checkEntry(spelling, reading, partOfSpeech)).toBeNull();
@@ -42,5 +49,7 @@ test('accepts an absent word that is flagged unlisted', () => {
 });
 
 test('rejects the unlisted flag on a word that EDICT has', () => {
-  expect(checkEntry('机', 'つくえ', 'noun', { isUnlisted: true })).toContain('Remove its "unlisted" flag');
+  expect(checkEntry('机', 'つくえ', 'noun', { isUnlisted: true })).toContain(
+    'Remove its "unlisted" flag',
+  );
 });

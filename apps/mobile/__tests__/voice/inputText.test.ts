@@ -6,7 +6,9 @@ function resolveText(authoredText: string) {
 }
 
 test('keeps the kanji spelling when it is read correctly', async () => {
-  expect(await resolveText('母:はは は:わ 花:はな が 好き:すき です 。')).toBe('母は花が好きです。');
+  expect(await resolveText('母:はは は:わ 花:はな が 好き:すき です 。')).toBe(
+    '母は花が好きです。',
+  );
 });
 
 test('respells only the misread token', async () => {
@@ -19,4 +21,8 @@ test('uses katakana when hiragana would merge with the next particle', async () 
 
 test('fails when no respelling is pronounced as authored', async () => {
   await expect(resolveText('フュ')).rejects.toThrow('expected: fyu\n  spoken:   fu yu');
+});
+
+test('rejects a line of punctuation only', async () => {
+  await expect(resolveText('！ ？')).rejects.toThrow('has no kana reading to speak');
 });

@@ -17,8 +17,8 @@ export const AUDIO_SETTINGS = {
   targetRmsDb: -18,
   maxPeakDb: -1.5,
   sampleRateHz: 16_000,
-  lowpassHz: 7200,
+  lowpassHz: 7000,
   /** Average bitrates. Single words model pronunciation and are short, so they get more. */
-  sentenceBitrateKbps: 20,
+  sentenceBitrateKbps: 18,
   wordBitrateKbps: 28,
 } as const;

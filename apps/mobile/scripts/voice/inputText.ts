@@ -1,7 +1,7 @@
 /** Finds a spelling of a sentence that the synthesizer pronounces as authored. */
 import { toKatakana } from 'wanakana';
 import { toHiraganaScript } from '../../src/game/language';
-import { assertPronunciation, findMisreadToken } from './phonemes';
+import { assertPronunciation, findMisreadToken, listExpectedMoras } from './phonemes';
 import type { SpeechToken } from './speechRequest';
 import type { Trace } from './trace';
 
@@ -68,6 +68,9 @@ export async function resolveInputText(
   tokens: SpeechToken[],
   analyzeText: TextAnalyzer,
 ): Promise<string> {
+  if (listExpectedMoras(tokens).length === 0) {
+    throw new Error(`"${joinSpellings(tokens)}" has no kana reading to speak`);
+  }
   let attempt = await evaluateTokens(tokens, analyzeText);
   while (attempt.correctCount < tokens.length) {
     const improved = await respellMisreadToken(attempt, analyzeText);

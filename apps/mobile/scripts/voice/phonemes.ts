@@ -53,17 +53,13 @@ export function findMisreadToken(tokens: readonly SpeechToken[], trace: Trace): 
 
 /** Throws, with both mora sequences, unless `trace` pronounces `tokens` as authored. */
 export function assertPronunciation(tokens: readonly SpeechToken[], trace: Trace): void {
-  const expected = listExpectedMoras(tokens);
-  if (expected.length === 0) {
-    throw new Error('The reading contains no kana to speak');
-  }
   const tokenIndex = findMisreadToken(tokens, trace);
   if (tokenIndex !== null) {
     const { spelling, pronunciation } = tokens[tokenIndex];
     throw new Error(
       [
         `"${spelling}" is not spoken as "${pronunciation}"`,
-        `  expected: ${expected.join(' ')}`,
+        `  expected: ${listExpectedMoras(tokens).join(' ')}`,
         `  spoken:   ${trace.moras.map(mora => mora.phonemes).join(' ')}`,
       ].join('\n'),
     );

@@ -20,7 +20,8 @@ const NONSTANDARD_READING = /^\/(\(\w+\) )*\((ok|ik)\)/;
 export function parseEdict(text: string): EdictLookup {
   const rowsByKey = new Map<string, (WrittenForm & { senses: string })[]>();
   for (const [, spelling, reading = spelling, senses] of text.matchAll(ENTRY_ROW)) {
-    for (const key of new Set([spelling, reading])) {
+    // EDICT writes Latin letters in full width (Ｔシャツ); the content does not.
+    for (const key of new Set([spelling.normalize('NFKC'), reading])) {
       rowsByKey.set(key, [...(rowsByKey.get(key) ?? []), { spelling, reading, senses }]);
     }
   }
