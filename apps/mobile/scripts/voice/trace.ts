@@ -21,7 +21,7 @@ const SILENCES = ['sil', 'pau'];
 
 export function parseTrace(traceText: string): Trace {
   const moras: SpokenMora[] = [];
-  let consonant: SpokenMora | undefined;
+  let consonant: Pick<SpokenMora, 'phonemes' | 'startSec'> | undefined;
   for (const [, start, end, label] of traceText.matchAll(LABEL_ROW)) {
     const segment = {
       // A devoiced vowel is labelled in upper case.
