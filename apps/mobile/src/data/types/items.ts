@@ -23,8 +23,41 @@ export const PARTS_OF_SPEECH = [
 
 export type PartOfSpeech = (typeof PARTS_OF_SPEECH)[number];
 
+/** The topics that the dictionary filters words by. Other items are tagged with their script or kind. */
+export const WORD_TAGS = [
+  'greetings',
+  'phrases',
+  'questions',
+  'pointing',
+  'people',
+  'family',
+  'body',
+  'health',
+  'feelings',
+  'food',
+  'animals',
+  'nature',
+  'weather',
+  'places',
+  'directions',
+  'travel',
+  'home',
+  'things',
+  'clothes',
+  'shopping',
+  'school',
+  'work',
+  'leisure',
+  'culture',
+  'numbers',
+  'time',
+  'colours',
+  'describing',
+  'actions',
+] as const;
+
 interface ItemBase {
-  /** `kana:あ`, `kanji:日`, `word:<key>` or `grammar:<key>`. Never changes. */
+  /** `kana:あ`, `kanji:日`, `word:食べる` or `grammar:<key>`. Never changes. */
   id: string;
   jp: string;
   reading: string;

@@ -26,6 +26,9 @@ export const CONJUGATION_FORMS = [
 
 export type ConjugationForm = (typeof CONJUGATION_FORMS)[number];
 
+/** Stands for the player's name in `Sentence.en`. In the Japanese it is a `player-name` token. */
+export const PLAYER_NAME_PLACEHOLDER = '{name}';
+
 /** A run of text. `reading` is its furigana, and is null for kana and punctuation. */
 export interface RubySegment {
   text: string;
@@ -45,7 +48,7 @@ export interface Token {
   forms: ConjugationForm[];
   /** Grammar items that explain `forms`, or the pattern that this token is part of. */
   grammarIds: string[];
-  /** Tooltip text of a token without an item, such as a name or a number. */
+  /** Tooltip text of a name or a filler, or a number's digits (its `itemId` is the counter). */
   gloss: string | null;
   /** A row may break before this token; a spaced sentence also puts a gap there. */
   startsPhrase: boolean;

@@ -1,0 +1,60 @@
+/** Fields that words, kanji and grammar points compile alike. */
+import type { Example, JlptLevel } from '../../../src/data/types';
+import { hasPicture } from '../../pictures/pictureLibrary';
+import { NARRATOR_VOICE } from '../../voice/voices';
+import { formatItemIds } from '../checks/taughtChecks';
+import { getTaughtIdsAtIntroduction, type CityContext } from '../context';
+import type { LexiconEntry } from '../lexicon/types';
+import { listChildren } from '../outline/nodes';
+import { reportError, type OutlineNode } from '../outline/parseOutline';
+import {
+  hashTokens,
+  listItemIds,
+  renderSentence,
+  type SentenceContext,
+} from '../sentences/renderSentence';
+import { resolveSentence } from '../sentences/resolveSentence';
+import { listKanji } from '../sentences/splitSentence';
+
+export const JLPT_LEVELS: JlptLevel[] = ['N5', 'N4'];
+
+export interface ItemContext {
+  city: CityContext;
+  defaultLevel: JlptLevel;
+  /** The output table that examples are appended to. */
+  examples: Example[];
+}
+
+export function splitMeanings(text: string): string[] {
+  return text.split(/\s*;\s*/).filter(Boolean);
+}
+
+export function parsePicture(node: OutlineNode, name: string = ''): string | null {
+  if (name !== '' && !hasPicture(name)) {
+    reportError(node, `Unknown picture "${name}". scripts/pictures/searchPictures.ts lists names.`);
+  }
+  return name || null;
+}
+
+export function getCardContext(entry: LexiconEntry, city: CityContext): SentenceContext {
+  return { city, taughtIds: getTaughtIdsAtIntroduction(city, entry.id), voice: NARRATOR_VOICE };
+}
+
+/** Returns the ids of the examples. */
+export function compileExamples(entry: LexiconEntry, { city, examples }: ItemContext): string[] {
+  return listChildren(entry.node, 'example').map(node => {
+    const [japanese, english] = node.fields;
+    const tokens = resolveSentence(node, japanese, city.vocabulary);
+    const usedIds = [...listItemIds(tokens), ...listKanji(japanese).map(kanji => `kanji:${kanji}`)];
+    if (!usedIds.includes(entry.id)) {
+      reportError(node, `The example does not use ${formatItemIds([entry.id])}.`);
+    }
+    const id = `${city.cityId}.${hashTokens(entry.id, tokens)}`;
+    if (examples.some(example => example.id === id)) {
+      reportError(node, 'The item already has this example.');
+    }
+    const sentence = renderSentence(node.source, tokens, english, getCardContext(entry, city));
+    examples.push({ id, ...sentence });
+    return id;
+  });
+}

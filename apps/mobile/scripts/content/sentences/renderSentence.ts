@@ -1,0 +1,116 @@
+/** Derives the display text, furigana, romaji and speech of resolved tokens. */
+import { createHash } from 'node:crypto';
+import type { RubySegment, Sentence, Token } from '../../../src/data/types';
+import {
+  alignFurigana,
+  toPronunciation,
+  toRomaji,
+  type WrittenForm,
+} from '../../../src/game/language';
+import { readKanjiReferences } from '../../strokes/kanjidic';
+import { getClipPath, PAUSE_TOKEN, type SpeechToken } from '../../voice/speechRequest';
+import type { Voice } from '../../voice/voices';
+import type { CityContext, TaughtIds } from '../context';
+import type { SourceLocation } from '../outline/parseOutline';
+import type { ResolvedToken } from './resolvedToken';
+import { listKanji } from './splitSentence';
+
+/** Where a sentence appears, and who says it. */
+export interface SentenceContext {
+  city: CityContext;
+  taughtIds: TaughtIds;
+  voice: Voice;
+}
+
+const HASH_LENGTH = 8;
+
+function listKanjiReadings(kanji: string): string[] {
+  const reference = readKanjiReferences().get(kanji);
+  return reference ? [...reference.onReadings, ...reference.kunReadings] : [];
+}
+
+export function listUntaughtKanji(text: string, taughtIds: TaughtIds): string[] {
+  return [...new Set(listKanji(text))].filter(kanji => !taughtIds.has(`kanji:${kanji}`));
+}
+
+export function splitFurigana({ spelling, reading }: WrittenForm): RubySegment[] {
+  // Also true of a word with a reported error, which may hold kanji.
+  return spelling === reading
+    ? [{ text: spelling, reading: null }]
+    : alignFurigana(spelling, reading, listKanjiReadings);
+}
+
+function getPronunciation({ kind, reading, isParticle }: ResolvedToken): string {
+  const isSilent = kind === 'punctuation' || kind === 'player-name';
+  return isSilent ? '' : toPronunciation(reading, isParticle);
+}
+
+function toSpeechToken(token: ResolvedToken): SpeechToken {
+  const pronunciation = getPronunciation(token);
+  return token.kind === 'player-name'
+    ? PAUSE_TOKEN
+    : { spelling: token.isSpokenFromKana ? pronunciation : token.spelling, pronunciation };
+}
+
+/** Registers a clip to synthesize, and returns its path. */
+export function requestSpeech(
+  source: SourceLocation,
+  tokens: ResolvedToken[],
+  city: CityContext,
+  voice: Voice,
+): string {
+  const request = { directory: city.cityId, voice, tokens: tokens.map(toSpeechToken), source };
+  city.speechRequests.push(request);
+  return getClipPath(request);
+}
+
+export function renderToken(token: ResolvedToken, taughtIds: TaughtIds): Token {
+  const { kind, reading, itemId, forms, grammarIds, gloss, startsPhrase } = token;
+  const showsKanji = listUntaughtKanji(token.spelling, taughtIds).length === 0;
+  const segments = splitFurigana({ spelling: showsKanji ? token.spelling : reading, reading });
+  const romaji = toRomaji(getPronunciation(token));
+  return { kind, segments, reading, romaji, itemId, forms, grammarIds, gloss, startsPhrase };
+}
+
+export function getDisplayText(tokens: Token[]): string {
+  return tokens.flatMap(token => token.segments.map(segment => segment.text)).join('');
+}
+
+/** The characters to write by hand. */
+export function listGlyphs({ tokens }: Sentence): string[] {
+  return Array.from(getDisplayText(tokens.filter(token => token.kind !== 'punctuation')));
+}
+
+export function listItemIds(tokens: ResolvedToken[]): string[] {
+  const ids = tokens.flatMap(token => [...token.numeralIds, token.itemId, ...token.grammarIds]);
+  return [...new Set(ids.filter(id => id !== null))];
+}
+
+/** Depends only on the ordinary spelling, so an id survives moved lines and edited English. */
+export function hashTokens(ownerId: string, tokens: ResolvedToken[]): string {
+  const text = `${ownerId}:${tokens.map(token => token.spelling).join('')}`;
+  return createHash('sha256').update(text).digest('hex').slice(0, HASH_LENGTH);
+}
+
+export function renderSentence(
+  source: SourceLocation,
+  resolvedTokens: ResolvedToken[],
+  english: string,
+  { city, taughtIds, voice }: SentenceContext,
+): Sentence {
+  const tokens = resolvedTokens.map(token => renderToken(token, taughtIds));
+  const joinTokens = (getText: (token: Token) => string): string =>
+    tokens
+      .map(token => (city.isSpaced && token.startsPhrase ? ' ' : '') + getText(token))
+      .join('')
+      .trim();
+  return {
+    jp: joinTokens(token => getDisplayText([token])),
+    furigana: joinTokens(token => token.reading),
+    en: english,
+    audio: requestSpeech(source, resolvedTokens, city, voice),
+    tokens,
+    itemIds: listItemIds(resolvedTokens),
+    isSpaced: city.isSpaced,
+  };
+}

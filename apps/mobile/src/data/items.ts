@@ -1,0 +1,45 @@
+/** Read-only access to the built words, kana, kanji and grammar points. */
+import { createLazy } from '../lib/lazy';
+import { createCityTable, createRecordGetter, createSharedTable } from './contentTables';
+import { listCities } from './story';
+import type { Item, KanaItem, KanjiItem } from './types';
+
+const getCityItems = createCityTable('items');
+const getCityIdsByItemId = createLazy(() => new Map(createSharedTable('cityIdsByItemId')()));
+const getLineIdsByItemId = createLazy(() => new Map(createSharedTable('lineIdsByItemId')()));
+
+export const getExample = createRecordGetter('examples');
+
+/** In teaching order. The first call parses the items of every city. */
+export const listItems = createLazy((): Item[] =>
+  listCities().flatMap(city => Array.from(getCityItems(city.id).values())),
+);
+
+/** Parses no items, so it is cheap enough to filter a save's ids at start-up. */
+export function hasItem(id: string): boolean {
+  return getCityIdsByItemId().has(id);
+}
+
+export function findItem(id: string): Item | undefined {
+  const cityId = getCityIdsByItemId().get(id);
+  return cityId === undefined ? undefined : getCityItems(cityId).get(id);
+}
+
+export function getItem(id: string): Item {
+  const item = findItem(id);
+  if (!item) {
+    throw new RangeError(`The content has no id "${id}" among its items`);
+  }
+  return item;
+}
+
+/** Returns undefined for a character that the story does not teach. */
+export function findGlyphItem(glyph: string): KanaItem | KanjiItem | undefined {
+  const item = findItem(`kana:${glyph}`) ?? findItem(`kanji:${glyph}`);
+  return item?.kind === 'kana' || item?.kind === 'kanji' ? item : undefined;
+}
+
+/** Lists the lines that use a word or grammar point, in story order: the teaching line is first. */
+export function listLineIdsUsingItem(itemId: string): string[] {
+  return getLineIdsByItemId().get(itemId) ?? [];
+}
