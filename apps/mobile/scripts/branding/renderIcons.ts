@@ -2,6 +2,7 @@
 import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
 import sharp from 'sharp';
+import { runScript } from '../system/runScript';
 import { drawLogo, type LogoOptions } from './drawLogo';
 
 interface IconFile extends LogoOptions {
@@ -83,4 +84,4 @@ async function renderIcons(): Promise<void> {
   console.log(`Rendered ${iconFiles.length} icons.`);
 }
 
-renderIcons();
+runScript(renderIcons);

@@ -3,6 +3,7 @@ import { execFileSync } from 'node:child_process';
 import { mkdirSync, readdirSync, readFileSync, rmSync, statSync } from 'node:fs';
 import path from 'node:path';
 import { z } from 'zod';
+import { runScript } from '../system/runScript';
 import { findDevSources } from './findDevSources';
 
 const PLATFORMS = ['android', 'ios'] as const;
@@ -95,10 +96,14 @@ function printSizes(platform: Platform, output: OutputPaths): void {
   );
 }
 
-for (const platform of PLATFORMS) {
-  const output = createOutputDirectory(platform);
-  runMetro(platform, output);
-  assertNoDevSources(output.sourceMap);
-  compileBytecode(output);
-  printSizes(platform, output);
+function buildBundles(): void {
+  for (const platform of PLATFORMS) {
+    const output = createOutputDirectory(platform);
+    runMetro(platform, output);
+    assertNoDevSources(output.sourceMap);
+    compileBytecode(output);
+    printSizes(platform, output);
+  }
 }
+
+runScript(buildBundles);
