@@ -1,4 +1,5 @@
 /** `npm run art [-- CITY | DISTRICT]`: checks the drawings and renders them into assets/scenes. */
+import { runScript } from '../system/runScript';
 import { getCityId, loadDistrictArt, selectDistrictIds } from './pipeline/districts';
 import { planScene } from './pipeline/layout';
 import { listSceneErrors } from './pipeline/validate';
@@ -17,7 +18,4 @@ async function renderDistricts(target: string | undefined): Promise<void> {
   }
 }
 
-renderDistricts(process.argv[2]).catch((error: Error) => {
-  console.error(error.message);
-  process.exitCode = 1;
-});
+runScript(() => renderDistricts(process.argv[2]));

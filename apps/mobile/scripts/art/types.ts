@@ -13,7 +13,7 @@ export interface SpriteArt {
 
 export interface DistrictArt {
   width: number;
-  sky: Scene['sky'];
+  sky: Scene['sky'] & { middleColor: string };
   /** Painted over the sky, `getFarWidth(width)` wide. */
   far: Markup;
   street: Markup;

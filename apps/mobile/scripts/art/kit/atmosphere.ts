@@ -11,8 +11,7 @@ const PARTICLE_COLORS = {
   snow: ['#FFFFFF', '#FFFFFFA0'],
 };
 
-function applyColorMatrix(gains: number[], offsets: number[], children: Markup): Markup {
-  const matrix = `${gains[0]} 0 0 0 ${offsets[0]} 0 ${gains[1]} 0 0 ${offsets[1]} 0 0 ${gains[2]} 0 ${offsets[2]} 0 0 0 1 0`;
+function applyColorMatrix(matrix: string, children: Markup): Markup {
   const id = createId(matrix);
   return [
     `<filter id="${id}" color-interpolation-filters="sRGB"><feColorMatrix values="${matrix}"/></filter>`,
@@ -20,10 +19,23 @@ function applyColorMatrix(gains: number[], offsets: number[], children: Markup):
   ];
 }
 
+function applyChannelGains(gains: number[], offsets: number[], children: Markup): Markup {
+  const matrix = `${gains[0]} 0 0 0 ${offsets[0]} 0 ${gains[1]} 0 0 ${offsets[1]} 0 0 ${gains[2]} 0 ${offsets[2]} 0 0 0 1 0`;
+  return applyColorMatrix(matrix, children);
+}
+
+/** Desaturates and warms `children`, which brings bright icon colours into the palette. */
+export function muteColors(...children: Markup[]): Markup {
+  return applyColorMatrix(
+    '0.72 0.2 0.02 0 0.06 0.08 0.8 0.03 0 0.04 0.06 0.18 0.64 0 0.02 0 0 0 1 0',
+    children,
+  );
+}
+
 /** Mixes `children` with `color` by `amount` (0 to 1), so that any part can stand in the distance. */
 export function applyHaze(color: string, amount: number, ...children: Markup[]): Markup {
   const offsets = parseColor(color).map(channel => (channel / 255) * amount);
-  return applyColorMatrix(
+  return applyChannelGains(
     offsets.map(() => 1 - amount),
     offsets,
     children,
@@ -32,7 +44,7 @@ export function applyHaze(color: string, amount: number, ...children: Markup[]):
 
 /** Multiplies `children` by `color`, for evening and night. Draw lamps after it. */
 export function applyLight(color: string, ...children: Markup[]): Markup {
-  return applyColorMatrix(
+  return applyChannelGains(
     parseColor(color).map(channel => channel / 255),
     [0, 0, 0],
     children,

@@ -1,6 +1,7 @@
 /** Silhouettes for the far layer. Stack two or three, the palest at the back. */
 import type { Markup } from '../types';
 import { mixColors, shadeColor, tintColor } from './color';
+import { drawScallopedEllipse } from './foliage';
 import {
   clipToShape,
   createRandomFrom,
@@ -126,15 +127,15 @@ export function drawMountFuji({
 export function drawTreeLine(options: SilhouetteOptions): Markup {
   const { left, height, color } = options;
   const random = createRandomFrom(left, height);
-  const radius = Math.min(height * 0.45, 34);
+  const radius = Math.min(height * 0.5, 44);
   return placeAcross(options, width => [
-    drawRect(0, radius * 1.6 - height, width, height - radius * 1.6, color),
-    repeatBetween(0, width, radius * 1.1, x => {
-      const y = radius * (1 + random() * 0.7) - height;
-      const size = Math.min(radius * (0.75 + random() * 0.3), -y);
+    drawRect(0, radius * 1.4 - height, width, height - radius * 1.4, color),
+    repeatBetween(0, width, radius * 1.2, x => {
+      const y = radius * (0.7 + random() * 0.7) - height;
+      const size = radius * (0.8 + random() * 0.3);
       return [
-        drawCircle(x, y, size, tintColor(color, 0.16)),
-        drawCircle(x + size * 0.15, y + size * 0.18, size * 0.86, color),
+        drawScallopedEllipse({ x, y, radius: size }, tintColor(color, 0.2)),
+        drawScallopedEllipse({ x: x + size * 0.1, y: y + size * 0.24, radius: size }, color),
       ];
     }),
   ]);

@@ -1,14 +1,27 @@
 /** Everything that a district drawing needs, from one import. */
 export { createSpots, getFarWidth, GROUND_Y } from '../geometry';
 export type * from '../types';
+export * from './animals';
 export * from './atmosphere';
+export * from './castle';
 export * from './color';
 export * from './distance';
+export * from './facades';
+export * from './foliage';
+export * from './foreground';
 export * from './gardenTrees';
 export * from './ground';
+export * from './lanterns';
 export * from './lettering';
+export * from './modernBuildings';
+export * from './pictures';
+export * from './roofs';
 export * from './sky';
 export * from './streetFurniture';
 export * from './svg';
+export * from './teaGarden';
+export * from './temple';
+export * from './townhouses';
 export * from './trees';
 export * from './vehicles';
+export * from './water';

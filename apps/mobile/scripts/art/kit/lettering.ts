@@ -1,16 +1,18 @@
 /** Real lettering as outlines of the app's Japanese typeface, and Fumi's blank signboards. */
-import { openSync, type Font } from 'fontkit';
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+import { create as createFont, type Font } from 'fontkit';
 import type { SceneRect } from '../../../src/data/sceneTypes';
 import { createLazy } from '../../../src/lib/lazy';
 import type { Markup } from '../types';
 import { COLORS, SHADOW, shadeColor } from './color';
 import { drawCircle, drawRect, placeAt } from './svg';
 
-const FONT_PATH = '/usr/share/fonts/truetype/klee/KleeOne-SemiBold.ttf';
+const FONT_PATH = path.resolve(__dirname, '../../../assets/fonts/KleeOne-SemiBold.ttf');
 /** The height of a full-width glyph's centre above the baseline, in ems. */
 const GLYPH_CENTER = 0.38;
 
-const getFont = createLazy(() => openSync(FONT_PATH) as Font);
+const getFont = createLazy(() => createFont(readFileSync(FONT_PATH)) as Font);
 
 interface LetteringOptions {
   /** The centre of the whole text. */
@@ -29,14 +31,16 @@ export function drawLettering(text: string, options: LetteringOptions): Markup {
   const font = getFont();
   const scale = size / font.unitsPerEm;
   return [...text].map((character, index, characters) => {
-    const [glyph] = font.layout(character, isVertical ? ['vert'] : []).glyphs;
+    const [glyph] = font.glyphsForString(character);
     if (glyph.id === 0) {
       throw new RangeError(`drawLettering: the font has no glyph for "${character}"`);
     }
     const offset = (index - (characters.length - 1) / 2) * size;
     const transform = `scale(${scale} ${-scale}) translate(${-glyph.advanceWidth / 2} ${-GLYPH_CENTER * font.unitsPerEm})`;
     return placeAt(
-      isVertical ? { x, y: y + offset } : { x: x + offset, y },
+      isVertical
+        ? { x, y: y + offset, rotation: character === 'ー' ? 90 : 0 }
+        : { x: x + offset, y },
       `<path transform="${transform}" d="${glyph.path.toSVG()}" fill="${color}" stroke="${color}" stroke-width="${weight * font.unitsPerEm}" stroke-linejoin="round"/>`,
     );
   });

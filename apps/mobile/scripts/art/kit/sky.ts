@@ -20,15 +20,15 @@ import {
 } from './svg';
 
 export const SKIES = {
-  dawn: { topColor: '#8FA9D6', horizonColor: '#FFE0BC' },
-  morning: { topColor: '#7DBDE6', horizonColor: '#F3F3E0' },
-  noon: { topColor: '#56A9E0', horizonColor: '#DDF1F2' },
-  midsummer: { topColor: '#348FD8', horizonColor: '#C4EBF2' },
-  afternoon: { topColor: '#8FC3CF', horizonColor: '#FFDF9E' },
-  sunset: { topColor: '#DE8878', horizonColor: '#FFD98E' },
-  dusk: { topColor: '#8583C2', horizonColor: '#FFC9AE' },
-  night: { topColor: '#1B2450', horizonColor: '#62548F' },
-  overcast: { topColor: '#9FB0C6', horizonColor: '#EAECEE' },
+  dawn: { topColor: '#8FA9D6', middleColor: '#E3C6D6', horizonColor: '#FFE4BF' },
+  morning: { topColor: '#74B8E8', middleColor: '#ABD8F0', horizonColor: '#F1F4E8' },
+  noon: { topColor: '#4FA3E0', middleColor: '#8FCBEE', horizonColor: '#DDF1F4' },
+  midsummer: { topColor: '#2F88D6', middleColor: '#66B8EC', horizonColor: '#C4EBF2' },
+  afternoon: { topColor: '#7FB2DC', middleColor: '#F3DCBC', horizonColor: '#FFCF85' },
+  sunset: { topColor: '#B9739A', middleColor: '#F39B78', horizonColor: '#FFD98E' },
+  dusk: { topColor: '#7C7EC2', middleColor: '#E6A6C2', horizonColor: '#FFD6AC' },
+  night: { topColor: '#171F48', middleColor: '#2F3870', horizonColor: '#6A5892' },
+  overcast: { topColor: '#9AACC4', middleColor: '#C3CEDC', horizonColor: '#EEEEEE' },
 } as const;
 
 /** A cumulus about 190 wide, with a flat base. */

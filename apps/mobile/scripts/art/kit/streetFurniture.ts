@@ -1,6 +1,7 @@
 /** Lamps, seats, fences and the other fittings of a street. */
 import type { Markup } from '../types';
 import { COLORS, HIGHLIGHT, SHADOW, shadeColor, tintColor } from './color';
+import { drawShrub } from './foliage';
 import { drawGroundShadow } from './ground';
 import {
   drawArch,
@@ -16,7 +17,6 @@ import {
   type Placement,
   type Span,
 } from './svg';
-import { drawShrub } from './trees';
 
 /** A cast-iron lamp with three heads, 250 high. */
 export function drawStreetLamp({

@@ -35,8 +35,12 @@ function getFarRect(art: DistrictArt): SceneRect {
 }
 
 export function drawFarLayer(art: DistrictArt): Markup {
-  const { topColor, horizonColor } = art.sky;
-  return [drawGradient(getFarRect(art), [topColor, horizonColor]), art.far];
+  const { topColor, middleColor, horizonColor } = art.sky;
+  // Buildings hide the lowest third, so the gradient ends above it.
+  return [
+    drawGradient(getFarRect(art), [topColor, middleColor, horizonColor, horizonColor]),
+    art.far,
+  ];
 }
 
 async function measurePart(name: string, markup: Markup, sceneWidth: number): Promise<SceneRect> {
@@ -90,7 +94,7 @@ export async function planScene(art: DistrictArt): Promise<ScenePlan> {
   const layout = {
     width: art.width,
     height: SCENE_HEIGHT,
-    sky: art.sky,
+    sky: { topColor: art.sky.topColor, horizonColor: art.sky.horizonColor },
     layers: [createLayer(FAR_PARALLAX, farTiles), createLayer(1, streetTiles)],
     startX: art.startX,
     walkLine: { y: WALK_Y, minX: PERSON_WIDTH, maxX: art.width - PERSON_WIDTH },

@@ -1,7 +1,7 @@
 /** The red-brick Marunouchi building of Tokyo Station: its wings, domes and central pavilion. */
-import { COLORS, SHADOW, shadeColor, tintColor } from '../../../kit/color';
 import {
   clipToShape,
+  COLORS,
   drawArch,
   drawCircle,
   drawPath,
@@ -11,9 +11,12 @@ import {
   placeAcross,
   placeAt,
   repeatBetween,
+  shadeColor,
+  SHADOW,
+  tintColor,
+  type Markup,
   type Span,
-} from '../../../kit/svg';
-import type { Markup } from '../../../types';
+} from '../../../kit';
 
 const GRANITE = '#F6EDDD';
 const SLATE = '#4C566C';
@@ -28,8 +31,8 @@ function drawBrickWall(
 ): Markup {
   return [
     drawRect(x, -height, width, height, color),
-    repeatBetween(-128, -24, 21, y => drawRect(x, y, width, 4.5, GRANITE)),
-    [-160, -180, -222].map(y => drawRect(x, y, width, 2.5, GRANITE)),
+    repeatBetween(-128, -24, 26, y => drawRect(x, y, width, 3, tintColor(color, 0.62))),
+    drawRect(x, -198, width, 2, tintColor(color, 0.62)),
     drawRect(x, -22, width, 22, '#CFC6BA'),
     drawRect(x, -134, width, 5, SHADOW),
     drawRect(x - 2, -141, width + 4, 8, GRANITE),
@@ -113,9 +116,9 @@ export function drawStationWing(span: Span): Markup {
     repeatBetween(0, width, 7, x => drawRect(x - 1.2, -259, 2.4, 10, COPPER)),
     drawRect(0, -261, width, 2.5, COPPER),
     drawBrickWall(0, width, 250, shadeColor(COLORS.brick, 0.07)),
-    repeatBetween(0, width, 48, (x, _, size) => [
+    repeatBetween(0, width, 55, (x, _, size) => [
       drawBay(x),
-      drawRect(x + size / 2 - 2.5, -240, 5, 100, GRANITE),
+      drawRect(x + size / 2 - 2, -240, 4, 100, tintColor(COLORS.brick, 0.62)),
     ]),
   ]);
 }
@@ -150,7 +153,7 @@ function drawDome(): Markup {
   ];
 }
 
-/** The clock belongs at (`x`, 290), in the arched gable. */
+/** The clock belongs at (`x`, 290), over the round window. */
 export function drawDomePavilion(x: number): Markup {
   return placeAt(
     { x },
@@ -161,6 +164,9 @@ export function drawDomePavilion(x: number): Markup {
     drawArch(-56, -348, 112, 104, COPPER),
     drawArch(-51, -343, 102, 99, GRANITE),
     drawArch(-43, -335, 86, 86, COLORS.brick),
+    drawCircle(0, -290, 28, GRANITE),
+    drawCircle(0, -290, 23, PANE),
+    drawStroke('M-24 -290h48M0 -314v48', GRANITE, 2.5),
     [-36, 0, 36].map(drawUpperWindows),
     mirrorHorizontally(
       drawUpperWindows(94),

@@ -1,7 +1,6 @@
 /** The objects on the station plaza, and the brick viaduct beside it. */
 import {
   COLORS,
-  drawArch,
   drawCircle,
   drawEllipse,
   drawGroundShadow,
@@ -16,8 +15,8 @@ import {
   repeatBetween,
   repeatTimes,
   scatterItems,
-  SHADOW,
   shadeColor,
+  SHADOW,
   tintColor,
   type Markup,
   type Placement,
