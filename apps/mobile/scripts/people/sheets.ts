@@ -16,7 +16,7 @@ import {
   type Look,
 } from '../../src/data/types/look';
 
-export interface Cell {
+interface Cell {
   label: string;
   look: Look;
   expression?: Expression;

@@ -92,7 +92,7 @@ function drawLegwear({ cut, tone, stripeColor }: Legwear): Shape[] {
           tone.base,
           '-10,138! 9.4,138! 10.2,156 7.8,190 6.4,225! -6,225! -7,190 -8.6,163! -10,161!',
         ),
-        fillPath(tone.shadow, '-9.6,160! -4.6,168 -3,225! -6,225! -7,190 -8.6,163!'),
+        fillPath(tone.shadow, '-9.6,160! -5,166 -3.6,190 -3,225! -6,225! -7,190 -8.6,163!'),
         ...(stripeColor ? [strokePath(stripeColor, 1.7, '7.6,154! 5.6,190 4.2,221!')] : []),
       ];
     case 'shorts':

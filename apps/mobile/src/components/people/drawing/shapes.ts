@@ -16,7 +16,7 @@ export interface Shape {
   strokeWidth?: number;
 }
 
-export type PointTransform = (x: number, y: number) => [x: number, y: number];
+type PointTransform = (x: number, y: number) => [x: number, y: number];
 
 const OCTAGON_HALF_SIDE = Math.tan(Math.PI / 8);
 const UNIT_CIRCLE_CONTROLS = [

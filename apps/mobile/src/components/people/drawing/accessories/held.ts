@@ -14,7 +14,7 @@ import {
 } from '../shapes';
 import { selectAccessories, type AccessoryDrawer, type AccessoryTable } from './selection';
 
-export interface HeldItem {
+interface HeldItem {
   gesture: Gesture;
   draw: AccessoryDrawer;
 }
