@@ -1,18 +1,18 @@
 /** `npm run art [-- CITY | DISTRICT]`: checks the drawings and renders them into assets/scenes. */
 import { runScript } from '../system/runScript';
 import { getCityId, loadDistrictArt, selectDistrictIds } from './pipeline/districts';
-import { planScene } from './pipeline/layout';
+import { renderScene } from './pipeline/renderScene';
 import { listSceneErrors } from './pipeline/validate';
 import { writeCityModule, writeDistrictAssets } from './pipeline/writeAssets';
 
 async function renderDistricts(target: string | undefined): Promise<void> {
   for (const districtId of selectDistrictIds(target)) {
-    const plan = await planScene(await loadDistrictArt(districtId));
-    const errors = listSceneErrors(plan.layout);
+    const scene = await renderScene(await loadDistrictArt(districtId));
+    const errors = listSceneErrors(scene.layout);
     if (errors.length > 0) {
       throw new Error([`${districtId} has layout errors:`, ...errors].join('\n  '));
     }
-    const byteCount = await writeDistrictAssets(districtId, plan);
+    const byteCount = await writeDistrictAssets(districtId, scene);
     writeCityModule(getCityId(districtId));
     console.log(`${districtId}: ${plan.images.length} images, ${Math.round(byteCount / 1024)} KB`);
   }

@@ -11,25 +11,13 @@ const PARTICLE_COLORS = {
   snow: ['#FFFFFF', '#FFFFFFA0'],
 };
 
-function applyColorMatrix(matrix: string, children: Markup): Markup {
+function applyChannelGains(gains: number[], offsets: number[], children: Markup): Markup {
+  const matrix = `${gains[0]} 0 0 0 ${offsets[0]} 0 ${gains[1]} 0 0 ${offsets[1]} 0 0 ${gains[2]} 0 ${offsets[2]} 0 0 0 1 0`;
   const id = createId(matrix);
   return [
     `<filter id="${id}" color-interpolation-filters="sRGB"><feColorMatrix values="${matrix}"/></filter>`,
     `<g filter="url(#${id})">${serializeMarkup(children)}</g>`,
   ];
-}
-
-function applyChannelGains(gains: number[], offsets: number[], children: Markup): Markup {
-  const matrix = `${gains[0]} 0 0 0 ${offsets[0]} 0 ${gains[1]} 0 0 ${offsets[1]} 0 0 ${gains[2]} 0 ${offsets[2]} 0 0 0 1 0`;
-  return applyColorMatrix(matrix, children);
-}
-
-/** Desaturates and warms `children`, which brings bright icon colours into the palette. */
-export function muteColors(...children: Markup[]): Markup {
-  return applyColorMatrix(
-    '0.72 0.2 0.02 0 0.06 0.08 0.8 0.03 0 0.04 0.06 0.18 0.64 0 0.02 0 0 0 1 0',
-    children,
-  );
 }
 
 /** Mixes `children` with `color` by `amount` (0 to 1), so that any part can stand in the distance. */

@@ -101,7 +101,7 @@ export function drawGround(
 
 /** The contact shadow under a free-standing part. */
 export function drawGroundShadow(x: number, y: number, width: number): Markup {
-  return drawEllipse(x, y, width / 2, 2 + width / 26, SHADOW);
+  return drawEllipse(x, y, width / 2, Math.min(2 + width / 26, 8), SHADOW);
 }
 
 /** Steps that rise away from the viewer, 9 units each. One step is a kerb. */

@@ -43,11 +43,10 @@ function drawAirConditioner(x: number, y: number): Markup {
 
 function drawGlassDoor(x: number, frameColor: string): Markup {
   return [
-    drawGlassWindow(
-      { x, y: -146, width: 54, height: 142 },
-      frameColor,
-      drawRect(x, -146, 54, 142, '#FFDC9490'),
-    ),
+    drawGlassWindow({ x, y: -146, width: 54, height: 142 }, frameColor, [
+      drawRect(x, -146, 54, 142, '#F0CB8E'),
+      drawRect(x, -36, 54, 32, tintColor(frameColor)),
+    ]),
     drawRect(x + 44, -86, 3, 28, frameColor, 1),
   ];
 }

@@ -2,12 +2,16 @@
 import type { SceneRect } from '../../../src/data/sceneTypes';
 import { readPictureSvg } from '../../pictures/pictureLibrary';
 import type { Markup } from '../types';
-import { muteColors } from './atmosphere';
-import { COLORS, SHADOW, tintColor } from './color';
+import { COLORS, mixColors, SHADOW, tintColor } from './color';
 import { drawRect, placeAcross, placeAt, repeatBetween, type Placement, type Span } from './svg';
 
 /** Picture names, or functions that draw an item about 30 units square above the origin. */
 export type Goods = readonly (string | (() => Markup))[];
+
+/** Brings an icon's bright colours towards the scenery's warmer palette. */
+function muteColors(svg: string): string {
+  return svg.replace(/(?<=fill=")#[0-9a-f]{6}(?=")/gi, color => mixColors(color, '#C9A27E', 0.26));
+}
 
 /** Stands a Fluent Emoji icon, or a file of content/pictures, on its placement. */
 export function drawPicture(

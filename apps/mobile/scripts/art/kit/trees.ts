@@ -73,9 +73,9 @@ function drawCrown(species: Species, foliage: Foliage, wood: Markup, random: Ran
   const rows = species.rowHalfWidths.map((halfWidth, index) =>
     createClusterRow(species.crownTop + index * ROW_SPACING, halfWidth, random),
   );
-  // Lower rows keep fewer lit clusters, which shows the branches and the shaded underside.
+  // Few clusters are lit low down near the trunk, which shows the branches and the underside.
   const litRows = rows.map((row, index) =>
-    row.filter(() => random() > (index / rows.length) ** 2 * 0.85),
+    row.filter(({ x }) => random() > (index / rows.length) ** 2 * (Math.abs(x) < 70 ? 1.4 : 0.4)),
   );
   return [
     rows

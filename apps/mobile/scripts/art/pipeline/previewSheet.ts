@@ -1,22 +1,21 @@
 /** A contact sheet of one district: the whole street above, and phone-sized views below. */
-import sharp, { type Sharp } from 'sharp';
+import sharp, { type OverlayOptions, type Sharp } from 'sharp';
 import { drawFigure, FIGURE_ASPECT_RATIO } from '../../../src/components/people/drawing/figure';
 import type { ScenePoint } from '../../../src/data/sceneTypes';
 import { BODY_TYPES, HAIR_STYLES, OUTFIT_COLORS, OUTFITS } from '../../../src/data/types/look';
 import { pickRandom } from '../../../src/lib/random';
 import {
   FAR_PARALLAX,
-  getFarWidth,
   PERSON_HEIGHT,
   SAFE_BOTTOM_Y,
   SAFE_TOP_Y,
   SCENE_HEIGHT,
   WALK_Y,
 } from '../geometry';
-import { createRandomFrom, drawRect, placeAt, serializeMarkup } from '../kit/svg';
+import { createRandomFrom, drawRect } from '../kit/svg';
 import type { DistrictArt, Markup } from '../types';
-import { drawFarLayer } from './layout';
-import { rasterizeMarkup } from './rasterize';
+import { cropBitmap, rasterizeMarkup, type Bitmap } from './rasterize';
+import type { RenderedScene } from './renderScene';
 
 const PHONE_WIDTH = 370;
 const VIEW_COUNT = 5;
@@ -45,37 +44,37 @@ function drawSamplePerson({ x, y }: ScenePoint): Markup {
   ];
 }
 
-function drawPopulatedStreet(art: DistrictArt): Markup {
+function drawActors({ sprites, spots, startX }: DistrictArt): Markup {
   return [
-    art.street,
-    Object.values(art.sprites).map(({ markup }) => markup),
-    [...art.spots, { x: art.startX, y: WALK_Y }].map(drawSamplePerson),
+    Object.values(sprites).map(({ markup }) => markup),
+    [...spots, { x: startX, y: WALK_Y }].map(drawSamplePerson),
   ];
 }
 
-/** No viewport shows the whole street, so the far layer is stretched to fit behind it. */
-function renderWholeStreet(art: DistrictArt): Promise<Buffer> {
-  const far = `<g transform="scale(${art.width / getFarWidth(art.width)} 1)">${serializeMarkup(drawFarLayer(art))}</g>`;
-  return rasterizeMarkup(
-    [far, drawPopulatedStreet(art)],
-    { x: 0, y: 0, width: art.width, height: SCENE_HEIGHT },
-    1,
-  ).toBuffer();
+/** Where a slice of the scene goes on the sheet, in pixels. */
+interface Frame {
+  left: number;
+  top: number;
+  width: number;
+  height: number;
 }
 
-function renderPhoneView(art: DistrictArt, left: number, pixelWidth: number): Promise<Buffer> {
-  const markup = [
-    placeAt({ x: left * (1 - FAR_PARALLAX), y: 0 }, drawFarLayer(art)),
-    drawPopulatedStreet(art),
-    [SAFE_TOP_Y - 60, SAFE_BOTTOM_Y].map(y =>
-      drawRect(left + 12, y, PHONE_WIDTH - 24, 60, '#FFFFFFA0', 16),
-    ),
-  ];
-  return rasterizeMarkup(
-    markup,
-    { x: left, y: 0, width: PHONE_WIDTH, height: SCENE_HEIGHT },
-    pixelWidth / PHONE_WIDTH,
-  ).toBuffer();
+async function placeSlice(
+  bitmap: Bitmap,
+  x: number,
+  width: number,
+  frame: Frame,
+): Promise<OverlayOptions> {
+  const height = Math.round((bitmap.rect.height * frame.height) / SCENE_HEIGHT);
+  const slice = cropBitmap(bitmap, { ...bitmap.rect, x, width }).resize(frame.width, height, {
+    fit: 'fill',
+  });
+  return {
+    input: await slice.raw().toBuffer(),
+    raw: { width: frame.width, height, channels: 4 },
+    left: frame.left,
+    top: frame.top,
+  };
 }
 
 /** The first view is the one at `startX`, and the others are spread over the rest of the street. */
@@ -86,18 +85,37 @@ function listViewLefts({ startX, width }: DistrictArt): number[] {
   return [firstLeft, ...lefts.toSpliced(Math.round(firstLeft / step), 1)];
 }
 
-export async function composePreviewSheet(art: DistrictArt): Promise<Sharp> {
-  const columnWidth = Math.floor(art.width / VIEW_COUNT);
-  const views = await Promise.all(
-    listViewLefts(art).map(left => renderPhoneView(art, left, columnWidth - GAP_PIXELS)),
+export async function composePreviewSheet(
+  art: DistrictArt,
+  { far, street }: RenderedScene,
+): Promise<Sharp> {
+  const actors = await rasterizeMarkup(drawActors(art), street.rect, 1.25);
+  const panelMarkup = [SAFE_TOP_Y - 60, SAFE_BOTTOM_Y].map(y =>
+    drawRect(12, y, PHONE_WIDTH - 24, 60, '#FFFFFFA0', 16),
   );
-  return sharp(await renderWholeStreet(art))
-    .extend({ bottom: Math.ceil((SCENE_HEIGHT * columnWidth) / PHONE_WIDTH), background: 'white' })
-    .composite(
-      views.map((input, index) => ({
-        input,
-        left: index * columnWidth,
-        top: SCENE_HEIGHT + GAP_PIXELS,
-      })),
-    );
+  const panels = await rasterizeMarkup(panelMarkup, { ...street.rect, width: PHONE_WIDTH }, 1);
+
+  // No viewport shows the whole street, so the far layer is stretched to fit behind it.
+  const wholeFrame = { left: 0, top: 0, width: art.width, height: SCENE_HEIGHT };
+  const wholeStreet = [far, street, actors].map(bitmap =>
+    placeSlice(bitmap, 0, bitmap.rect.width, wholeFrame),
+  );
+
+  const width = Math.floor(art.width / VIEW_COUNT) - GAP_PIXELS;
+  const height = Math.round((SCENE_HEIGHT * width) / PHONE_WIDTH);
+  const top = SCENE_HEIGHT + GAP_PIXELS;
+  const phoneViews = listViewLefts(art).flatMap((x, index) => {
+    const frame = { left: index * (width + GAP_PIXELS), top, width, height };
+    return [
+      placeSlice(far, x * FAR_PARALLAX, PHONE_WIDTH, frame),
+      placeSlice(street, x, PHONE_WIDTH, frame),
+      placeSlice(actors, x, PHONE_WIDTH, frame),
+      placeSlice(panels, 0, PHONE_WIDTH, frame),
+    ];
+  });
+
+  const sheet = sharp({
+    create: { width: art.width, height: top + height, channels: 3, background: 'white' },
+  });
+  return sheet.composite(await Promise.all([...wholeStreet, ...phoneViews]));
 }

@@ -1,26 +1,27 @@
 /** Writes a district's images and layout, and the module that imports a city's districts. */
 import { mkdirSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
-import type { ScenePlan } from './layout';
 import { ASSETS_DIRECTORY, MODULES_DIRECTORY } from './paths';
-import { rasterizeMarkup } from './rasterize';
+import { cropBitmap } from './rasterize';
+import type { RenderedScene } from './renderScene';
 
-const WEBP_OPTIONS = { quality: 76, alphaQuality: 70, smartSubsample: true };
+const WEBP_OPTIONS = { quality: 74, alphaQuality: 50, smartSubsample: true };
 
 /** Replaces the district's directory, and returns the size of its images in bytes. */
-export async function writeDistrictAssets(districtId: string, plan: ScenePlan): Promise<number> {
+export async function writeDistrictAssets(
+  districtId: string,
+  scene: RenderedScene,
+): Promise<number> {
   const buffers = await Promise.all(
-    plan.images.map(({ markup, rect, pixelsPerUnit }) =>
-      rasterizeMarkup(markup, rect, pixelsPerUnit).webp(WEBP_OPTIONS).toBuffer(),
-    ),
+    scene.images.map(({ bitmap, rect }) => cropBitmap(bitmap, rect).webp(WEBP_OPTIONS).toBuffer()),
   );
   const outputDirectory = path.join(ASSETS_DIRECTORY, ...districtId.split('.'));
   rmSync(outputDirectory, { recursive: true, force: true });
   mkdirSync(outputDirectory, { recursive: true });
-  plan.images.forEach(({ name }, index) =>
+  scene.images.forEach(({ name }, index) =>
     writeFileSync(path.join(outputDirectory, `${name}.webp`), buffers[index]),
   );
-  writeFileSync(path.join(outputDirectory, 'layout.json'), `${JSON.stringify(plan.layout)}\n`);
+  writeFileSync(path.join(outputDirectory, 'layout.json'), `${JSON.stringify(scene.layout)}\n`);
   return buffers.reduce((byteCount, buffer) => byteCount + buffer.length, 0);
 }
 

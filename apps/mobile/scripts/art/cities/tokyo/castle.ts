@@ -49,7 +49,7 @@ const DUSK_LIGHT = '#FFEEEC';
 function drawFar(): Markup {
   const span = { left: 0, right: getFarWidth(WIDTH) };
   return [
-    drawSun({ x: 425, y: 262 }),
+    drawSun({ x: 590, y: 232 }),
     drawClouds({ ...span, y: 160, color: '#FFD9D2', shape: 'band' }),
     drawSkyline({
       left: 900,
@@ -133,7 +133,7 @@ function drawStreet(): Markup {
         grassColor: '#86AE72',
       }),
     ),
-    [930, 1660].map(x => drawStreetLamp({ x, y: 600, isLit: true })),
+    [500, 1690].map(x => drawStreetLamp({ x, y: 600, isLit: true })),
     [-122, 122].map(offset =>
       drawPaperLantern({
         x: GATE.x + offset,

@@ -3,7 +3,6 @@ import {
   applyHaze,
   COLORS,
   createSpots,
-  drawBalustrade,
   drawBirdFlock,
   drawClouds,
   drawForegroundBed,
@@ -37,19 +36,15 @@ import {
   drawIncenseBurner,
   drawNakamiseShop,
 } from './parts/nakamise';
-import { drawSkytree } from './parts/skytree';
 import { drawGiantLantern, drawThunderGate } from './parts/thunderGate';
 
 const WIDTH = 2300;
 const GATE = { x: 440, scale: 0.94 };
 const CHERRY = { species: 'cherry', foliage: 'blossom' } as const;
 const SIGN = { x: 1045, y: 330, width: 140, height: 68, inkColor: '#A82A24' };
-const CANDIES = [COLORS.white, '#F07F9A', COLORS.vermilion].map(
-  color => () => drawCandyRabbit({ x: 0, y: 0, scale: 0.4, color }),
-);
 const SHOPS = [
   { left: 740, right: 980, color: COLORS.indigo, text: 'せんべい', goods: ['rice-cracker'] },
-  { left: 980, right: 1250, color: '#E0708E', goods: CANDIES },
+  { left: 980, right: 1250, color: '#E0708E', goods: ['lollipop', 'candy'] },
   {
     left: 1250,
     right: 1490,
@@ -64,7 +59,6 @@ function drawFar(): Markup {
   return [
     drawClouds({ ...span, y: 130 }),
     drawSkyline({ ...span, height: 380, color: '#B4D5EA' }),
-    drawSkytree({ x: 735, y: 440, scale: 0.85 }),
     drawTreeLine({ left: 380, right: span.right, height: 280, color: '#B2D6C2' }),
     drawTreeLine({ ...span, height: 230, color: '#F3CBD8' }),
     drawBirdFlock({ x: 1000, y: 170 }),
@@ -117,8 +111,7 @@ function drawStreet(): Markup {
     drawSignboard(SIGN),
     drawCandyStand({ x: 1160, y: 622 }),
     drawRickshaw({ x: 100, y: 624 }),
-    drawForegroundBed({ left: 0, right: WIDTH, flowerColors: [COLORS.vermilion] }),
-    drawBalustrade({ left: 0, right: WIDTH, y: 728, height: 38, color: COLORS.vermilion }),
+    drawForegroundBed({ left: 0, right: WIDTH, flowerColors: [COLORS.pink] }),
     drawParticles('petals', { x: 0, y: 590, width: WIDTH, height: 110 }, 70),
   ];
 }

@@ -67,7 +67,7 @@ function drawRiver(): Markup {
     scatterItems({ ...RIVER, height: 70 }, 90, (x, y, random) =>
       drawRect(x, y, 16 + random() * 50, 2.5, '#FFF0BE', 1),
     ),
-    drawBoat({ x: 1640, y: 486, scale: 0.5, hasCabin: true }),
+    drawBoat({ x: 1400, y: 470, scale: 0.36, hasCabin: true }),
     drawAzumaBridge(),
   ];
 }
@@ -131,7 +131,7 @@ export function drawDistrict(): DistrictArt {
     spots: createSpots([50, 460, 560, 700, 830, 970, 1350, 1450, 1590, 1860, 1960, 2070]),
     sign: SIGN,
     sprites: {
-      'river-boat': { markup: drawBoat({ x: 1166, y: 530, hasCabin: true }) },
+      'river-boat': { markup: drawBoat({ x: 1166, y: 524, hasCabin: true }) },
       teacup: { markup: drawTeaTray({ x: 1756, y: 591 }) },
       'bridge-post': { markup: drawBridgePost({ x: 214, y: 612 }) },
       'old-photo': { markup: drawOldPhoto({ x: 140, y: 590, rotation: -8 }) },

@@ -32,6 +32,7 @@ import {
   drawWater,
   drawWillow,
   getFarWidth,
+  placeAt,
   repeatBetween,
   SKIES,
   type DistrictArt,
@@ -70,7 +71,10 @@ function drawPond(): Markup {
       stoneSize: 12,
       color: COLORS.stone,
     }),
-    drawArchedBridge({ left: HALL_X + 215, right: 800, y: 478, rise: 22 }),
+    placeAt(
+      { x: HALL_X + 212, y: 476, scale: 0.56 },
+      drawArchedBridge({ left: 0, right: 440, y: 0, rise: 20 }),
+    ),
   ];
   return [
     drawWater(POND, { reflection: island, waterlineY: 482 }),
@@ -90,7 +94,7 @@ function drawAvenue(): Markup {
     applyHaze(
       '#FBE9EC',
       0.4,
-      [960, 1130, 1320, 1500, 1690, 2190].map((x, index) =>
+      [1060, 1280, 1500, 1690, 2190].map((x, index) =>
         drawTree({ ...CHERRY, x, y: 500, scale: 0.55, flip: index % 2 === 0 }),
       ),
     ),
@@ -161,7 +165,7 @@ export function drawDistrict(): DistrictArt {
     spots: createSpots([110, 232, 450, 680, 830, 912, 1150, 1340, 1450, 1690, 1880, 2130]),
     sign: SIGN,
     sprites: {
-      'cherry-branch': { markup: drawCherryBranch({ x: 954, y: 326 }), pivot: 'top' },
+      'cherry-branch': { markup: drawCherryBranch({ x: 640, y: 330, scale: 0.9 }), pivot: 'top' },
       'paper-umbrella': {
         markup: [
           drawGroundShadow(2010, 634, 84),
