@@ -14,7 +14,7 @@ async function renderDistricts(target: string | undefined): Promise<void> {
     }
     const byteCount = await writeDistrictAssets(districtId, scene);
     writeCityModule(getCityId(districtId));
-    console.log(`${districtId}: ${plan.images.length} images, ${Math.round(byteCount / 1024)} KB`);
+    console.log(`${districtId}: ${scene.images.length} images, ${Math.round(byteCount / 1024)} KB`);
   }
 }
 
