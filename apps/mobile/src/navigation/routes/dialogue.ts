@@ -1,2 +1,4 @@
 /** Routes of the dialogue screens. */
-export const DIALOGUE_SCREENS = {};
+import { GrammarCardScreen } from '../../screens/grammar/GrammarCardScreen';
+
+export const DIALOGUE_SCREENS = { GrammarCard: GrammarCardScreen };

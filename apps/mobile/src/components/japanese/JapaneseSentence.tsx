@@ -1,0 +1,125 @@
+/** The one component that shows a Japanese sentence. Rows break only between words. */
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { RubySegment, Sentence, Token } from '../../data/types';
+import { groupIntoPhrases, type Phrase } from '../../game/dialogue/lineBreaks';
+import { useProfile } from '../../hooks/useSave';
+import { JAPANESE_FONT_SIZES, type ColorRole } from '../../theme/tokens';
+import type { JapaneseSize } from '../JapaneseLabel';
+import { SentenceToken, type TokenEmphasis } from './SentenceToken';
+import { useReadingAids, type ReadingAids } from './useReadingAids';
+
+const PHRASE_GAP_RATIO = 0.35;
+/** Three ideographic spaces, whatever the length of the answer. */
+const BLANK_TEXT = '\u3000\u3000\u3000';
+
+export interface JapaneseSentenceProps {
+  sentence: Pick<Sentence, 'tokens' | 'isSpaced'>;
+  size?: JapaneseSize;
+  color?: ColorRole;
+  aids?: ReadingAids;
+  isCentered?: boolean;
+  /** Words and grammar points whose tokens stand out. */
+  highlightedItemIds?: readonly string[];
+  /** Blanks one token. `text` fills the blank in. */
+  gap?: { tokenIndex: number; text?: string };
+  isTokenFaint?(token: Token): boolean;
+  onPressToken?(token: Token): void;
+}
+
+const styles = StyleSheet.create({
+  rows: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-end',
+    rowGap: 4,
+    maxWidth: '100%',
+  },
+  centered: { justifyContent: 'center' },
+  cluster: { flexDirection: 'row', alignItems: 'flex-end', maxWidth: '100%' },
+});
+
+function createPlainSegments(text: string): RubySegment[] {
+  return [{ text, reading: null }];
+}
+
+function hasTooltip(token: Token): boolean {
+  return token.kind !== 'punctuation' && token.kind !== 'player-name';
+}
+
+export const JapaneseSentence = memo(function JapaneseSentenceView({
+  sentence: { tokens, isSpaced },
+  size = 'medium',
+  color = 'ink',
+  aids = 'profile',
+  isCentered = false,
+  highlightedItemIds = [],
+  gap,
+  isTokenFaint,
+  onPressToken,
+}: JapaneseSentenceProps): ReactElement {
+  const { t } = useTranslation('japanese');
+  const { displayName } = useProfile();
+  const { hasFurigana, romajiTexts } = useReadingAids(tokens, aids);
+  const hasRomajiRow = romajiTexts.some(Boolean);
+  const phrases = groupIntoPhrases(tokens);
+  const phraseGap = { marginRight: JAPANESE_FONT_SIZES[size] * PHRASE_GAP_RATIO };
+
+  /** Punctuation is a full character wide, so it brings its own gap. */
+  function hasGapAfter(phrase: Phrase): boolean {
+    const lastIndex = Math.max(...phrase.flat());
+    return isSpaced && lastIndex < tokens.length - 1 && tokens[lastIndex].kind !== 'punctuation';
+  }
+
+  function getEmphasis(token: Token): TokenEmphasis {
+    if (highlightedItemIds.some(id => id === token.itemId || token.grammarIds.includes(id))) {
+      return 'highlighted';
+    }
+    return onPressToken && hasTooltip(token) ? 'tappable' : 'none';
+  }
+
+  function renderToken(tokenIndex: number): ReactElement {
+    const token = tokens[tokenIndex];
+    if (tokenIndex === gap?.tokenIndex) {
+      return (
+        <View key={tokenIndex} accessible role="group" aria-label={gap.text ?? t('blank')}>
+          <SentenceToken
+            segments={createPlainSegments(gap.text ?? BLANK_TEXT)}
+            hasFurigana={false}
+            romaji={hasRomajiRow ? '' : null}
+            size={size}
+            color={color}
+            emphasis="gap"
+          />
+        </View>
+      );
+    }
+    return (
+      <SentenceToken
+        key={tokenIndex}
+        segments={token.kind === 'player-name' ? createPlainSegments(displayName) : token.segments}
+        hasFurigana={hasFurigana}
+        romaji={hasRomajiRow ? romajiTexts[tokenIndex] : null}
+        size={size}
+        color={isTokenFaint?.(token) ? 'outline' : color}
+        emphasis={getEmphasis(token)}
+        onPress={onPressToken && hasTooltip(token) ? () => onPressToken(token) : undefined}
+      />
+    );
+  }
+
+  return (
+    <View testID="japanese-sentence" style={[styles.rows, isCentered && styles.centered]}>
+      {phrases.map((phrase, phraseIndex) => (
+        <View key={phraseIndex} style={[styles.rows, hasGapAfter(phrase) && phraseGap]}>
+          {phrase.map(cluster => (
+            <View key={cluster[0]} style={styles.cluster}>
+              {cluster.map(renderToken)}
+            </View>
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+});

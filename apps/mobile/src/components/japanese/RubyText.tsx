@@ -1,0 +1,75 @@
+/** One word: furigana centred over each run of kanji, and romaji centred under the whole. */
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import type { RubySegment } from '../../data/types';
+import { JAPANESE_FONT_SIZES, type ColorRole } from '../../theme/tokens';
+import { JapaneseLabel, type JapaneseSize } from '../JapaneseLabel';
+import { Typography } from '../Typography';
+
+const NO_BREAK_SPACE = '\u00a0';
+const FURIGANA_SIZE_RATIO = 0.42;
+const FURIGANA_LINE_HEIGHT_RATIO = 1.2;
+
+interface RubyTextProps {
+  segments: readonly RubySegment[];
+  hasFurigana: boolean;
+  /** An empty string keeps the row's height, to align with other words. Null omits the row. */
+  romaji: string | null;
+  size: JapaneseSize;
+  color: ColorRole;
+  /** Applies to the Japanese and its furigana, not to the romaji. */
+  wordStyle?: StyleProp<ViewStyle>;
+}
+
+const styles = StyleSheet.create({
+  column: { alignItems: 'center', flexShrink: 1 },
+  segments: { flexDirection: 'row', alignItems: 'flex-end', maxWidth: '100%' },
+  annotated: { alignItems: 'center' },
+  plain: { flexShrink: 1 },
+  romaji: { paddingHorizontal: 2 },
+});
+
+function getFuriganaStyle(size: JapaneseSize): { fontSize: number; lineHeight: number } {
+  const fontSize = Math.max(
+    JAPANESE_FONT_SIZES.furigana,
+    Math.round(JAPANESE_FONT_SIZES[size] * FURIGANA_SIZE_RATIO),
+  );
+  return { fontSize, lineHeight: Math.round(fontSize * FURIGANA_LINE_HEIGHT_RATIO) };
+}
+
+export function RubyText({
+  segments,
+  hasFurigana,
+  romaji,
+  size,
+  color,
+  wordStyle,
+}: RubyTextProps): ReactElement {
+  return (
+    <View style={styles.column}>
+      <View style={[styles.segments, wordStyle]}>
+        {segments.map(({ text, reading }, index) =>
+          hasFurigana && reading !== null ? (
+            <View key={index} testID="ruby" style={styles.annotated}>
+              <JapaneseLabel aria-hidden color="muted" style={getFuriganaStyle(size)}>
+                {reading}
+              </JapaneseLabel>
+              <JapaneseLabel size={size} color={color}>
+                {text}
+              </JapaneseLabel>
+            </View>
+          ) : (
+            <JapaneseLabel key={index} size={size} color={color} style={styles.plain}>
+              {text}
+            </JapaneseLabel>
+          ),
+        )}
+      </View>
+      {romaji !== null && (
+        <Typography aria-hidden variant="note" color="muted" style={styles.romaji}>
+          {romaji || NO_BREAK_SPACE}
+        </Typography>
+      )}
+    </View>
+  );
+}

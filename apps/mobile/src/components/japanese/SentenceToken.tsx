@@ -1,0 +1,58 @@
+/** One token of a sentence, with its underline or highlight and its tap target. */
+import type { ComponentProps, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { SIZES, type ColorRole } from '../../theme/tokens';
+import { usePalette } from '../../theme/usePalette';
+import { Touchable } from '../Touchable';
+import { RubyText } from './RubyText';
+
+export type TokenEmphasis = 'none' | 'tappable' | 'highlighted' | 'gap';
+
+const EMPHASIS_COLORS: Record<TokenEmphasis, { underline?: ColorRole; fill?: ColorRole }> = {
+  none: {},
+  tappable: { underline: 'line' },
+  highlighted: { underline: 'reward', fill: 'reward-tint' },
+  gap: { underline: 'outline', fill: 'inset' },
+};
+
+interface SentenceTokenProps extends Omit<ComponentProps<typeof RubyText>, 'wordStyle'> {
+  emphasis: TokenEmphasis;
+  onPress?(): void;
+}
+
+const styles = StyleSheet.create({
+  word: { borderBottomWidth: 2, borderTopLeftRadius: 4, borderTopRightRadius: 4 },
+  target: { minHeight: SIZES.target, justifyContent: 'flex-end', flexShrink: 1, marginRight: 2 },
+});
+
+export function SentenceToken({
+  emphasis,
+  onPress,
+  ...rubyProps
+}: SentenceTokenProps): ReactElement {
+  const { t } = useTranslation('japanese');
+  const palette = usePalette();
+  const { underline, fill } = EMPHASIS_COLORS[emphasis];
+  const colors = {
+    borderColor: underline ? palette[underline] : 'transparent',
+    backgroundColor: fill && palette[fill],
+  };
+  const word = <RubyText {...rubyProps} wordStyle={[styles.word, colors]} />;
+  if (!onPress) {
+    return word;
+  }
+  const text = rubyProps.segments.map(segment => segment.text).join('');
+  return (
+    <Touchable
+      aria-label={text}
+      accessibilityLanguage="ja"
+      accessibilityHint={t(emphasis === 'highlighted' ? 'highlightedWordHint' : 'wordHint')}
+      feedback="dim"
+      style={styles.target}
+      onPress={onPress}
+    >
+      {word}
+    </Touchable>
+  );
+}
