@@ -1,7 +1,8 @@
 /** Stars and advice for clean writing: endings, the balance of the strokes, and use of the box. */
 import type { Alignment } from './alignment';
 import { measureForm } from './formMeasures';
-import { getCentroid, getDistance, getMean } from './geometry';
+import type { FormMeasures } from './formMeasures';
+import { getCentroid, getDistance, getMean, getSignedAngle } from './geometry';
 import { getOffsetDirection } from './mark';
 import type { ModelStroke } from './model';
 import { getFormError, getUndirectedError } from './shape';
@@ -16,13 +17,15 @@ const SHAPE_LIMIT = 7;
 const CENTER_LIMIT = 14;
 const PROPORTION_LIMIT_FACTOR = 1.3;
 const SIZE_LIMIT_FACTOR = 1.6;
+
+const MAX_EXIT_DEGREES = 60;
 const ENDING_SEVERITY = 1.2;
 
 /** Below this severity a deviation is not worth a tip. */
 const MIN_TIP_SEVERITY = 0.6;
 /** Limits on the root mean square distance between the writing and the model. */
-const THREE_STAR_DISTANCE = 6;
-const TWO_STAR_DISTANCE = 8;
+const THREE_STAR_DISTANCE = 5.5;
+const TWO_STAR_DISTANCE = 7;
 
 interface Finding {
   advice: Advice;
@@ -55,14 +58,14 @@ function listStrokeFindings(shape: Shape, model: ModelStroke, strokeIndex: numbe
   if (model.isRing) {
     return [position];
   }
-  const { length, hasHook } = measureForm(shape.outline);
-  const excessLength = length - model.form.length;
+  const form = measureForm(shape);
+  const excessLength = form.length - model.form.length;
   const lengthLimit = Math.max(LENGTH_LIMIT, model.form.length * LENGTH_LIMIT_RATIO);
   return [
     position,
     {
       advice: { kind: 'ending', strokeIndex, ending: model.ending },
-      severity: isEndingWrong(hasHook, model) ? ENDING_SEVERITY : 0,
+      severity: isEndingWrong(form, model) ? ENDING_SEVERITY : 0,
     },
     {
       advice: { kind: 'stroke-length', strokeIndex, length: excessLength < 0 ? 'short' : 'long' },
@@ -75,9 +78,10 @@ function listStrokeFindings(shape: Shape, model: ModelStroke, strokeIndex: numbe
   ];
 }
 
-/** Where the model's drawing and its named ending disagree about a hook, either is accepted. */
-function isEndingWrong(hasHook: boolean, model: ModelStroke): boolean {
-  return hasHook !== model.form.hasHook && hasHook !== (model.ending === 'hook');
+/** An ending is right if it matches either its name or the way the model draws it. */
+function isEndingWrong({ hasHook, exitVector }: FormMeasures, model: ModelStroke): boolean {
+  const exitAngle = Math.abs(getSignedAngle(exitVector, model.form.exitVector));
+  return hasHook !== (model.ending === 'hook') && exitAngle > MAX_EXIT_DEGREES;
 }
 
 function listLayoutFindings({ model, transform }: Alignment): Finding[] {

@@ -1,6 +1,6 @@
 /** Lays a whole writing over a model, and works out which model stroke each drawn stroke is. */
 import { solveAssignment } from './assignment';
-import { findEndShift, fitTransform } from './fit';
+import { fitTransform, refineTransform } from './fit';
 import { getExtent, getMean } from './geometry';
 import type { ModelStroke } from './model';
 import { createShape, getUndirectedError, transformShape } from './shape';
@@ -40,11 +40,11 @@ export function alignFromMemory(
     strokes.length === model.length ? fitTransform(drawn, model) : fitWithGap(drawn, model);
   const fitted = drawn.map(shape => transformShape(shape, fit));
   const modelIndices = matchStrokes(fitted, model);
-  const shift = findEndShift(
-    fitted.filter((_, index) => modelIndices[index] !== null),
+  const transform = refineTransform(
+    fit,
+    drawn.filter((_, index) => modelIndices[index] !== null),
     modelIndices.filter(index => index !== null).map(index => model[index]),
   );
-  const transform = { ...fit, offsetX: fit.offsetX + shift.x, offsetY: fit.offsetY + shift.y };
   const shapes = drawn.map(shape => transformShape(shape, transform));
   return { model, shapes, modelIndices, transform };
 }

@@ -1,6 +1,5 @@
 /** Finds the scale and shift that lay writing from memory over the model. */
 import {
-  ORIGIN,
   clampValue,
   getCentroid,
   getDistance,
@@ -10,18 +9,21 @@ import {
 } from './geometry';
 import { END_TOLERANCE } from './mark';
 import type { Shape } from './shape';
+import { transformPoint } from './transform';
 import type { Point, Transform } from './types';
 
 const MIN_SCALE = 0.5;
 const MAX_SCALE = 6;
-/** How far the scale of one axis may differ from the overall scale, as a factor. */
-const MAX_STRETCH = 1.25;
+/** Upper bound on the ratio of the two scales. */
+const MAX_STRETCH = 1.5;
 /** Share of the total variance added to each axis, so that the height of 一 is not stretched. */
 const VARIANCE_PRIOR = 0.05;
-/** Upper bound on `findEndShift`, in box units. */
-const MAX_END_SHIFT = 5;
-const END_SHIFT_STEP = 0.25;
-const END_SHIFT_STEP_COUNT = 40;
+/** How far `refineTransform` may move any stroke end, in box units. */
+const MAX_REFINEMENT = 6;
+const REFINEMENT_STEP = 0.2;
+const REFINEMENT_STEP_COUNT = 60;
+/** At this distance from the centre, a refinement step scales as much as it shifts. */
+const REFINEMENT_RADIUS = 35;
 
 function getMoments(shapes: readonly Shape[]): { mean: Point; variance: Point } {
   const mean = getCentroid(shapes.map(shape => shape.center));
@@ -41,16 +43,14 @@ function getMoments(shapes: readonly Shape[]): { mean: Point; variance: Point } 
 export function fitTransform(shapes: readonly Shape[], models: readonly Shape[]): Transform {
   const from = getMoments(shapes);
   const to = getMoments(models);
-  const varianceRatio = (to.variance.x + to.variance.y) / (from.variance.x + from.variance.y);
-  const scale = clampValue(Math.sqrt(varianceRatio), MIN_SCALE, MAX_SCALE);
-  const getAxisScale = (axis: 'x' | 'y'): number =>
-    clampValue(
-      Math.sqrt(to.variance[axis] / from.variance[axis]),
-      scale / MAX_STRETCH,
-      scale * MAX_STRETCH,
-    );
-  const scaleX = getAxisScale('x');
-  const scaleY = getAxisScale('y');
+  const idealStretch = Math.sqrt(
+    (to.variance.x * from.variance.y) / (to.variance.y * from.variance.x),
+  );
+  const stretch = clampValue(idealStretch, 1 / MAX_STRETCH, MAX_STRETCH);
+  const stretchedVariance = from.variance.x * stretch ** 2 + from.variance.y;
+  const idealScale = Math.sqrt((to.variance.x + to.variance.y) / stretchedVariance);
+  const scaleY = clampValue(idealScale, MIN_SCALE, MAX_SCALE);
+  const scaleX = scaleY * stretch;
   return {
     scaleX,
     scaleY,
@@ -60,23 +60,52 @@ export function fitTransform(shapes: readonly Shape[], models: readonly Shape[])
 }
 
 /**
- * Returns a small shift of `shapes` that brings every end within the tolerance, found by stepping
- * towards the worst end. Without one the shift is zero, so that only misplaced strokes fail.
+ * Looks near `fit` for a transform that brings every end within the tolerance, by stepping towards
+ * the worst end. Returns `fit` itself when there is none, so that only misplaced strokes fail.
  */
-export function findEndShift(shapes: readonly Shape[], models: readonly Shape[]): Point {
-  const residuals = shapes.flatMap(({ outline }, index) => [
-    getVector(outline[0], models[index].outline[0]),
-    getVector(getLastPoint(outline), getLastPoint(models[index].outline)),
-  ]);
-  let shift = ORIGIN;
-  for (let step = 0; step < END_SHIFT_STEP_COUNT; step++) {
-    const distances = residuals.map(residual => getDistance(residual, shift));
-    const maxDistance = Math.max(...distances);
-    if (maxDistance < END_TOLERANCE) {
-      return getDistance(shift, ORIGIN) <= MAX_END_SHIFT ? shift : ORIGIN;
+export function refineTransform(
+  fit: Transform,
+  shapes: readonly Shape[],
+  models: readonly Shape[],
+): Transform {
+  const ends = shapes.flatMap(listEnds);
+  const targets = models.flatMap(listEnds);
+  const pivot = getCentroid(targets);
+  let transform = fit;
+  for (let step = 0; step < REFINEMENT_STEP_COUNT; step++) {
+    const positions = ends.map(end => transformPoint(end, transform));
+    const distances = positions.map((position, index) => getDistance(position, targets[index]));
+    const worstIndex = distances.indexOf(Math.max(...distances));
+    if (distances[worstIndex] <= END_TOLERANCE) {
+      const isNearFit = ends.every(
+        (end, index) => getDistance(transformPoint(end, fit), positions[index]) <= MAX_REFINEMENT,
+      );
+      return isNearFit ? transform : fit;
     }
-    const worstResidual = residuals[distances.indexOf(maxDistance)];
-    shift = interpolatePoint(shift, worstResidual, END_SHIFT_STEP / maxDistance);
+    transform = stepTransform(transform, positions[worstIndex], targets[worstIndex], pivot);
   }
-  return ORIGIN;
+  return fit;
+}
+
+function listEnds({ outline }: Shape): Point[] {
+  return [outline[0], getLastPoint(outline)];
+}
+
+/** One gradient step: shifts, and scales about `pivot`, to move `position` towards `target`. */
+function stepTransform(
+  transform: Transform,
+  position: Point,
+  target: Point,
+  pivot: Point,
+): Transform {
+  const fraction = REFINEMENT_STEP / getDistance(position, target);
+  const shift = getVector(position, interpolatePoint(position, target, fraction));
+  const factorX = 1 + (shift.x * (position.x - pivot.x)) / REFINEMENT_RADIUS ** 2;
+  const factorY = 1 + (shift.y * (position.y - pivot.y)) / REFINEMENT_RADIUS ** 2;
+  return {
+    scaleX: transform.scaleX * factorX,
+    scaleY: transform.scaleY * factorY,
+    offsetX: pivot.x + (transform.offsetX - pivot.x) * factorX + shift.x,
+    offsetY: pivot.y + (transform.offsetY - pivot.y) * factorY + shift.y,
+  };
 }

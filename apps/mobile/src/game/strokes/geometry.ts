@@ -29,9 +29,9 @@ export function getDistance(a: Point, b: Point): number {
   return Math.sqrt(getSquaredDistance(a, b));
 }
 
-/** Unsigned angle between vectors `a` and `b`, from 0 to 180 degrees. */
-export function getAngle(a: Point, b: Point): number {
-  return (Math.abs(Math.atan2(a.x * b.y - a.y * b.x, a.x * b.x + a.y * b.y)) * 180) / Math.PI;
+/** Clockwise angle from vector `a` to vector `b`, from -180 to 180 degrees. */
+export function getSignedAngle(a: Point, b: Point): number {
+  return (Math.atan2(a.x * b.y - a.y * b.x, a.x * b.x + a.y * b.y) * 180) / Math.PI;
 }
 
 export function interpolatePoint(from: Point, to: Point, fraction: number): Point {
@@ -42,6 +42,20 @@ export function getDistanceToSegment(point: Point, from: Point, to: Point): numb
   const projection = (point.x - from.x) * (to.x - from.x) + (point.y - from.y) * (to.y - from.y);
   const fraction = clampValue(projection / (getSquaredDistance(from, to) || 1), 0, 1);
   return getDistance(point, interpolatePoint(from, to, fraction));
+}
+
+export function getDistanceToStroke(point: Point, stroke: Stroke): number {
+  let distance = getDistance(point, stroke[0]);
+  for (let index = 1; index < stroke.length; index++) {
+    distance = Math.min(distance, getDistanceToSegment(point, stroke[index - 1], stroke[index]));
+  }
+  return distance;
+}
+
+/** Greatest distance of `stroke` from its chord, the straight line between its ends. */
+export function getBulge(stroke: Stroke): number {
+  const end = getLastPoint(stroke);
+  return Math.max(...stroke.map(point => getDistanceToSegment(point, stroke[0], end)));
 }
 
 export function getCentroid(points: Stroke): Point {

@@ -9,32 +9,32 @@ import { getModel } from './model';
 import { getDirectedError } from './shape';
 import type { Stroke, StrokeMark, Tip, WritingGrade } from './types';
 
+/** A look-alike must fit this much better than the character itself: a tie favours the writer. */
 const LOOK_ALIKE_ERROR_RATIO = 0.9;
 
 /** Grades the strokes that `gradeGuidedStroke` accepted one by one. */
 export function gradeGuidedWriting(character: string, strokes: readonly Stroke[]): WritingGrade {
-  return gradeWriting(character, strokes, alignGuided(strokes, getModel(character)));
+  const model = getModel(character);
+  // Look-alikes are fitted to the writing, so a fair comparison fits this model too.
+  const lookAlike = findLookAlike(character, strokes, alignFromMemory(strokes, model));
+  return gradeWriting(alignGuided(strokes, model), lookAlike);
 }
 
 export function gradeWritingFromMemory(
   character: string,
   strokes: readonly Stroke[],
 ): WritingGrade {
-  return gradeWriting(character, strokes, alignFromMemory(strokes, getModel(character)));
+  const alignment = alignFromMemory(strokes, getModel(character));
+  return gradeWriting(alignment, findLookAlike(character, strokes, alignment));
 }
 
-function gradeWriting(
-  character: string,
-  strokes: readonly Stroke[],
-  alignment: Alignment,
-): WritingGrade {
+function gradeWriting(alignment: Alignment, lookAlike: string | null): WritingGrade {
   const { model, modelIndices, transform } = alignment;
   const marks = markStrokes(alignment);
   const missingStrokeIndices = model
     .map((_, index) => index)
     .filter(index => !modelIndices.includes(index));
 
-  const lookAlike = findLookAlike(character, strokes, alignment);
   if (lookAlike) {
     const errors = listStrokeErrors(alignment);
     const worstIndex = errors.indexOf(Math.max(...errors));
@@ -68,9 +68,16 @@ function listStrokeErrors({ model, shapes, modelIndices }: Alignment): number[] 
   );
 }
 
+function hasModelStrokeCount({ shapes, model }: Alignment): boolean {
+  return shapes.length === model.length;
+}
+
+function isCleanWriting(alignment: Alignment): boolean {
+  return hasModelStrokeCount(alignment) && markStrokes(alignment).every(mark => mark.clean);
+}
+
 function getWritingError(alignment: Alignment): number {
-  const isComplete = alignment.shapes.length === alignment.model.length;
-  return isComplete ? getMean(listStrokeErrors(alignment)) : Infinity;
+  return hasModelStrokeCount(alignment) ? getMean(listStrokeErrors(alignment)) : Infinity;
 }
 
 function findLookAlike(
@@ -85,7 +92,8 @@ function findLookAlike(
     if (model.length === strokes.length) {
       const other = alignFromMemory(strokes, model);
       const error = getWritingError(other);
-      if (error < bestError && markStrokes(other).every(mark => mark.clean)) {
+      // Writing that is neither character is better served by its own faults.
+      if (error < bestError && [other, alignment].some(isCleanWriting)) {
         bestCharacter = lookAlike;
         bestError = error;
       }

@@ -3,7 +3,7 @@ import { GLYPH_SIZE } from '../../data/glyphs';
 import { findFormFault } from './form';
 import {
   getDistance,
-  getDistanceToSegment,
+  getDistanceToStroke,
   getLastPoint,
   getStrokeLength,
   getVector,
@@ -52,9 +52,7 @@ function isBackwards(shape: Shape, model: ModelStroke): boolean {
 }
 
 function isOnPath(point: Point, path: Stroke): boolean {
-  return path
-    .slice(1)
-    .some((to, index) => getDistanceToSegment(point, path[index], to) <= ON_PATH_TOLERANCE);
+  return getDistanceToStroke(point, path) <= ON_PATH_TOLERANCE;
 }
 
 function findEndFault(drawn: Stroke, expected: Stroke): StrokeFault | null {

@@ -1,16 +1,19 @@
 /** Turns a character's SVG paths into the polylines and shapes that writing is compared with. */
 import svgpath from 'svgpath';
+import { isHiragana } from 'wanakana';
 import { getGlyph } from '../../data/glyphs';
 import type { StrokeEnding } from '../../data/glyphs';
 import { measureForm } from './formMeasures';
 import type { FormMeasures } from './formMeasures';
-import { getStrokeLength } from './geometry';
+import { getBulge, getStrokeLength } from './geometry';
 import { resampleStroke } from './sampling';
 import { createShape } from './shape';
 import type { Shape } from './shape';
 import type { Point } from './types';
 
 const STEPS_PER_CURVE = 16;
+/** A hook that sticks out further than this, in box units, is part of the shape, as in 氏. */
+const MAX_OPTIONAL_HOOK_BULGE = 11.5;
 const COMBINING_HANDAKUTEN = '\u309a';
 
 export interface ModelStroke extends Shape {
@@ -43,8 +46,19 @@ function createModel(character: string): ModelStroke[] {
     const points = resampleStroke(polyline, Math.ceil(getStrokeLength(polyline)) + 1);
     const shape = createShape(points);
     const isRing = hasRing && index === strokes.length - 1;
-    return { points, form: measureForm(shape.outline), ending, isRing, ...shape };
+    const form = measureForm(shape, isHookOptional(character, ending, points));
+    return { points, form, ending, isRing, ...shape };
   });
+}
+
+/**
+ * Whether a final flick is only an ending, so that writing without it is still clean. In hiragana
+ * it always is: the flick of こ or は is the brush on its way to the next stroke.
+ */
+function isHookOptional(character: string, ending: StrokeEnding, points: Point[]): boolean {
+  return (
+    isHiragana(character) || (ending === 'hook' && getBulge(points) <= MAX_OPTIONAL_HOOK_BULGE)
+  );
 }
 
 function evaluateCubic(p0: number, p1: number, p2: number, p3: number, t: number): number {

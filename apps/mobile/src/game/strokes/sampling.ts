@@ -1,5 +1,6 @@
 /** Changes which points describe a stroke, so that no rule depends on the pen's sampling rate. */
 import {
+  getCentroid,
   getDistance,
   getDistanceToSegment,
   getLastPoint,
@@ -7,6 +8,9 @@ import {
   interpolatePoint,
 } from './geometry';
 import type { Point, Stroke } from './types';
+
+const SMOOTHING_PAIR_COUNT = 2;
+const SMOOTHING_RADIUS_FACTOR = 3;
 
 /** Returns `pointCount` (at least 2) points evenly spaced along `stroke`, ends included. */
 export function resampleStroke(stroke: Stroke, pointCount: number): Point[] {
@@ -28,12 +32,27 @@ export function resampleStroke(stroke: Stroke, pointCount: number): Point[] {
   return points;
 }
 
+/** Averages each point with the pairs of neighbours that are both within `radius` of it. */
+function smoothStroke(stroke: Stroke, radius: number): Point[] {
+  return stroke.map((point, index) => {
+    let reach = 0;
+    while (
+      reach < Math.min(SMOOTHING_PAIR_COUNT, index, stroke.length - 1 - index) &&
+      getDistance(point, stroke[index - reach - 1]) <= radius &&
+      getDistance(point, stroke[index + reach + 1]) <= radius
+    ) {
+      reach++;
+    }
+    return getCentroid(stroke.slice(index - reach, index + reach + 1));
+  });
+}
+
 /** Removes sensor jitter: each run of points within `radius` of its mean becomes that mean. */
 export function denoiseStroke(stroke: Stroke, radius: number): Point[] {
   const points = [stroke[0]];
   let mean = stroke[0];
   let runLength = 0;
-  for (const point of stroke) {
+  for (const point of smoothStroke(stroke, radius * SMOOTHING_RADIUS_FACTOR)) {
     if (getDistance(point, mean) > radius) {
       points.push(mean);
       runLength = 0;
