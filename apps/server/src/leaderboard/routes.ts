@@ -7,10 +7,12 @@ import {
 } from '../contract/leaderboard';
 import type { RoutePlugin } from '../http/context';
 import { createWriteHook, getBearerToken } from '../http/hooks';
-import { getLeaderboard, postScore } from './service';
+import { createLeaderboardReader } from './rankingService';
+import { postScore } from './service';
 
 export const registerLeaderboardRoutes: RoutePlugin = async (app, context) => {
   const { database } = context;
+  const readLeaderboard = createLeaderboardReader(database);
 
   app.post(
     '/scores',
@@ -28,7 +30,7 @@ export const registerLeaderboardRoutes: RoutePlugin = async (app, context) => {
       const accountId = request.headers.authorization
         ? await authenticateToken(database, getBearerToken(request))
         : null;
-      return getLeaderboard(database, request.query.game, accountId);
+      return readLeaderboard(request.query.game, accountId);
     },
   );
 };

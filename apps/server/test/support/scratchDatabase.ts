@@ -28,6 +28,6 @@ export async function createScratchDatabase() {
   return {
     url: url.href,
     query: (text: string, values?: unknown[]) => runQuery(url.href, text, values),
-    drop: () => runQuery(MAINTENANCE_URL, `drop database ${name} with (force)`),
+    drop: () => runQuery(MAINTENANCE_URL, `drop database ${name}`),
   };
 }
