@@ -1,2 +1,4 @@
 /** Routes of the writing screens. */
-export const WRITING_SCREENS = {};
+import { PracticeScreen } from '../../screens/practice/PracticeScreen';
+
+export const WRITING_SCREENS = { Practice: PracticeScreen };

@@ -1,0 +1,25 @@
+/** Finished strokes as one filled path, for use inside an InkLayer. */
+import type { ReactElement } from 'react';
+import { Path } from 'react-native-svg';
+import { buildOutline, type InkStroke } from '../../game/writing/outline';
+
+const outlineCache = new WeakMap<InkStroke, string>();
+
+function getOutline(stroke: InkStroke): string {
+  const outline = outlineCache.get(stroke) ?? buildOutline(stroke);
+  outlineCache.set(stroke, outline);
+  return outline;
+}
+
+interface InkPathProps {
+  strokes: readonly InkStroke[];
+  color: string;
+  opacity?: number;
+}
+
+export function InkPath({ strokes, color, opacity = 1 }: InkPathProps): ReactElement | null {
+  if (strokes.length === 0) {
+    return null;
+  }
+  return <Path d={strokes.map(getOutline).join('')} fill={color} fillOpacity={opacity} />;
+}

@@ -1,0 +1,69 @@
+/** The row of per-stroke marks under the paper. */
+import Check from 'lucide-react-native/icons/check';
+import Minus from 'lucide-react-native/icons/minus';
+import X from 'lucide-react-native/icons/x';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { getGlyph } from '../../data/glyphs';
+import type { WritingSession } from '../../game/writing/session';
+import { Icon } from '../Icon';
+import { Typography } from '../Typography';
+import { getMarkStatus } from './markStatus';
+
+/** More marks than this are drawn small, on up to two lines. */
+const MAX_LARGE_MARK_COUNT = 10;
+
+const APPEARANCES = {
+  passed: { surface: 'bg-accent-tint', color: 'accent', icon: Check },
+  noted: { surface: 'bg-reward-tint', color: 'reward-ink', icon: Minus },
+  failed: { surface: 'bg-error', color: 'page', icon: X },
+  current: { surface: 'border-2 border-ink', color: 'ink', icon: null },
+  pending: { surface: 'bg-inset', color: 'muted', icon: null },
+} as const;
+
+interface MarkProps {
+  number: number;
+  status: keyof typeof APPEARANCES;
+  isSmall: boolean;
+}
+
+function MarkView({ number, status, isSmall }: MarkProps): ReactElement {
+  const { t } = useTranslation('writing');
+  const { surface, color, icon } = APPEARANCES[status];
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={t(`marks.${status}`, { number })}
+      className={`items-center justify-center rounded-full ${isSmall ? 'h-4 w-4' : 'h-6 w-6'} ${surface}`}
+    >
+      {icon && <Icon source={icon} size="small" color={color} />}
+      {!icon && !isSmall && (
+        <Typography variant="badge" color={color} allowFontScaling={false}>
+          {number}
+        </Typography>
+      )}
+    </View>
+  );
+}
+
+const Mark = memo(MarkView);
+
+export function MarkRow({ session }: { session: WritingSession }): ReactElement {
+  const marks = session.miss ? [...session.marks, session.miss.mark] : session.marks;
+  const currentIndex = session.attempt ? null : session.strokes.length;
+  const length = Math.max(getGlyph(session.glyph).strokes.length, marks.length);
+  const isSmall = length > MAX_LARGE_MARK_COUNT;
+  return (
+    <View
+      className={`h-10 flex-row flex-wrap content-center justify-center ${isSmall ? 'gap-0.5' : 'gap-1'}`}
+    >
+      {Array.from({ length }, (_, index) => {
+        const unmarkedStatus = index === currentIndex ? 'current' : 'pending';
+        const status = index < marks.length ? getMarkStatus(marks[index]) : unmarkedStatus;
+        return <Mark key={index} number={index + 1} status={status} isSmall={isSmall} />;
+      })}
+    </View>
+  );
+}

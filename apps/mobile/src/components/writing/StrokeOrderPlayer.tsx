@@ -1,0 +1,96 @@
+/** The model written stroke by stroke, with its controls and a strip of frames. */
+import { useCallback, useReducer, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { getModelInk } from '../../game/writing/modelInk';
+import { createPlayback, reducePlayback } from '../../game/writing/playback';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
+import { usePalette } from '../../theme/usePalette';
+import { AnimatedStroke } from './AnimatedStroke';
+import { ModelGlyph } from './ModelGlyph';
+import { ModelGuide } from './ModelGuide';
+import { Paper } from './Paper';
+import { PlayerControls } from './PlayerControls';
+import { StrokeCaption } from './StrokeCaption';
+import { StrokeNumbers } from './StrokeNumbers';
+import { StrokeStrip } from './StrokeStrip';
+
+interface StrokeOrderPlayerProps {
+  glyph: string;
+  /** Drawn in vermilion, such as the strokes of one component. */
+  highlightedStrokeIndices?: readonly number[];
+  /** Without it the player fills its parent's height. */
+  paperSize?: number;
+}
+
+function GlyphPlayer({
+  glyph,
+  highlightedStrokeIndices,
+  paperSize,
+}: StrokeOrderPlayerProps): ReactElement {
+  const palette = usePalette();
+  const strokes = getModelInk(glyph);
+  const initialPlayback = createPlayback(strokes.length, !useReducedMotion());
+  const [playback, dispatch] = useReducer(reducePlayback, initialPlayback);
+  const [speed, setSpeed] = useState(1);
+  const [area, handleLayout] = useLayoutSize();
+  const handleStrokeEnd = useCallback(() => dispatch({ type: 'stroke-ended' }), []);
+  const showStroke = useCallback(
+    (index: number) => dispatch({ type: 'step', strokeIndex: index }),
+    [],
+  );
+
+  const { strokeIndex, status, runId } = playback;
+  const size = paperSize ?? (area && Math.floor(Math.min(area.width, area.height)));
+  const growth = paperSize === undefined ? 'flex-1' : '';
+  return (
+    <View className={`gap-2 ${growth}`}>
+      <StrokeCaption glyph={glyph} strokeIndex={strokeIndex} />
+      <View
+        testID="paper-area"
+        className={`items-center justify-center ${growth}`}
+        onLayout={handleLayout}
+      >
+        {size !== null && (
+          <Paper size={size}>
+            <ModelGuide
+              glyph={glyph}
+              tint={{ strokeIndices: highlightedStrokeIndices ?? [], color: 'vermilion' }}
+            />
+            <ModelGlyph
+              glyph={glyph}
+              size={size}
+              strokeCount={status === 'idle' ? strokeIndex + 1 : strokeIndex}
+              highlightedStrokeIndices={highlightedStrokeIndices}
+            />
+            {status !== 'idle' && (
+              <AnimatedStroke
+                key={runId}
+                testID="model-stroke"
+                stroke={strokes[strokeIndex]}
+                color={
+                  highlightedStrokeIndices?.includes(strokeIndex) ? palette.vermilion : palette.ink
+                }
+                speed={speed}
+                isPaused={status === 'paused'}
+                onEnd={handleStrokeEnd}
+              />
+            )}
+            <StrokeNumbers glyph={glyph} inkedCount={strokeIndex + 1} currentIndex={strokeIndex} />
+          </Paper>
+        )}
+      </View>
+      <PlayerControls
+        playback={playback}
+        dispatch={dispatch}
+        speed={speed}
+        onSpeedChange={setSpeed}
+      />
+      <StrokeStrip glyph={glyph} currentIndex={strokeIndex} onSelect={showStroke} />
+    </View>
+  );
+}
+
+export function StrokeOrderPlayer(props: StrokeOrderPlayerProps): ReactElement {
+  return <GlyphPlayer key={props.glyph} {...props} />;
+}

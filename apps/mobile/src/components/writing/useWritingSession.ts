@@ -1,0 +1,29 @@
+/** Holds a writing session, and reports its attempt once, after the marks are on screen. */
+import { useEffect, useEffectEvent, useReducer, type Dispatch } from 'react';
+import type { WritingAttempt, WritingLevel } from '../../game/writing/progress';
+import {
+  createSession,
+  reduceSession,
+  type SessionAction,
+  type WritingSession,
+} from '../../game/writing/session';
+
+export interface SessionControl {
+  session: WritingSession;
+  dispatch: Dispatch<SessionAction>;
+}
+
+export function useWritingSession(
+  initialGlyph: string,
+  initialLevel: WritingLevel,
+  onAttempt: (attempt: WritingAttempt) => void,
+): SessionControl {
+  const [session, dispatch] = useReducer(reduceSession, createSession(initialGlyph, initialLevel));
+  const reportAttempt = useEffectEvent(onAttempt);
+  useEffect(() => {
+    if (session.attempt) {
+      reportAttempt(session.attempt);
+    }
+  }, [session.attempt]);
+  return { session, dispatch };
+}
