@@ -2,7 +2,7 @@
 import type { City, Item } from '../../../src/data/types';
 import type { CityTables } from '../../../src/data/types/cityData';
 import { readStrokePaths } from '../../strokes/kanjivg';
-import type { CompiledContent } from '../compile';
+import type { CompiledContent } from '../compileFiles';
 
 interface ContentExport extends Pick<
   CityTables,

@@ -1,7 +1,7 @@
 /** Summarizes the size and the weak spots of each city, for its writer. */
 import type { Item } from '../../../src/data/types';
 import type { CityTables } from '../../../src/data/types/cityData';
-import type { CompiledContent } from '../compile';
+import type { CompiledContent } from '../compileFiles';
 
 const MIN_ENCOUNTER_COUNT = 3;
 

@@ -5,7 +5,7 @@ import type { Item } from '../../../src/data/types';
 import type { SharedTables } from '../../../src/data/types/cityData';
 import { writePictureData } from '../../pictures/writePictureData';
 import { getClipPath } from '../../voice/speechRequest';
-import type { CompiledContent } from '../compile';
+import type { CompiledContent } from '../compileFiles';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../../src/data/generated');
 const OUTPUT_PATH_FROM_ROOT = 'apps/mobile/src/data/generated';

@@ -16,6 +16,10 @@ function listWords(japanese: string): string[] {
     .filter(text => !isPunctuation(text));
 }
 
+function getTileText(tile: ResolvedToken[]): string {
+  return tile.map(token => token.spelling).join('');
+}
+
 /** Each word is a tile, unless slashes in `japanese` mark the tiles. */
 function groupTiles(japanese: string, tokens: ResolvedToken[]): ResolvedToken[][] {
   const words = tokens.filter(token => token.kind !== 'punctuation');
@@ -59,7 +63,7 @@ export function compileTiles(node: OutlineNode, context: SentenceContext): TileP
   const [japanese, english] = node.fields;
   const tokens = resolveSentence(node, japanese.replaceAll('/', ' '), context.city.vocabulary);
   const answerTiles = groupTiles(japanese, tokens);
-  const tileTexts = answerTiles.map(tile => tile.map(token => token.spelling).join(''));
+  const tileTexts = answerTiles.map(getTileText);
   const alternativeOrders = listChildren(node, 'also').flatMap(child => {
     const orders = listOrders(listWords(child.fields[0]).join(''), tileTexts);
     if (orders.length === 0) {
@@ -69,6 +73,10 @@ export function compileTiles(node: OutlineNode, context: SentenceContext): TileP
   });
   const extraNode = findChild(node, 'extra');
   const distractors = extraNode ? resolveDistractors(extraNode, extraNode.fields[0], context) : [];
+  const repeatedText = distractors.map(getTileText).find(text => tileTexts.includes(text));
+  if (repeatedText) {
+    reportError(node, `The extra tile ${repeatedText} is also a tile of the answer.`);
+  }
   const tiles = [...answerTiles, ...distractors];
   if (answerTiles.length < MIN_TILE_COUNT || tiles.length > MAX_TILE_COUNT) {
     reportError(node, `Expected ${MIN_TILE_COUNT} to ${MAX_TILE_COUNT} tiles. "/" groups words.`);

@@ -2,7 +2,7 @@
 import type { Conversation, DialogueLine } from '../../../src/data/types';
 import { formatItemIds, readDisplayText } from '../checks/taughtChecks';
 import type { TaughtIds } from '../context';
-import { findChild, listChildren } from '../outline/nodes';
+import { findChild, listChildren, listDescendants } from '../outline/nodes';
 import { reportError, type OutlineNode } from '../outline/parseOutline';
 import { ACTIVITY_KEYWORDS, compileActivity } from './compileActivity';
 import { compileChoices } from './compileChoices';
@@ -25,7 +25,7 @@ export interface CompiledConversation {
 }
 
 function listLineNodes(node: OutlineNode): OutlineNode[] {
-  return node.children.filter(child => child.keyword !== 'narrate' && child.keyword !== 'after');
+  return node.children.filter(child => !['narrate', 'after', 'hint'].includes(child.keyword));
 }
 
 export function hasQuestion({ choices, activity }: DialogueLine): boolean {
@@ -83,6 +83,11 @@ function checkConversation(node: OutlineNode, { newWordIds }: ConversationContex
       `The conversation has ${newWordIds.size} new words (${formatItemIds(newWordIds)}). The limit is ${MAX_NEW_WORDS_PER_CONVERSATION}.`,
     );
   }
+  const wrongNodes = listDescendants(node).filter(child => child.keyword === 'wrong');
+  [node, ...wrongNodes].forEach(checkNarration);
+}
+
+function checkNarration(node: OutlineNode): void {
   const lineNodes = listLineNodes(node);
   node.children.forEach((child, index) => {
     if (child.keyword === 'narrate' && !lineNodes.includes(node.children[index + 1])) {

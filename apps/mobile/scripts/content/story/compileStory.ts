@@ -47,6 +47,20 @@ function checkStepTargetsReachable({ conversationNodes, signNodes, conditions }:
   }
 }
 
+/** A reaction does not count, since a player who answers correctly never hears it. */
+function checkOptionalWordsReachable({ city, tables }: StoryContext): void {
+  const mainLineIds = new Set(tables.conversations.flatMap(conversation => conversation.lineIds));
+  const reachableIds = new Set([
+    ...tables.lines.flatMap(line => (mainLineIds.has(line.id) ? line.itemIds : [])),
+    ...tables.districts.flatMap(district => district.objects.map(object => object.itemId)),
+  ]);
+  for (const { id, node, spelling, flags } of city.lexicon.words) {
+    if (flags.includes('optional') && !reachableIds.has(id)) {
+      reportError(node, `${spelling} is unreachable: no line or object of this city gives it.`);
+    }
+  }
+}
+
 function compileCharacter({ node, character }: Person, { tables }: StoryContext): Character {
   const { id, name, districtId } = character;
   const dialogueIds = tables.lines.filter(line => line.npcId === id).map(line => line.id);
@@ -78,6 +92,9 @@ export function compileStory(script: CityScript, story: StoryContext): CompiledS
   tables.bosses = listChildren(script.root, 'boss').map(node => compileBoss(node, gateIds, story));
   const endingNode = findChild(script.root, 'ending');
   const ending = endingNode ? compileEnding(endingNode, gateIds, story) : null;
+  if (tables.bosses.length > 0) {
+    checkOptionalWordsReachable(story);
+  }
   tables.characters = [...story.people.values()].map(person => compileCharacter(person, story));
   return { arrivalConversationId: arrival?.id ?? null, gateIds, ending };
 }
