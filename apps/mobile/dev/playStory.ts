@@ -1,0 +1,179 @@
+/** Plays a save through the story with the actions that the screens call. */
+import { createCityTable } from '../src/data/contentTables';
+import {
+  getCharacter,
+  getConversation,
+  getLine,
+  getQuest,
+  getSign,
+  listCities,
+} from '../src/data/story';
+import type { City, District } from '../src/data/types';
+import {
+  findConversationOffer,
+  getSignState,
+  listOpenDistricts,
+  listVisibleObjects,
+} from '../src/game/story/exploration';
+import { getNextStep } from '../src/game/story/nextStep';
+import { isConditionMet } from '../src/game/story/quests';
+import { encodeHandwriting, getReferencePoints } from '../src/game/strokes';
+import { createSeededRandom, pickRandom, type RandomSource } from '../src/lib/random';
+import { collectItems } from '../src/store/collection';
+import type { SaveStore } from '../src/store/save/SaveStore';
+import {
+  collectObject,
+  finishConversation,
+  finishLesson,
+  getCityFacts,
+  readCityProgress,
+  recordBossResult,
+  repaintSign,
+} from '../src/store/story';
+
+const BRUSH_WIDTH = 6;
+
+const getCityBosses = createCityTable('bosses');
+
+export type StopPoint =
+  /** The city is open, and its arrival has not played. */
+  | { cityId: string }
+  /** The city's castle gate is open, and its boss has not been fought. */
+  | { gateCityId: string }
+  /** The steps before `stepIndex` are done. */
+  | { questId: string; stepIndex: number }
+  /** The conversation is the pending arrival, or is what a tap on its host starts. */
+  | { conversationId: string };
+
+export interface PlayOptions {
+  /** By default, every city is cleared. */
+  until?: StopPoint;
+  /** Also plays small talk, objects and hidden quests, in an order drawn from this seed. */
+  seed?: number;
+}
+
+interface StoryAction {
+  /** The id of the conversation, object or sign. */
+  id: string;
+  run(): void;
+}
+
+/** Finishes the conversation and its lessons, and collects every word and grammar point in it. */
+export function completeConversation(save: SaveStore, conversationId: string): void {
+  for (const line of getConversation(conversationId).lineIds.map(getLine)) {
+    collectItems(save, line.newItemIds);
+    if (line.activity?.kind === 'lesson') {
+      finishLesson(save, line.activity.lessonId);
+    }
+  }
+  finishConversation(save, conversationId);
+}
+
+function paintSignFromModel(save: SaveStore, signId: string): void {
+  const inks = getSign(signId).glyphs.map(glyph => ({
+    glyph,
+    ink: encodeHandwriting(
+      getReferencePoints(glyph).map(stroke =>
+        stroke.map(point => ({ ...point, width: BRUSH_WIDTH })),
+      ),
+    ),
+  }));
+  repaintSign(save, signId, inks);
+}
+
+function listDistrictActions(save: SaveStore, district: District): StoryAction[] {
+  const { cityId, characterIds, signId } = district;
+  const facts = getCityFacts(save, cityId);
+  const actions: StoryAction[] = [];
+  for (const character of characterIds.map(getCharacter)) {
+    const offer = findConversationOffer(character, facts);
+    if (offer?.marker) {
+      const id = offer.conversationId;
+      actions.push({ id, run: () => completeConversation(save, id) });
+    }
+  }
+  for (const object of listVisibleObjects(district, facts)) {
+    if (!facts.foundObjectIds.includes(object.id)) {
+      actions.push({ id: object.id, run: () => collectObject(save, cityId, object) });
+    }
+  }
+  if (signId !== null && getSignState(getSign(signId), facts) === 'paintable') {
+    actions.push({ id: signId, run: () => paintSignFromModel(save, signId) });
+  }
+  return actions;
+}
+
+function getStopCityId(until: StopPoint): string {
+  if ('questId' in until) {
+    return getQuest(until.questId).cityId;
+  }
+  if ('conversationId' in until) {
+    return getConversation(until.conversationId).cityId;
+  }
+  return 'cityId' in until ? until.cityId : until.gateCityId;
+}
+
+/** Plays up to the castle gate, or to `until`, which is in `city`. Throws if it cannot get there. */
+function exploreCity(save: SaveStore, city: City, until?: StopPoint, random?: RandomSource): void {
+  const stopConversationId = until && 'conversationId' in until ? until.conversationId : null;
+  const stopCondition =
+    until && 'questId' in until ? { questId: until.questId, stepCount: until.stepIndex } : null;
+  const isGateTheGoal = stopConversationId === null && stopCondition === null;
+
+  if (city.arrivalConversationId !== null) {
+    if (city.arrivalConversationId === stopConversationId) {
+      return;
+    }
+    completeConversation(save, city.arrivalConversationId);
+  }
+  for (;;) {
+    const facts = getCityFacts(save, city.id);
+    const actions = listOpenDistricts(city, facts).flatMap(district =>
+      listDistrictActions(save, district),
+    );
+    const next = getNextStep(city, facts, false);
+    const isAtGate = next.kind === 'boss' && (!random || actions.length === 0);
+    if (
+      (isGateTheGoal && isAtGate) ||
+      (stopCondition && isConditionMet(stopCondition, facts)) ||
+      actions.some(({ id }) => id === stopConversationId)
+    ) {
+      return;
+    }
+    if (actions.length === 0) {
+      throw new Error(
+        `playStory: no action in "${city.id}" reaches ${JSON.stringify(until ?? 'the gate')}`,
+      );
+    }
+    const stepId = next.kind === 'quest' ? (next.step.objectId ?? next.step.targetId) : null;
+    const stepAction = actions.find(({ id }) => id === stepId) ?? actions[0];
+    (random ? pickRandom(actions, random) : stepAction).run();
+  }
+}
+
+function defeatBoss(save: SaveStore, city: City): void {
+  for (const boss of getCityBosses(city.id).values()) {
+    completeConversation(save, boss.challengeConversationId);
+    completeConversation(save, boss.victoryConversationId);
+  }
+  recordBossResult(save, city.id, true);
+}
+
+/** Continues from wherever `save` is. Without a seed it does only what the quest panel asks for. */
+export function playStory(save: SaveStore, { until, seed }: PlayOptions = {}): void {
+  const random = seed === undefined ? undefined : createSeededRandom(seed);
+  save.runTransaction(() => {
+    for (const city of listCities()) {
+      if (until && getStopCityId(until) === city.id) {
+        if (!('cityId' in until)) {
+          exploreCity(save, city, until, random);
+        }
+        return;
+      }
+      if (readCityProgress(save, city.id).state !== 'cleared') {
+        exploreCity(save, city, undefined, random);
+        defeatBoss(save, city);
+      }
+    }
+  });
+}

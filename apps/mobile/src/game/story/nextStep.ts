@@ -1,0 +1,49 @@
+/** What the quest panel tells the player to do, and where it points. */
+import { getConversation } from '../../data/story';
+import type { City, QuestStep } from '../../data/types';
+import { findPendingArrivalId } from './exploration';
+import type { CityFacts } from './facts';
+import { listRequiredQuestStatuses, type QuestStatus } from './quests';
+
+/** `SceneTarget.id` of the castle gate. */
+export const GATE_ID = 'gate';
+
+/** Something in a district that can be tapped. */
+export interface SceneTarget {
+  kind: 'person' | 'object' | 'sign' | 'gate';
+  id: string;
+  districtId: string;
+}
+
+export type NextStep =
+  | { kind: 'arrival'; conversationId: string }
+  | { kind: 'quest'; status: QuestStatus; step: QuestStep; target: SceneTarget }
+  | { kind: 'boss'; target: SceneTarget }
+  | { kind: 'cleared' };
+
+export function getStepTarget({ type, targetId, objectId, districtId }: QuestStep): SceneTarget {
+  if (objectId !== null) {
+    return { kind: 'object', id: objectId, districtId };
+  }
+  return type === 'write'
+    ? { kind: 'sign', id: targetId, districtId }
+    : { kind: 'person', id: getConversation(targetId).npcId, districtId };
+}
+
+/** Never returns a step of a hidden quest. */
+export function getNextStep(city: City, facts: CityFacts, isCleared: boolean): NextStep {
+  const conversationId = findPendingArrivalId(city, facts);
+  if (conversationId !== undefined) {
+    return { kind: 'arrival', conversationId };
+  }
+  const status = listRequiredQuestStatuses(city, facts).find(({ state }) => state === 'active');
+  if (status) {
+    const step = status.quest.steps[status.stepIndex];
+    return { kind: 'quest', status, step, target: getStepTarget(step) };
+  }
+  if (isCleared) {
+    return { kind: 'cleared' };
+  }
+  const districtId = city.districtIds[city.districtIds.length - 1];
+  return { kind: 'boss', target: { kind: 'gate', id: GATE_ID, districtId } };
+}

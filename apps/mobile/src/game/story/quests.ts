@@ -1,0 +1,82 @@
+/** Derives quest progress from facts, so the order in which they came about does not matter. */
+import { getQuest } from '../../data/story';
+import type { City, Quest, QuestCondition, QuestStep } from '../../data/types';
+import type { CityFacts } from './facts';
+
+export const QUEST_STATES = ['locked', 'active', 'done'] as const;
+
+export interface QuestProgress {
+  questId: string;
+  state: (typeof QUEST_STATES)[number];
+  /** The index of the first step that is not done. */
+  stepIndex: number;
+}
+
+export interface QuestStatus extends Omit<QuestProgress, 'questId'> {
+  quest: Quest;
+}
+
+function isStepDone(step: QuestStep, facts: CityFacts): boolean {
+  switch (step.type) {
+    case 'talk':
+    case 'answer':
+      return facts.finishedConversationIds.includes(step.targetId);
+    case 'collect':
+      return facts.foundObjectIds.some(objectId => objectId === step.objectId);
+    case 'write':
+      return facts.paintedSignIds.includes(step.targetId);
+  }
+}
+
+function countDoneSteps(quest: Quest, facts: CityFacts): number {
+  const stepIndex = quest.steps.findIndex(step => !isStepDone(step, facts));
+  return stepIndex === -1 ? quest.steps.length : stepIndex;
+}
+
+function isQuestOpen(quest: Quest, facts: CityFacts): boolean {
+  return quest.afterQuestIds.every(questId =>
+    isConditionMet({ questId, stepCount: getQuest(questId).steps.length }, facts),
+  );
+}
+
+/** A null `condition` always holds. */
+export function isConditionMet(condition: QuestCondition | null, facts: CityFacts): boolean {
+  if (condition === null) {
+    return true;
+  }
+  const quest = getQuest(condition.questId);
+  return countDoneSteps(quest, facts) >= condition.stepCount && isQuestOpen(quest, facts);
+}
+
+/** A hidden quest is locked until its first step, the clue, is done. */
+function getQuestStatus(quest: Quest, facts: CityFacts): QuestStatus {
+  const stepIndex = countDoneSteps(quest, facts);
+  if (!isQuestOpen(quest, facts) || (quest.hidden && stepIndex === 0)) {
+    return { quest, state: 'locked', stepIndex: 0 };
+  }
+  return { quest, state: stepIndex === quest.steps.length ? 'done' : 'active', stepIndex };
+}
+
+export function listQuestStatuses(city: City, facts: CityFacts): QuestStatus[] {
+  return city.questIds.map(questId => getQuestStatus(getQuest(questId), facts));
+}
+
+/** The quests that count for the castle gate and for the percentage. */
+export function listRequiredQuestStatuses(city: City, facts: CityFacts): QuestStatus[] {
+  return listQuestStatuses(city, facts).filter(({ quest }) => !quest.hidden);
+}
+
+export function isGateOpen(city: City, facts: CityFacts): boolean {
+  return listRequiredQuestStatuses(city, facts).every(({ state }) => state === 'done');
+}
+
+/** The boss counts as one step, so only a cleared city reaches 100. */
+export function getPercentDone(city: City, facts: CityFacts, isCleared: boolean): number {
+  if (isCleared) {
+    return 100;
+  }
+  const statuses = listRequiredQuestStatuses(city, facts);
+  const doneCount = statuses.reduce((sum, { stepIndex }) => sum + stepIndex, 0);
+  const stepCount = statuses.reduce((sum, { quest }) => sum + quest.steps.length, 1);
+  return Math.floor((100 * doneCount) / stepCount);
+}
