@@ -1,112 +1,20 @@
-/** Castle architecture: stone ramparts, plastered walls, turrets, keeps and gates. */
+/** Castle turrets, keeps and gates. */
 import type { SceneRect } from '../../../src/data/sceneTypes';
 import { GROUND_Y } from '../geometry';
 import type { Markup } from '../types';
-import { COLORS, mixColors, SHADOW, shadeColor, tintColor } from './color';
+import { COLORS, shadeColor, SHADOW } from './color';
 import { drawPlanks } from './facades';
 import { drawCurvedRoof, drawGable, drawTiledRoof, type RoofStyle } from './roofs';
 import {
-  clipToShape,
-  createRandomFrom,
   drawCircle,
-  drawGradient,
-  drawPath,
   drawRect,
   mirrorHorizontally,
-  placeAcross,
   placeAt,
   repeatBetween,
   repeatTimes,
   type Placement,
-  type Span,
 } from './svg';
-
-interface StoneWallOptions extends Span {
-  height: number;
-  color?: string;
-  /** How far each end leans in at the top, as a fraction of `height`. */
-  slope?: number;
-  stoneSize?: number;
-}
-
-export function drawStoneWall(options: StoneWallOptions): Markup {
-  const { height, color = '#AEAEA6', slope = 0.3, stoneSize = 24 } = options;
-  const random = createRandomFrom(options.left, height);
-  const lean = height * slope;
-  const drawStone = (x: number, y: number, halfWidth: number, halfHeight: number): Markup => {
-    const [a, b, c, d] = [random(), random(), random(), random()].map(
-      value => 1 + value * halfHeight * 0.42,
-    );
-    const [left, right, top, bottom] = [
-      x - halfWidth,
-      x + halfWidth,
-      y - halfHeight,
-      y + halfHeight,
-    ];
-    return drawPath(
-      `M${left} ${top + a}l${a} ${-a}H${right - b}l${b} ${b}V${bottom - c}l${-c} ${c}H${left + d}l${-d} ${-d}z`,
-      mixColors(shadeColor(color, 0.16), tintColor(color, 0.26), random()),
-    );
-  };
-  return placeAcross(options, width => {
-    const face = drawPath(
-      `M0 0Q${lean * 0.85} ${-height * 0.45} ${lean} ${-height}H${width - lean}Q${width - lean * 0.85} ${-height * 0.45} ${width} 0z`,
-      shadeColor(color, 0.34),
-    );
-    const courses = repeatBetween(-height, 0, stoneSize, (y, _, courseHeight) =>
-      repeatBetween(
-        -random() * stoneSize * 3,
-        width + stoneSize,
-        stoneSize * 3.2,
-        (x, __, pairWidth) => {
-          const split = (0.34 + random() * 0.32) * pairWidth;
-          return [
-            drawStone(x - (pairWidth - split) / 2, y, split / 2 - 0.8, courseHeight / 2 - 0.8),
-            drawStone(x + split / 2, y, (pairWidth - split) / 2 - 0.8, courseHeight / 2 - 0.8),
-          ];
-        },
-      ),
-    );
-    return [
-      face,
-      clipToShape(
-        face,
-        courses,
-        drawGradient({ x: 0, y: -height, width, height }, ['#2A304000', '#2A304040']),
-        drawPath(
-          `M${width - lean - 18} ${-height}Q${width - lean - 16} ${-height * 0.45} ${width - 34} 0H${width}V${-height}z`,
-          SHADOW,
-        ),
-      ),
-    ];
-  });
-}
-
-/** A white wall with a tiled coping. `hasLoopholes` suits a castle; without them it suits a temple or a residence. */
-export function drawPlasterWall(
-  options: Span & RoofStyle & { height: number; wallColor?: string; hasLoopholes?: boolean },
-): Markup {
-  const { height, wallColor = COLORS.white, hasLoopholes = false } = options;
-  return placeAcross(options, width => [
-    drawRect(0, -height, width, height, wallColor),
-    drawRect(0, -height * 0.12, width, height * 0.12, shadeColor(wallColor, 0.16)),
-    hasLoopholes &&
-      repeatBetween(0, width, 48, (x, index) =>
-        index % 2
-          ? drawRect(x - 3, -height * 0.48, 6, 10, COLORS.steel)
-          : drawPath(`M${x} ${-height * 0.48}l5 9h-10z`, COLORS.steel),
-      ),
-    drawTiledRoof({
-      eaveColor: shadeColor(wallColor),
-      ...options,
-      left: -8,
-      right: width + 8,
-      y: -height,
-      height: 11,
-      inset: 3,
-    }),
-  ]);
-}
+import { drawStoneWall } from './walls';
 
 interface CastleStyle extends RoofStyle {
   wallColor?: string;
@@ -212,6 +120,7 @@ export function drawCastleGate(options: Placement & CastleStyle): Markup {
   const timber = '#4A3530';
   return placeAt(
     options,
+    drawRect(-310, 0, 620, 10, SHADOW),
     drawStoneWall({ left: -310, right: -80, y: 0, height: 214, slope: 0.16, stoneSize: 36 }),
     drawStoneWall({ left: 80, right: 310, y: 0, height: 214, slope: 0.16, stoneSize: 36 }),
     drawPlanks({ x: -136, y: -214, width: 272, height: 214 }, COLORS.darkWood),

@@ -5,7 +5,6 @@ import { drawScallopedEllipse } from './foliage';
 import {
   clipToShape,
   createRandomFrom,
-  drawCircle,
   drawPath,
   drawRect,
   placeAcross,

@@ -5,6 +5,7 @@ import {
   createRandomFrom,
   drawCircle,
   drawEllipse,
+  drawPath,
   placeAcross,
   placeAt,
   repeatBetween,
@@ -22,6 +23,10 @@ export const FOLIAGE_TONES = {
   gold: { shadow: '#CF9226', base: '#EBB634', light: '#F7D455', fleck: '#FDEB96' },
   snow: { shadow: '#5C7F78', base: '#D5E0EE', light: '#F6F9FD', fleck: '#FFFFFF' },
 } as const;
+
+const FLOWER_PATH =
+  'M0 -2A1.9 1.9 0 1 1 1.9 -0.6A1.9 1.9 0 1 1 1.2 1.6A1.9 1.9 0 1 1 -1.2 1.6A1.9 1.9 0 1 1 -1.9 -0.6A1.9 1.9 0 1 1 0 -2z';
+const LEAF_PATH = 'M-4 0q4 -4 8 0q-4 4 -8 0z';
 
 export type Foliage = keyof typeof FOLIAGE_TONES;
 
@@ -65,7 +70,10 @@ export function drawLeafMass(clusters: readonly LeafCluster[], foliage: Foliage)
         { x: x - radius, y: y - radius * 0.6, width: radius * 2, height: radius * 1.4 },
         Math.round(radius / 7),
         (fleckX, fleckY, random) =>
-          drawCircle(fleckX, fleckY, 1.6 + random() * 1.4, fleckY > y ? light : fleck),
+          placeAt(
+            { x: fleckX, y: fleckY, scale: 0.7 + random() * 0.5, rotation: random() * 72 },
+            drawPath(foliage === 'blossom' ? FLOWER_PATH : LEAF_PATH, fleckY > y ? light : fleck),
+          ),
       ),
     ),
   ];

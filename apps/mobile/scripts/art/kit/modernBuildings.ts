@@ -2,7 +2,8 @@
 import type { Markup } from '../types';
 import { COLORS, SHADOW, shadeColor, tintColor } from './color';
 import { drawShrub } from './foliage';
-import { drawAwning, drawGlassWindow, drawPlanks, drawPlaque } from './facades';
+import { drawGlassWindow, drawPlanks } from './facades';
+import { drawAwning, drawPlaque } from './signage';
 import { drawShelves, type Goods } from './pictures';
 import { drawTiledRoof, type RoofStyle } from './roofs';
 import { drawRailing } from './streetFurniture';

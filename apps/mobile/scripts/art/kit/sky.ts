@@ -24,7 +24,7 @@ export const SKIES = {
   morning: { topColor: '#74B8E8', middleColor: '#ABD8F0', horizonColor: '#F1F4E8' },
   noon: { topColor: '#4FA3E0', middleColor: '#8FCBEE', horizonColor: '#DDF1F4' },
   midsummer: { topColor: '#2F88D6', middleColor: '#66B8EC', horizonColor: '#C4EBF2' },
-  afternoon: { topColor: '#7FB2DC', middleColor: '#F3DCBC', horizonColor: '#FFCF85' },
+  afternoon: { topColor: '#8DBDF0', middleColor: '#FCE0C6', horizonColor: '#FFCF85' },
   sunset: { topColor: '#B9739A', middleColor: '#F39B78', horizonColor: '#FFD98E' },
   dusk: { topColor: '#7C7EC2', middleColor: '#E6A6C2', horizonColor: '#FFD6AC' },
   night: { topColor: '#171F48', middleColor: '#2F3870', horizonColor: '#6A5892' },
@@ -49,7 +49,7 @@ export function drawCloud({
     placement,
     clipToShape(
       drawRect(-100, -70, 200, 70, color),
-      drawPuffs(0, mixColors(color, '#A9B4DC', 0.25)),
+      drawPuffs(0, mixColors(color, '#B9A8DC', 0.25)),
       clipToShape(drawPuffs(0, color), drawPuffs(20, color)),
     ),
   );

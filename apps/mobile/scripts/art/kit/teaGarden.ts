@@ -37,12 +37,15 @@ export function drawParasol({
 export function drawPaperUmbrella({ color, ...placement }: Placement & { color: string }): Markup {
   return placeAt(
     placement,
-    drawCircle(2, 3, 42, SHADOW),
-    drawCircle(0, 0, 42, color),
-    drawCircle(0, 0, 29, COLORS.white),
-    drawCircle(0, 0, 19, color),
+    drawCircle(2, 3, 40, SHADOW),
+    drawCircle(0, 0, 38, color),
     repeatTimes(12, index =>
-      placeAt({ x: 0, y: 0, rotation: index * 15 }, drawStroke('M-42 0H42', SHADOW, 1)),
+      placeAt({ x: 0, y: 0, rotation: index * 30 }, drawPath('M0 0H43Q37 10 37.2 21.5z', color)),
+    ),
+    drawCircle(0, 0, 24, tintColor(color, 0.75)),
+    drawCircle(0, 0, 19, color),
+    repeatTimes(6, index =>
+      placeAt({ x: 0, y: 0, rotation: index * 60 }, drawPath('M0 0H43Q37 10 37.2 21.5z', SHADOW)),
     ),
     drawCircle(0, 0, 5, COLORS.ink),
   );

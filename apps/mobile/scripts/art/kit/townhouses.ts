@@ -1,15 +1,8 @@
 /** Traditional street buildings: machiya shops, storehouses and market stalls. */
 import type { Markup } from '../types';
 import { COLORS, SHADOW, shadeColor, tintColor } from './color';
-import {
-  drawAwning,
-  drawCrest,
-  drawLattice,
-  drawNoren,
-  drawPlanks,
-  drawShoji,
-  type ClothStyle,
-} from './facades';
+import { drawLattice, drawPlanks, drawShoji } from './facades';
+import { drawAwning, drawCrest, drawNoren, type ClothStyle } from './signage';
 import { drawLettering } from './lettering';
 import { drawCounter, drawShelves, type Goods } from './pictures';
 import { drawTiledRoof, type RoofStyle } from './roofs';
@@ -173,7 +166,7 @@ export function drawStall({
     drawAwning({ x: -12, y: -205, width: width + 24, height: 36 }, color),
     drawRect(-12, -177, width + 24, 38, color, 2),
     text
-      ? drawLettering(text, { x: width / 2, y: -158, size: 28, color: textColor, weight: 0.05 })
+      ? drawLettering(text, { x: width / 2, y: -158, size: 28, color: textColor, weight: 0.03 })
       : drawCrest(width / 2, -158, 13, textColor),
   ]);
 }

@@ -23,6 +23,7 @@ interface Species {
 
 const ROW_SPACING = 30;
 const CLUSTER_SPACING = 44;
+const BACK_ROW_COUNT = 2;
 
 const SPECIES = {
   cherry: {
@@ -73,10 +74,13 @@ function drawCrown(species: Species, foliage: Foliage, wood: Markup, random: Ran
   const rows = species.rowHalfWidths.map((halfWidth, index) =>
     createClusterRow(species.crownTop + index * ROW_SPACING, halfWidth, random),
   );
-  // Few clusters are lit low down near the trunk, which shows the branches and the underside.
-  const litRows = rows.map((row, index) =>
-    row.filter(({ x }) => random() > (index / rows.length) ** 2 * (Math.abs(x) < 70 ? 1.4 : 0.4)),
-  );
+  // The lowest rows lie behind the branches, and are mostly in shadow near the trunk.
+  const backRows = rows
+    .slice(-BACK_ROW_COUNT)
+    .map(row => row.filter(({ x }) => random() < Math.abs(x) / 110));
+  const frontRows = rows.slice(0, -BACK_ROW_COUNT);
+  const drawRows = (litRows: LeafCluster[][]): Markup =>
+    litRows.toReversed().map(row => drawLeafMass(row, foliage));
   return [
     rows
       .flat()
@@ -86,8 +90,9 @@ function drawCrown(species: Species, foliage: Foliage, wood: Markup, random: Ran
           FOLIAGE_TONES[foliage].shadow,
         ),
       ),
+    drawRows(backRows),
     wood,
-    litRows.toReversed().map(row => drawLeafMass(row, foliage)),
+    drawRows(frontRows),
   ];
 }
 

@@ -18,6 +18,7 @@ interface SceneImage {
   name: string;
   bitmap: Bitmap;
   rect: SceneRect;
+  quality: number;
 }
 
 export interface RenderedScene {
@@ -28,6 +29,8 @@ export interface RenderedScene {
 }
 
 const PIXELS_PER_UNIT = { far: 1.5, street: 2, sprite: 3 };
+/** The sky's gradient shows compression blocks that the street's detail hides. */
+const WEBP_QUALITIES = { far: 85, street: 70, sprite: 80 };
 const PIVOT_FRACTIONS = { top: 0, center: 0.5, bottom: 1 };
 /** The street layer's ground hides the far layer below this line. */
 const FAR_HEIGHT = GROUND_Y + 20;
@@ -47,9 +50,14 @@ function requireBounds(name: string, bitmap: Bitmap): SceneRect {
   return bounds;
 }
 
-function listTiles(layerName: string, bitmap: Bitmap): SceneImage[] {
+function listTiles(layerName: 'far' | 'street', bitmap: Bitmap): SceneImage[] {
   const rects = splitIntoTiles(requireBounds(layerName, bitmap), bitmap.pixelsPerUnit);
-  return rects.map((rect, index) => ({ name: `${layerName}-${index}`, bitmap, rect }));
+  return rects.map((rect, index) => ({
+    name: `${layerName}-${index}`,
+    bitmap,
+    rect,
+    quality: WEBP_QUALITIES[layerName],
+  }));
 }
 
 function createLayer(parallax: number, tiles: SceneImage[]): SceneLayer<string> {
@@ -68,7 +76,7 @@ async function renderSprite(
   const bitmap = await rasterizeMarkup(markup, rect, PIXELS_PER_UNIT.sprite);
   return {
     sprite: { source, ...rect, pivot: { x: 0.5, y: Number(pivotY.toFixed(2)) } },
-    image: { name: source, bitmap, rect },
+    image: { name: source, bitmap, rect, quality: WEBP_QUALITIES.sprite },
   };
 }
 

@@ -5,7 +5,7 @@ import { ASSETS_DIRECTORY, MODULES_DIRECTORY } from './paths';
 import { cropBitmap } from './rasterize';
 import type { RenderedScene } from './renderScene';
 
-const WEBP_OPTIONS = { quality: 74, alphaQuality: 50, smartSubsample: true };
+const WEBP_OPTIONS = { alphaQuality: 50, smartSubsample: true };
 
 /** Replaces the district's directory, and returns the size of its images in bytes. */
 export async function writeDistrictAssets(
@@ -13,7 +13,11 @@ export async function writeDistrictAssets(
   scene: RenderedScene,
 ): Promise<number> {
   const buffers = await Promise.all(
-    scene.images.map(({ bitmap, rect }) => cropBitmap(bitmap, rect).webp(WEBP_OPTIONS).toBuffer()),
+    scene.images.map(({ bitmap, rect, quality }) =>
+      cropBitmap(bitmap, rect)
+        .webp({ ...WEBP_OPTIONS, quality })
+        .toBuffer(),
+    ),
   );
   const outputDirectory = path.join(ASSETS_DIRECTORY, ...districtId.split('.'));
   rmSync(outputDirectory, { recursive: true, force: true });

@@ -49,7 +49,7 @@ const DUSK_LIGHT = '#FFEEEC';
 function drawFar(): Markup {
   const span = { left: 0, right: getFarWidth(WIDTH) };
   return [
-    drawSun({ x: 590, y: 232 }),
+    drawSun({ x: 690, y: 250 }),
     drawClouds({ ...span, y: 160, color: '#FFD9D2', shape: 'band' }),
     drawSkyline({
       left: 900,
@@ -62,25 +62,26 @@ function drawFar(): Markup {
     }),
     drawTreeLine({ ...span, height: 285, color: '#A398B0' }),
     drawTreeLine({ ...span, height: 245, color: '#718A8A' }),
-    drawBirdFlock({ x: 560, y: 190, color: '#5E4E7C' }),
+    drawBirdFlock({ x: 440, y: 200, color: '#5E4E7C' }),
   ];
 }
 
 function drawRamparts(): Markup {
   return [
     [
-      [60, 0.72],
-      [590, 0.78],
+      [20, 0.72],
+      [545, 0.78],
       [1420, 0.74],
       [1700, 0.8],
     ].map(([x, scale], index) => drawPine({ x, y: RAMPART_Y, scale, flip: index % 2 === 1 })),
-    [740, 1560].map(x => drawTree({ ...CHERRY, x, y: RAMPART_Y + 8, scale: 0.6 })),
+    [150, 740, 1560].map(x => drawTree({ ...CHERRY, x, y: RAMPART_Y + 8, scale: 0.6 })),
     applyHaze(
       '#D9A9C0',
       0.3,
-      drawPlasterWall({ left: 1010, right: 1200, y: 326, height: 24 }),
-      drawCastleTower({ x: 1130, y: 322, width: 170, tierCount: 2, scale: 0.68 }),
-      drawTreeLine({ left: 840, right: 1320, y: MOAT.y, height: 178, color: '#4F8068' }),
+      drawPlasterWall({ left: 1000, right: 1100, y: 340, height: 32 }),
+      drawStoneWall({ left: 980, right: 1204, y: 370, height: 40, stoneSize: 10 }),
+      drawCastleTower({ x: 1130, y: 330, width: 170, tierCount: 2, scale: 0.68 }),
+      drawTreeLine({ left: 840, right: 1320, y: MOAT.y, height: 176, color: '#3C7A62' }),
     ),
     drawStoneBridge({ x: 1080, y: MOAT.y + 4 }),
     [
@@ -116,7 +117,7 @@ function drawStreet(): Markup {
       drawWater(MOAT, { color: '#86C0AE', farColor: '#3B8478', reflection: ramparts }),
       ramparts,
       drawParticles('petals', { ...MOAT, y: 506, height: 70 }, 150),
-      drawSwan({ x: 560, y: 548, scale: 0.8, flip: true }),
+      drawSwan({ x: 388, y: 538, scale: 0.8, flip: true }),
       drawGround({ left: 0, right: WIDTH, surface: 'gravel', color: '#D9CBBE' }),
       drawSteps({ left: 0, right: 1700, y: 586, stepCount: 1 }),
       repeatBetween(0, 1680, 84, x => [
@@ -133,7 +134,7 @@ function drawStreet(): Markup {
         grassColor: '#86AE72',
       }),
     ),
-    [500, 1690].map(x => drawStreetLamp({ x, y: 600, isLit: true })),
+    [560, 1690].map(x => drawStreetLamp({ x, y: 600, isLit: true })),
     [-122, 122].map(offset =>
       drawPaperLantern({
         x: GATE.x + offset,
@@ -153,7 +154,7 @@ export function drawDistrict(): DistrictArt {
     far: drawFar(),
     street: drawStreet(),
     startX: TURRET_X,
-    spots: createSpots([110, 222, 440, 625, 960, 1040, 1116, 1320, 1560, 1640, 1855, 2130]),
+    spots: createSpots([110, 222, 460, 625, 960, 1040, 1116, 1320, 1560, 1640, 1855, 2130]),
     gate: getGateRect(GATE),
     sprites: {
       'pine-tree': {

@@ -79,7 +79,7 @@ function drawKiosk(index: number): Markup {
   const { goods, ...cloth } = KIOSKS[index];
   return [
     drawGlow(0, -160, 46),
-    drawShelves({ x: -98, y: -134, width: 196, height: 76 }, goods),
+    drawShelves({ x: -98, y: -128, width: 196, height: 48 }, goods),
     drawNoren({ x: -84, y: -158, width: 168, height: 42 }, cloth),
     drawPaperLantern({ x: 0, y: -194, scale: 0.52, color: COLORS.paper }),
     drawCounter({ left: -92, right: 92, y: 4, goods, color: COLORS.paleWood }),

@@ -37,6 +37,7 @@ import {
 import { drawAzumaBridge, drawBridgePost } from './parts/azumaBridge';
 import { drawSkytree } from './parts/skytree';
 import { drawOldPhoto, drawTeaTray } from './parts/sumidaProps';
+import { drawDango, drawSakuraMochi } from './parts/sweets';
 
 const WIDTH = 2200;
 const RIVER = { x: 0, y: 450, width: WIDTH, height: 132 };
@@ -79,7 +80,8 @@ function drawTeaHouse(): Markup {
       right: 2120,
       upperFloor: 'blank',
       noren: { color: '#4F7F4A' },
-      goods: ['dango', 'teacup-without-handle', 'teapot'],
+      goods: [drawDango, drawSakuraMochi, 'teapot'],
+      wallColor: '#C5C592',
       doorSide: 'right',
     }),
     [1812, 2088].map(x => drawPaperLantern({ x, y: 286, color: COLORS.paper, text: '茶' })),

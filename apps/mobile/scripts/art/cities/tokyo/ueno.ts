@@ -10,23 +10,21 @@ import {
   drawFence,
   drawForegroundBed,
   drawGround,
-  drawGroundShadow,
   drawLanternString,
   drawLilyPads,
-  drawPaperUmbrella,
   drawParticles,
   drawPath,
   drawPicnicSheet,
   drawPicture,
   drawReeds,
   drawRock,
+  drawShrub,
   drawSignboard,
   drawSkyline,
   drawSleepingCat,
   drawStall,
   drawStoneLantern,
   drawStoneWall,
-  drawStroke,
   drawTree,
   drawTreeLine,
   drawWater,
@@ -39,7 +37,13 @@ import {
   type Markup,
 } from '../../kit';
 import { drawBentendo, drawSwanBoat } from './parts/bentendo';
-import { drawCherryBranch, drawLunchBox, drawUmbrellaShop } from './parts/uenoProps';
+import { drawDango, drawSakuraMochi } from './parts/sweets';
+import {
+  drawCherryBranch,
+  drawLunchBox,
+  drawRestingUmbrella,
+  drawUmbrellaShop,
+} from './parts/uenoProps';
 
 const WIDTH = 2200;
 const HALL_X = 340;
@@ -98,6 +102,11 @@ function drawAvenue(): Markup {
         drawTree({ ...CHERRY, x, y: 500, scale: 0.55, flip: index % 2 === 0 }),
       ),
     ),
+    [
+      [786, 484],
+      [778, 516],
+      [764, 550],
+    ].map(([x, y]) => drawShrub({ x, y, scale: 0.6, foliage: 'spring' })),
     drawPicnicSheet({ x: 1010, y: 548, scale: 0.6, color: COLORS.gold }),
     drawPicture('basket', { x: 1010, y: 540, size: 30 }),
     drawTree({ ...CHERRY, x: 1140, y: 584, scale: 1.42, flip: true }),
@@ -116,7 +125,7 @@ function drawAvenue(): Markup {
       y: 590,
       color: '#D9587E',
       text: 'だんご',
-      goods: ['dango', 'dango', 'rice-cracker'],
+      goods: [drawDango],
     }),
   ];
 }
@@ -143,7 +152,7 @@ function drawStreet(): Markup {
     drawStoneLantern({ x: 752, y: 598 }),
     drawPicnicSheet({ x: 1030, y: 650, color: '#5B9BD5' }),
     drawPicture('teapot', { x: 1088, y: 630, size: 28 }),
-    drawPicture('dango', { x: 972, y: 642, size: 26 }),
+    placeAt({ x: 972, y: 640 }, drawSakuraMochi()),
     drawForegroundBed({
       left: 0,
       right: WIDTH,
@@ -165,14 +174,8 @@ export function drawDistrict(): DistrictArt {
     spots: createSpots([110, 232, 450, 680, 830, 912, 1150, 1340, 1450, 1690, 1880, 2130]),
     sign: SIGN,
     sprites: {
-      'cherry-branch': { markup: drawCherryBranch({ x: 640, y: 330, scale: 0.9 }), pivot: 'top' },
-      'paper-umbrella': {
-        markup: [
-          drawGroundShadow(2010, 634, 84),
-          drawStroke('M2004 590l50 42', COLORS.darkWood, 4),
-          drawPaperUmbrella({ x: 2004, y: 590, color: COLORS.vermilion }),
-        ],
-      },
+      'cherry-branch': { markup: drawCherryBranch({ x: 640, y: 340, scale: 0.9 }), pivot: 'top' },
+      'paper-umbrella': { markup: drawRestingUmbrella({ x: 2014, y: 640 }) },
       dog: { markup: drawDog({ x: 1244, y: 646 }) },
       'lunch-box': { markup: drawLunchBox({ x: 1030, y: 638 }) },
       'sleeping-cat': { markup: drawSleepingCat({ x: 560, y: 584, scale: 0.9 }) },

@@ -31,7 +31,9 @@ export function drawStoneBridge(placement: Placement): Markup {
     placement,
     mirrorHorizontally(
       drawPath('M20 0a86 74 0 0 1 172 0z', '#3F5560'),
-      drawPath('M48 0a66 56 0 0 1 132 0z', '#8FA79A'),
+      drawPath('M48 0a66 56 0 0 1 132 0z', '#6C9483'),
+      drawPath('M48 1l3 -19H177l3 19z', '#A5CBB8'),
+      drawStroke('M66 -11h34M118 -5h44', COLORS.paper, 1.6),
     ),
     face,
     clipToShape(

@@ -11,6 +11,7 @@ import {
   type Markup,
   type Placement,
 } from '../../../kit';
+import { drawSakuraMochi } from './sweets';
 
 /** Green tea and a sakura-mochi on a tray. */
 export function drawTeaTray(placement: Placement): Markup {
@@ -22,8 +23,7 @@ export function drawTeaTray(placement: Placement): Markup {
     drawEllipse(-11, -34, 14, 5, COLORS.white),
     drawEllipse(-11, -34, 11.5, 3.5, '#86B545'),
     drawStroke('M-15 -42q-4 -5 0 -9t0 -8M-6 -42q-4 -5 0 -9', '#FFFFFFD0', 2.2),
-    drawEllipse(17, -12, 11, 7.5, COLORS.pink),
-    drawPath('M12 -5q-3 -12 8 -15q8 8 2 15z', '#6E8E45'),
+    placeAt({ x: 17, y: -3, scale: 0.9 }, drawSakuraMochi()),
   );
 }
 

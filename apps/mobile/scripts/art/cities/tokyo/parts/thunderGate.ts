@@ -45,7 +45,7 @@ export function drawGiantLantern(placement: Placement): Markup {
       y: 80,
       size: 55,
       isVertical: true,
-      weight: 0.065,
+      weight: 0.036,
       color: '#1F1B22',
     }),
     [7, 140].map(y => [
@@ -139,7 +139,7 @@ export function drawThunderGate(placement: Placement): Markup {
     ),
     drawRect(-186, -272, 372, 16, LACQUER),
     mirrorHorizontally(drawRect(180, -272, 7, 16, COLORS.gold)),
-    drawBrackets({ x: -174, y: -316, width: 348, height: 44 }, LACQUER),
+    drawBrackets({ x: -174, y: -316, width: 348, height: 45 }, LACQUER),
     drawCurvedRoof({
       x: 0,
       y: -326,

@@ -1,5 +1,6 @@
 /** The objects of a blossom picnic, and the Aoki family's umbrella shop. */
 import {
+  clipToShape,
   COLORS,
   drawCircle,
   drawCrest,
@@ -15,6 +16,8 @@ import {
   placeAt,
   repeatBetween,
   repeatTimes,
+  shadeColor,
+  SHADOW,
   type Markup,
   type Placement,
   type Span,
@@ -72,6 +75,28 @@ export function drawLunchBox(placement: Placement): Markup {
     ]),
     [7, 13].map(x => drawRect(x, -31, 5.4, 12, '#F8D254', 2)),
     drawCircle(23, -24, 5, COLORS.vermilion),
+  );
+}
+
+/** An open paper umbrella that rests on its rim and handle. */
+export function drawRestingUmbrella(placement: Placement): Markup {
+  const canopy = drawPath('M-58 0Q-34 -30 0 -34Q34 -30 58 0Q0 10 -58 0z', COLORS.vermilion);
+  return placeAt(
+    placement,
+    drawGroundShadow(-4, 0, 96),
+    placeAt(
+      { x: -6, y: -42, rotation: -44 },
+      drawPath('M-58 0Q0 24 58 0z', shadeColor(COLORS.vermilion, 0.35)),
+      drawStroke('M-24 6L0 26L24 6', COLORS.gold, 1.5),
+      drawStroke('M0 0V58', COLORS.darkWood, 4),
+      canopy,
+      clipToShape(
+        canopy,
+        drawStroke('M-50 -20Q0 -4 50 -20', COLORS.white, 8),
+        repeatBetween(-60, 60, 12, x => drawStroke(`M0 -34Q${x * 0.6} -26 ${x} 6`, SHADOW, 1.2)),
+      ),
+      drawRect(-5, -41, 10, 9, COLORS.ink, 2),
+    ),
   );
 }
 
