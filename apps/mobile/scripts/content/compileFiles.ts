@@ -16,7 +16,7 @@ import { parseSources, type ContentFiles, type ContentSource } from './sources';
 import { compileLetter } from './story/compileFinale';
 import { parsePeople } from './story/people';
 
-export interface KanjiEntry extends Pick<KanjiItem, 'cityId' | 'onReadings' | 'kunReadings'> {
+interface KanjiEntry extends Pick<KanjiItem, 'cityId' | 'onReadings' | 'kunReadings'> {
   glyph: string;
   source: SourceLocation;
 }

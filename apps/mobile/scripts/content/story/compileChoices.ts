@@ -13,7 +13,7 @@ const MIN_CHOICE_COUNT = 2;
 const MAX_CHOICE_COUNT = 4;
 const JAPANESE_CHARACTER = /[\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Han}]/u;
 
-export interface CompiledChoice {
+interface CompiledChoice {
   choice: Choice;
   reaction: DialogueLine | undefined;
 }

@@ -17,7 +17,7 @@ interface ConversationOptions extends Pick<Conversation, 'kind' | 'condition'> {
   taughtIds: TaughtIds;
 }
 
-export interface CompiledConversation {
+interface CompiledConversation {
   id: string;
   lines: DialogueLine[];
   /** What has been taught once the conversation has ended. */
