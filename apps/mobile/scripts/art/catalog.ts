@@ -48,6 +48,9 @@ function drawBuildings(): Markup {
 
 function drawLandmarks(): Markup {
   return [
+    kit.drawCloud({ x: 150, y: 220 }),
+    kit.drawCloudBand({ x: 420, y: 170 }),
+    kit.drawShachihoko({ x: 740, y: 220, color: COLORS.gold, scale: 3 }),
     kit.drawTorii({ x: 150 }),
     kit.drawSacredRope({ left: 76, right: 224, y: 404 }),
     kit.drawTempleHall({
