@@ -1,0 +1,68 @@
+import { needsWordCoaching } from '../../src/game/dialogue/coaching';
+import { getDisplayedSpelling } from '../../src/game/dialogue/spelling';
+import {
+  getLessonMode,
+  hasEnglishByDefault,
+  hasFuriganaByDefault,
+  needsRomaji,
+} from '../../src/game/difficulty';
+import { buildItemTable, buildWord } from './fixtures';
+
+test.each([
+  ['easy', true, true, 'full'],
+  ['normal', true, false, 'test-optional'],
+  ['hard', false, false, 'test-first'],
+] as const)('%s: furigana %s, English %s, lessons %s', (difficulty, ...expected) => {
+  expect([
+    hasFuriganaByDefault(difficulty),
+    hasEnglishByDefault(difficulty),
+    getLessonMode(difficulty),
+  ]).toEqual(expected);
+});
+
+describe('needsRomaji', () => {
+  const kanaIds = ['kana:あ', 'kana:お'];
+
+  test.each(['easy', 'normal', 'hard'] as const)(
+    '%s keeps romaji while one kana is untaught',
+    difficulty => {
+      expect(needsRomaji('あか', difficulty, buildItemTable(kanaIds, 5))).toBe(true);
+    },
+  );
+
+  test.each([
+    ['easy', 1, true],
+    ['easy', 2, false],
+    ['normal', 0, false],
+    ['hard', 0, false],
+  ] as const)('%s with every kana in box %i gives %s', (difficulty, box, expected) => {
+    expect(needsRomaji('あお', difficulty, buildItemTable(kanaIds, box))).toBe(expected);
+  });
+
+  test('a small kana must be collected too', () => {
+    expect(needsRomaji('しゃ', 'hard', buildItemTable(['kana:し', 'kana:や']))).toBe(true);
+  });
+
+  test('hiragana does not stand for katakana', () => {
+    expect(needsRomaji('アオ', 'hard', buildItemTable(kanaIds))).toBe(true);
+  });
+});
+
+test.each([
+  ['日本', 'にほん', '', 'にほん'],
+  ['日本', 'にほん', '日', 'にほん'],
+  ['日本', 'にほん', '日本', '日本'],
+  ['消しゴム', 'けしゴム', '', 'けしゴム'],
+  ['時々', 'ときどき', '時', '時々'],
+  ['パン', 'パン', '', 'パン'],
+])('%s (%s) with the kanji "%s" collected is shown as %s', (jp, reading, kanji, expected) => {
+  const items = buildItemTable(Array.from(kanji, glyph => `kanji:${glyph}`));
+  expect(getDisplayedSpelling(buildWord(jp, reading), items)).toBe(expected);
+});
+
+test.each([
+  [['kana:あ', 'kana:い', 'word:青', 'word:赤'], true],
+  [['word:青', 'word:赤', 'word:駅'], false],
+])('word coaching with %j collected is %s', (itemIds, expected) => {
+  expect(needsWordCoaching(buildItemTable(itemIds))).toBe(expected);
+});

@@ -1,0 +1,25 @@
+/** The contents of the sheet under the stage, with the step's main action kept in view. */
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+
+interface PanelProps {
+  footer?: ReactNode;
+  /** `scroll` pads its content. `fixed` does not, and suits a canvas. */
+  layout?: 'scroll' | 'fixed';
+  children: ReactNode;
+}
+
+export function Panel({ footer, layout = 'scroll', children }: PanelProps): ReactElement {
+  return (
+    <>
+      {layout === 'scroll' ? (
+        <ScrollView className="flex-1" contentContainerClassName="grow gap-3 px-5 py-3">
+          {children}
+        </ScrollView>
+      ) : (
+        <View className="flex-1">{children}</View>
+      )}
+      {footer ? <View className="gap-2 px-5 pb-3 pt-1">{footer}</View> : null}
+    </>
+  );
+}

@@ -1,0 +1,32 @@
+/** Who is speaking, with the buttons that replay what they said. */
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { SpeakerButton } from '../../../components/SpeakerButton';
+import { Typography } from '../../../components/Typography';
+import type { Utterance } from '../../../game/dialogue/utterances';
+import { useSpeaker } from '../hooks/useSpeaker';
+
+export function SpeakerRow({
+  utterance,
+  leading,
+}: {
+  utterance: Utterance;
+  leading?: ReactNode;
+}): ReactElement {
+  const { t } = useTranslation('dialogue');
+  const { name, job } = useSpeaker(utterance.speakerId);
+  return (
+    <View className="flex-row items-center gap-2">
+      {leading}
+      <View accessible className="flex-1">
+        <Typography variant="subtitle">{name}</Typography>
+        <Typography variant="note" color="muted">
+          {job ?? t('you')}
+        </Typography>
+      </View>
+      <SpeakerButton path={utterance.sentence.audio} />
+      <SpeakerButton path={utterance.sentence.audio} isSlow />
+    </View>
+  );
+}

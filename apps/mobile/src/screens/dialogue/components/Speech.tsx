@@ -1,0 +1,50 @@
+/** The current utterance: its speaker, its tappable Japanese and its English. */
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { TappableSentence } from '../../../components/japanese/TappableSentence';
+import { getItem } from '../../../data/items';
+import { needsWordCoaching } from '../../../game/dialogue/coaching';
+import { getCurrentUtterance, isSolved } from '../../../game/dialogue/flow';
+import { useIsCompact } from '../../../hooks/useIsCompact';
+import { useTable } from '../../../hooks/useSave';
+import type { ConversationFlow } from '../hooks/useConversationFlow';
+import { HiddenText } from './HiddenText';
+import { Note } from './Note';
+import { SpeakerRow } from './SpeakerRow';
+import { Translation } from './Translation';
+
+export function Speech({ flow: { state, revealText } }: { flow: ConversationFlow }): ReactElement {
+  const { t } = useTranslation('dialogue');
+  const items = useTable('items');
+  const isCompact = useIsCompact();
+  const utterance = getCurrentUtterance(state);
+  const { sentence } = utterance;
+  const isQuestion = state.step.kind === 'question';
+  const isListening = sentence === state.line && state.line.isListening && !isSolved(state);
+  // A grammar point is collected as its line appears, and still stands out there.
+  const highlightedItemIds = utterance.newItemIds.filter(
+    itemId => !items.get(itemId)?.collected || getItem(itemId).kind === 'grammar',
+  );
+  const isCoaching =
+    !isQuestion &&
+    highlightedItemIds.some(itemId => !items.has(itemId)) &&
+    needsWordCoaching(items);
+
+  return (
+    <View testID="speech" className="gap-2">
+      <SpeakerRow utterance={utterance} />
+      {isListening && state.isTextHidden ? (
+        <HiddenText clipPath={sentence.audio} onReveal={revealText} />
+      ) : (
+        <TappableSentence
+          sentence={sentence}
+          size={isCompact && isQuestion ? 'small' : 'medium'}
+          highlightedItemIds={highlightedItemIds}
+        />
+      )}
+      {!isListening && <Translation sentence={sentence} />}
+      {isCoaching && <Note kind="tip" text={t('tapWordTip')} />}
+    </View>
+  );
+}

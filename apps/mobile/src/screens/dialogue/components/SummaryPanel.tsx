@@ -1,0 +1,65 @@
+/** Offers the conversation's uncollected words, one by one or all at once. */
+import { useTranslation } from 'react-i18next';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Button } from '../../../components/Button';
+import { CollectButton } from '../../../components/japanese/CollectButton';
+import { JapaneseWord } from '../../../components/japanese/JapaneseWord';
+import { useCollect } from '../../../components/japanese/useCollect';
+import { Row } from '../../../components/Row';
+import { Typography } from '../../../components/Typography';
+import type { WordItem } from '../../../data/types';
+import { useSaveSelector } from '../../../hooks/useSave';
+import { isCollected } from '../../../store/collection';
+import type { ConversationFlow } from '../hooks/useConversationFlow';
+import { AdvanceButton } from './AdvanceButton';
+import { Panel } from './Panel';
+
+export function SummaryPanel({
+  flow,
+  words,
+}: {
+  flow: ConversationFlow;
+  words: WordItem[];
+}): ReactElement {
+  const { t } = useTranslation(['dialogue', 'common']);
+  const collect = useCollect();
+  const wordIds = words.map(word => word.id);
+  const isAllCollected = useSaveSelector(save => wordIds.every(id => isCollected(save, id)));
+  const footer = (
+    <View className="flex-row gap-2">
+      <View className="flex-1">
+        <AdvanceButton
+          flow={flow}
+          label={t('common:done')}
+          variant={isAllCollected ? 'primary' : 'secondary'}
+        />
+      </View>
+      {!isAllCollected && (
+        <View className="w-3/5">
+          <Button label={t('summary.collectAll')} onPress={() => collect(wordIds)} />
+        </View>
+      )}
+    </View>
+  );
+  return (
+    <Panel footer={footer}>
+      <View className="gap-1">
+        <Typography role="heading" variant="title">
+          {t('summary.title', { count: words.length })}
+        </Typography>
+        <Typography color="muted">{t('summary.note')}</Typography>
+      </View>
+      <View>
+        {words.map(word => (
+          <Row
+            key={word.id}
+            title={<JapaneseWord word={word} size="small" />}
+            detail={word.meanings.join('; ')}
+            trailing={<CollectButton itemId={word.id} isSmall />}
+          />
+        ))}
+      </View>
+    </Panel>
+  );
+}

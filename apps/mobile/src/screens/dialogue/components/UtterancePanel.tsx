@@ -1,0 +1,33 @@
+/** A step on which someone speaks: a line, the player's reply, or the reaction to a wrong answer. */
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { getCurrentUtterance, hasQuestion, isSolved } from '../../../game/dialogue/flow';
+import type { ConversationFlow } from '../hooks/useConversationFlow';
+import { AdvanceButton } from './AdvanceButton';
+import { LessonButton } from './LessonButton';
+import { Narration } from './Narration';
+import { Note } from './Note';
+import { Panel } from './Panel';
+import { Speech } from './Speech';
+
+export function UtterancePanel({ flow }: { flow: ConversationFlow }): ReactElement {
+  const { t } = useTranslation('dialogue');
+  const { step, line } = flow.state;
+  const { narration } = getCurrentUtterance(flow.state);
+  const footer =
+    step.kind === 'line' && step.pendingLessonId !== null ? (
+      <LessonButton lessonId={step.pendingLessonId} onDone={flow.advanceStep} />
+    ) : (
+      <AdvanceButton
+        flow={flow}
+        label={step.kind === 'line' && hasQuestion(line) ? t('answer') : undefined}
+      />
+    );
+  return (
+    <Panel footer={footer}>
+      {isSolved(flow.state) && <Note kind="correct" text={t('correct')} />}
+      {narration !== null && <Narration text={narration} />}
+      <Speech flow={flow} />
+    </Panel>
+  );
+}

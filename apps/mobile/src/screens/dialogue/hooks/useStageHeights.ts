@@ -1,0 +1,25 @@
+/** The stage is tall while someone speaks, and gives way to answers that need the room. */
+import { useWindowDimensions } from 'react-native';
+import type { FlowState } from '../../../game/dialogue/flowTypes';
+import { useIsCompact } from '../../../hooks/useIsCompact';
+import { SIZES } from '../../../theme/tokens';
+
+/** Fractions of the window's height. */
+const REGULAR_RATIOS = { tall: 0.38, short: 0.2, minimal: 0.1 };
+const COMPACT_RATIOS = { tall: 0.26, short: 0.11, minimal: 0.1 };
+
+function getStageSize({ step, line }: FlowState): keyof typeof REGULAR_RATIOS {
+  if (step.kind === 'question') {
+    return line.choices || line.activity?.kind === 'tiles' ? 'short' : 'minimal';
+  }
+  return step.kind === 'summary' ? 'short' : 'tall';
+}
+
+export function useStageHeights(state: FlowState): { height: number; maxHeight: number } {
+  const windowHeight = useWindowDimensions().height;
+  const ratios = useIsCompact() ? COMPACT_RATIOS : REGULAR_RATIOS;
+  return {
+    height: Math.max(Math.round(windowHeight * ratios[getStageSize(state)]), SIZES.row),
+    maxHeight: Math.round(windowHeight * ratios.tall),
+  };
+}

@@ -1,0 +1,43 @@
+/** An answer built from word tiles. A wrong order stays on the board, to be corrected. */
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/Button';
+import { TileBoard } from '../../../components/japanese/TileBoard';
+import type { TilePuzzle } from '../../../data/types';
+import { isAcceptedOrder } from '../../../game/dialogue/tiles';
+import type { ConversationFlow } from '../hooks/useConversationFlow';
+import { QuestionLayout } from './QuestionLayout';
+
+interface TileQuestionProps {
+  flow: ConversationFlow;
+  puzzle: TilePuzzle;
+  hint: string;
+}
+
+export function TileQuestion({ flow, puzzle, hint }: TileQuestionProps): ReactElement {
+  const { t } = useTranslation(['dialogue', 'common']);
+  const [order, setOrder] = useState<number[]>([]);
+  const [result, setResult] = useState<'correct' | 'wrong'>();
+
+  function checkOrder(): void {
+    const isCorrect = isAcceptedOrder(puzzle, order);
+    setResult(isCorrect ? 'correct' : 'wrong');
+    flow.submitAnswer(isCorrect ? { isCorrect, sentence: puzzle.sentence } : { isCorrect, hint });
+  }
+
+  const footer =
+    result === 'wrong' ? (
+      <Button label={t('common:retry')} onPress={() => setResult(undefined)} />
+    ) : (
+      <Button label={t('common:check')} disabled={order.length === 0} onPress={checkOrder} />
+    );
+  return (
+    <QuestionLayout
+      flow={flow}
+      defaultPrompt={t('prompts.tiles', { english: puzzle.sentence.en })}
+      footer={footer}
+    >
+      <TileBoard puzzle={puzzle} order={order} result={result} onChange={setOrder} />
+    </QuestionLayout>
+  );
+}
