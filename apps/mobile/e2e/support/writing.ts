@@ -11,6 +11,8 @@ import {
 /** Each touch event takes a frame, so model strokes are sampled like a quick finger. */
 const SAMPLE_SPACING = 6;
 const MIN_SAMPLE_COUNT = 5;
+/** Chromium takes a finger that lifts without resting for a fling, and swallows the next tap. */
+const REST_BEFORE_LIFT_MS = 100;
 
 type TouchType = 'touchStart' | 'touchMove' | 'touchEnd' | 'touchCancel';
 
@@ -25,6 +27,7 @@ export async function connectTouchscreen(page: Page) {
   const sendTouch = (type: TouchType, fingers: (Point & { id?: number })[] = []) =>
     session.send('Input.dispatchTouchEvent', {
       type,
+      timestamp: (Date.now() - (type === 'touchEnd' ? 0 : REST_BEFORE_LIFT_MS)) / 1000,
       touchPoints: fingers.map(({ x, y, id = 0 }) => ({
         x: box.x + x * scale,
         y: box.y + y * scale,

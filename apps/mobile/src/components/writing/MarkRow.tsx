@@ -18,13 +18,16 @@ const APPEARANCES = {
   passed: { surface: 'bg-accent-tint', color: 'accent', icon: Check },
   noted: { surface: 'bg-reward-tint', color: 'reward-ink', icon: Minus },
   failed: { surface: 'bg-error', color: 'page', icon: X },
+  missing: { surface: 'border-2 border-dashed border-error', color: 'error', icon: null },
   current: { surface: 'border-2 border-ink', color: 'ink', icon: null },
   pending: { surface: 'bg-inset', color: 'muted', icon: null },
 } as const;
 
+type RowStatus = keyof typeof APPEARANCES;
+
 interface MarkProps {
   number: number;
-  status: keyof typeof APPEARANCES;
+  status: RowStatus;
   isSmall: boolean;
 }
 
@@ -50,20 +53,27 @@ function MarkView({ number, status, isSmall }: MarkProps): ReactElement {
 
 const Mark = memo(MarkView);
 
+function listStatuses({ glyph, strokes, marks, miss, attempt }: WritingSession): RowStatus[] {
+  const statuses: RowStatus[] = (miss ? [...marks, miss.mark] : marks).map(getMarkStatus);
+  if (attempt) {
+    attempt.grade.missingStrokeIndices.forEach(index => statuses.splice(index, 0, 'missing'));
+    return statuses;
+  }
+  return getGlyph(glyph).strokes.map(
+    (_, index) => statuses[index] ?? (index === strokes.length ? 'current' : 'pending'),
+  );
+}
+
 export function MarkRow({ session }: { session: WritingSession }): ReactElement {
-  const marks = session.miss ? [...session.marks, session.miss.mark] : session.marks;
-  const currentIndex = session.attempt ? null : session.strokes.length;
-  const length = Math.max(getGlyph(session.glyph).strokes.length, marks.length);
-  const isSmall = length > MAX_LARGE_MARK_COUNT;
+  const statuses = listStatuses(session);
+  const isSmall = statuses.length > MAX_LARGE_MARK_COUNT;
   return (
     <View
       className={`h-10 flex-row flex-wrap content-center justify-center ${isSmall ? 'gap-0.5' : 'gap-1'}`}
     >
-      {Array.from({ length }, (_, index) => {
-        const unmarkedStatus = index === currentIndex ? 'current' : 'pending';
-        const status = index < marks.length ? getMarkStatus(marks[index]) : unmarkedStatus;
-        return <Mark key={index} number={index + 1} status={status} isSmall={isSmall} />;
-      })}
+      {statuses.map((status, index) => (
+        <Mark key={index} number={index + 1} status={status} isSmall={isSmall} />
+      ))}
     </View>
   );
 }

@@ -1,7 +1,12 @@
 /** Shows a character without one stroke and asks for it, with one free redraw. */
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { addStrokeTry, findFinalTry, type StrokeTry } from '../../game/writing/missingStroke';
+import {
+  addStrokeTry,
+  findFinalTry,
+  findStrokeTip,
+  type StrokeTry,
+} from '../../game/writing/missingStroke';
 import { getBrushWidth, getModelInk } from '../../game/writing/modelInk';
 import { usePalette } from '../../theme/usePalette';
 import { Correction } from './Correction';
@@ -52,8 +57,7 @@ export function MissingStrokeQuestion({
   }, [finalTry]);
 
   if (finalTry || isRevealed) {
-    const fault = finalTry ? finalTry.mark.fault : ({ kind: 'missing-stroke' } as const);
-    const tip = fault && { ...fault, strokeIndex };
+    const tip = findStrokeTip(finalTry, strokeIndex);
     const remark = tip ? describeTip(t, glyph, tip) : { title: t('question.rightStroke') };
     return (
       <WritingLayout

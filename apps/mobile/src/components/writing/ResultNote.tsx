@@ -1,7 +1,7 @@
 /** The teacher's verdict on graded writing: stars and the single most useful tip. */
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { WritingAttempt } from '../../game/writing/progress';
+import { isFlawless, type WritingAttempt } from '../../game/writing/progress';
 import { useIsCompact } from '../../hooks/useIsCompact';
 import { ICON_SIZES } from '../../theme/tokens';
 import { describeTip } from './describeTip';
@@ -22,10 +22,10 @@ export function ResultNote({ attempt }: { attempt: WritingAttempt }): ReactEleme
   }
 
   function getAdvice(): string {
-    if (missedStrokeIndices.length > 0) {
-      return t('afterRetry', { number: missedStrokeIndices[0] + 1 });
+    if (grade.tip || isFlawless(attempt)) {
+      return remark.title;
     }
-    return isAssisted ? t('afterHint') : remark.title;
+    return isAssisted ? t('afterHint') : t('afterRetry', { number: missedStrokeIndices[0] + 1 });
   }
 
   return (

@@ -39,12 +39,10 @@ function OverlaidWriting({
   const palette = usePalette();
   const { tip, transform, marks, stars } = attempt.grade;
   const isPerfect = stars === MAX_STARS;
+  const isFitted = attempt.level === 'memory' && !(tip && LAYOUT_TIPS.includes(tip.kind));
   const fittedStrokes = useMemo(
-    () =>
-      tip && LAYOUT_TIPS.includes(tip.kind)
-        ? strokes
-        : strokes.map(stroke => transformStroke(stroke, transform)),
-    [strokes, tip, transform],
+    () => (isFitted ? strokes.map(stroke => transformStroke(stroke, transform)) : strokes),
+    [isFitted, strokes, transform],
   );
   const tipStroke = tip && 'strokeIndex' in tip ? fittedStrokes[tip.strokeIndex] : undefined;
   const markedWriting = (

@@ -41,6 +41,7 @@ function GlyphPlayer({
   );
 
   const { strokeIndex, status, runId } = playback;
+  const inkedCount = status === 'idle' ? strokeIndex + 1 : strokeIndex;
   const size = paperSize ?? (area && Math.floor(Math.min(area.width, area.height)));
   const growth = paperSize === undefined ? 'flex-1' : '';
   return (
@@ -60,7 +61,7 @@ function GlyphPlayer({
             <ModelGlyph
               glyph={glyph}
               size={size}
-              strokeCount={status === 'idle' ? strokeIndex + 1 : strokeIndex}
+              strokeCount={inkedCount}
               highlightedStrokeIndices={highlightedStrokeIndices}
             />
             {status !== 'idle' && (
@@ -76,7 +77,7 @@ function GlyphPlayer({
                 onEnd={handleStrokeEnd}
               />
             )}
-            <StrokeNumbers glyph={glyph} inkedCount={strokeIndex + 1} currentIndex={strokeIndex} />
+            <StrokeNumbers glyph={glyph} inkedCount={inkedCount} currentIndex={strokeIndex} />
           </Paper>
         )}
       </View>

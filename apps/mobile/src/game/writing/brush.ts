@@ -35,6 +35,8 @@ export interface Brush {
   position: Point;
   length: number;
   speed: number;
+  /** Distance since the finger was last slow. A hook tapers from its corner only. */
+  flickLength: number;
   /** When the last point was added, in milliseconds. */
   movedAt: number;
 }
@@ -69,7 +71,8 @@ export function taperStroke(stroke: InkStroke, taperLength: number, strength: nu
   const length = distances[distances.length - 1];
   const taperStart = length - Math.min(taperLength, length * MAX_TAPER_SHARE);
   return stroke.map((point, index) => {
-    const progress = length === 0 ? 0 : normalizeValue(distances[index], taperStart, length);
+    const progress =
+      taperStart === length ? 0 : normalizeValue(distances[index], taperStart, length);
     const ratio = 1 - strength * (1 - TIP_WIDTH_RATIO) * progress * Math.sqrt(progress);
     return { x: point.x, y: point.y, width: point.width * ratio };
   });
@@ -83,7 +86,16 @@ export function lowerBrush(
 ): Brush {
   'worklet';
   const points = [{ x: position.x, y: position.y, width: baseWidth * ENTRY_WIDTH_RATIO }];
-  return { pointerId, baseWidth, points, position, length: 0, speed: 0, movedAt: now };
+  return {
+    pointerId,
+    baseWidth,
+    points,
+    position,
+    length: 0,
+    speed: 0,
+    flickLength: 0,
+    movedAt: now,
+  };
 }
 
 export function moveBrush(brush: Brush, position: Point, now: number): Brush {
@@ -103,7 +115,9 @@ export function moveBrush(brush: Brush, position: Point, now: number): Brush {
   const targetWidth = brush.baseWidth * widthRatio;
   const width = approachValue(last.width, targetWidth, distance / WIDTH_RESPONSE_DISTANCE);
   const points = appendSmoothed(brush.points, { x: position.x, y: position.y, width });
-  return { ...brush, points, position, speed, length: brush.length + distance, movedAt: now };
+  const length = brush.length + distance;
+  const flickLength = distance + (latestSpeed < MIN_FLICK_SPEED ? 0 : brush.flickLength);
+  return { ...brush, points, position, length, speed, flickLength, movedAt: now };
 }
 
 /** The ink so far. It starts exactly at touch-down and ends exactly under the finger. */
@@ -118,7 +132,7 @@ export function liftBrush(brush: Brush, now: number): InkStroke {
   'worklet';
   const speed = now - brush.movedAt < STOP_DURATION_MS ? brush.speed : 0;
   const strength = normalizeValue(speed, MIN_FLICK_SPEED, FULL_FLICK_SPEED);
-  return taperStroke(getBrushInk(brush), MAX_TAPER_LENGTH, strength);
+  return taperStroke(getBrushInk(brush), Math.min(brush.flickLength, MAX_TAPER_LENGTH), strength);
 }
 
 /** Of several fingers on the canvas, the one that has moved furthest writes. The others rest. */

@@ -74,6 +74,13 @@ function listFaultyModelIndices(glyph: string, grade: WritingGrade): number[] {
   return [...faultyIndices, ...grade.missingStrokeIndices];
 }
 
+/** A miss or a hint costs the third star, and then matters more than any tip on balance. */
+function capStars(attempt: WritingAttempt): WritingAttempt {
+  return attempt.grade.stars === MAX_STARS && !isFlawless(attempt)
+    ? { ...attempt, grade: { ...attempt.grade, stars: 2, tip: null } }
+    : attempt;
+}
+
 function finishSession(session: WritingSession, grade: WritingGrade): WritingSession {
   const { glyph, level, strokes, isAssisted } = session;
   const missedStrokeIndices = [
@@ -81,8 +88,7 @@ function finishSession(session: WritingSession, grade: WritingGrade): WritingSes
   ];
   const ink = encodeHandwriting(strokes);
   const attempt = { glyph, level, grade, ink, missedStrokeIndices, isAssisted };
-  const stars = grade.stars === MAX_STARS && !isFlawless(attempt) ? 2 : grade.stars;
-  return { ...session, marks: grade.marks, attempt: { ...attempt, grade: { ...grade, stars } } };
+  return { ...session, marks: grade.marks, attempt: capStars(attempt) };
 }
 
 function addGuidedStroke(session: WritingSession, stroke: InkStroke): WritingSession {
