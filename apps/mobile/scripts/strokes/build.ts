@@ -1,6 +1,8 @@
 /** Writes the stroke models, kanji references and look-alikes to src/data/generated/. */
 import { mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
+import { openSync } from 'fontkit';
+import type { Font } from 'fontkit';
 import type { PackedGlyph } from '../../src/data/types/glyph';
 import { KANA_CHARACTERS, readKanaAnnotations } from './kanaStrokes';
 import { readKanjiReferences } from './kanjidic';
@@ -9,13 +11,23 @@ import { readKanjiVgGlyph } from './kanjivg';
 import { readLookAlikeGroups } from './lookAlikes';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../src/data/generated');
+const JAPANESE_FONT_PATH = path.join(__dirname, '../../assets/fonts/KleeOne-SemiBold.ttf');
+
+const japaneseFont = openSync(JAPANESE_FONT_PATH) as Font;
+
+function isInJapaneseFont(character: string): boolean {
+  return japaneseFont.hasGlyphForCodePoint(Number(character.codePointAt(0)));
+}
 
 function packGlyph(character: string): PackedGlyph {
-  const { strokes, components } = readKanjiVgGlyph(character);
+  const { strokes, components } = readKanjiVgGlyph(character, isInJapaneseFont);
   const isKana = KANA_CHARACTERS.includes(character);
   const { endings, printedFormNote } = isKana
     ? readKanaAnnotations(character)
-    : { endings: strokes.map(({ type = '' }) => getKanjiEnding(type)), printedFormNote: null };
+    : {
+        endings: strokes.map(({ type = '' }, index) => getKanjiEnding(character, index, type)),
+        printedFormNote: null,
+      };
   if (endings.length !== strokes.length) {
     throw new Error(
       `content/kana-strokes.yaml: "${character}" has ${strokes.length} strokes but ${endings.length} endings`,

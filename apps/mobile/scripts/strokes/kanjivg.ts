@@ -23,6 +23,8 @@ interface GroupElement {
   text?: { transform: string }[];
 }
 
+type ElementFilter = (element: string) => boolean;
+
 export interface KanjiVgGlyph {
   /** `type` is KanjiVG's stroke class, such as "㇕b". Kana have none. */
   strokes: { path: string; type: string | undefined; labelPosition: Point }[];
@@ -37,7 +39,11 @@ const parser = new XMLParser({
   isArray: tagName => ['g', 'path', 'text'].includes(tagName),
 });
 
-export function readKanjiVgGlyph(character: string): KanjiVgGlyph {
+/** A component whose name fails `isDisplayable` is replaced by its own components. */
+export function readKanjiVgGlyph(
+  character: string,
+  isDisplayable: ElementFilter = () => true,
+): KanjiVgGlyph {
   const fileName = `${character.codePointAt(0)?.toString(16).padStart(5, '0')}.svg`;
   const source = readFileSync(path.join(KANJIVG_DIRECTORY, fileName), 'utf8');
   const document = parser.parse(source.slice(source.indexOf('<svg')));
@@ -49,7 +55,7 @@ export function readKanjiVgGlyph(character: string): KanjiVgGlyph {
       type: element.type,
       labelPosition: parseTranslation(labelLayer.text[index].transform),
     })),
-    components: listComponents(rootGroup),
+    components: listComponents(rootGroup, isDisplayable),
   };
 }
 
@@ -73,16 +79,21 @@ function parseTranslation(transform: string): Point {
   return { x, y };
 }
 
-/** The outermost groups that are named by a character, not by a code such as "CDP-8BB0". */
-function listNamedGroups(parent: GroupElement): (GroupElement & { element: string })[] {
+/** The outermost groups named by a displayable character, not by a code such as "CDP-8BB0". */
+function listNamedGroups(
+  parent: GroupElement,
+  isDisplayable: ElementFilter,
+): (GroupElement & { element: string })[] {
   return (parent.g ?? []).flatMap(({ element = '', ...group }) =>
-    Array.from(element).length === 1 ? [{ ...group, element }] : listNamedGroups(group),
+    Array.from(element).length === 1 && isDisplayable(element)
+      ? [{ ...group, element }]
+      : listNamedGroups(group, isDisplayable),
   );
 }
 
-function listComponents(rootGroup: GroupElement): GlyphComponent[] {
+function listComponents(rootGroup: GroupElement, isDisplayable: ElementFilter): GlyphComponent[] {
   const components: GlyphComponent[] = [];
-  for (const group of listNamedGroups(rootGroup)) {
+  for (const group of listNamedGroups(rootGroup, isDisplayable)) {
     const strokeIndices = listPaths(group).map(getStrokeIndex);
     const earlierPart = components.findLast(component => component.element === group.element);
     if (earlierPart && Number(group.part) > 1) {

@@ -1,6 +1,7 @@
 /** Lays a whole writing over a model, and works out which model stroke each drawn stroke is. */
 import { solveAssignment } from './assignment';
-import { fitTransform, refineTransform } from './fit';
+import { fitTransform, listEnds, refineTransform } from './fit';
+import { findFormFault } from './form';
 import { getExtent, getMean } from './geometry';
 import type { ModelStroke } from './model';
 import { createShape, getUndirectedError, transformShape } from './shape';
@@ -40,13 +41,30 @@ export function alignFromMemory(
     strokes.length === model.length ? fitTransform(drawn, model) : fitWithGap(drawn, model);
   const fitted = drawn.map(shape => transformShape(shape, fit));
   const modelIndices = matchStrokes(fitted, model);
-  const transform = refineTransform(
+  const transform = selectTransform(
     fit,
     drawn.filter((_, index) => modelIndices[index] !== null),
     modelIndices.filter(index => index !== null).map(index => model[index]),
   );
   const shapes = drawn.map(shape => transformShape(shape, transform));
   return { model, shapes, modelIndices, transform };
+}
+
+/** Keeps `fit` unless another transform passes every end, so that only misplaced strokes fail. */
+function selectTransform(fit: Transform, shapes: Shape[], models: ModelStroke[]): Transform {
+  const refined = refineTransform(fit, shapes, models);
+  if (refined) {
+    return refined;
+  }
+  // The ink of a scribble or a straightened curve skews the fit, though its ends may be right.
+  const hasMisleadingInk = shapes.some((shape, index) => {
+    const fault = findFormFault(transformShape(shape, fit), models[index]);
+    return fault?.kind === 'scribble' || fault?.kind === 'should-curve';
+  });
+  if (!hasMisleadingInk) {
+    return fit;
+  }
+  return refineTransform(fitTransform(shapes, models, listEnds), shapes, models) ?? fit;
 }
 
 /** For unequal stroke counts: omits each run of surplus strokes in turn, and keeps the best fit. */

@@ -16,7 +16,7 @@ const WIDTH_LEVEL_COUNT = 64;
 /** Ink may stray this far outside the box before it is clamped. */
 const BOX_MARGIN = 9;
 /** How far simplification may move the edge of the ink, in box units. */
-const SIMPLIFY_TOLERANCE = 0.4;
+const SIMPLIFY_TOLERANCE = 0.6;
 
 export function encodeHandwriting(strokes: readonly (readonly InkPoint[])[]): string {
   return strokes

@@ -10,7 +10,7 @@ import {
 import { END_TOLERANCE } from './mark';
 import type { Shape } from './shape';
 import { transformPoint } from './transform';
-import type { Point, Transform } from './types';
+import type { Point, Stroke, Transform } from './types';
 
 const MIN_SCALE = 0.5;
 const MAX_SCALE = 6;
@@ -25,24 +25,28 @@ const REFINEMENT_STEP_COUNT = 60;
 /** At this distance from the centre, a refinement step scales as much as it shifts. */
 const REFINEMENT_RADIUS = 35;
 
-function getMoments(shapes: readonly Shape[]): { mean: Point; variance: Point } {
-  const mean = getCentroid(shapes.map(shape => shape.center));
+function getMoments(pointLists: readonly Stroke[]): { mean: Point; variance: Point } {
+  const mean = getCentroid(pointLists.map(getCentroid));
   const sum = { x: Number.EPSILON, y: Number.EPSILON };
-  for (const shape of shapes) {
-    for (const { x, y } of shape.samples) {
+  for (const points of pointLists) {
+    for (const { x, y } of points) {
       sum.x += (x - mean.x) * (x - mean.x);
       sum.y += (y - mean.y) * (y - mean.y);
     }
   }
   const prior = VARIANCE_PRIOR * (sum.x + sum.y);
-  const count = shapes.length * shapes[0].samples.length;
+  const count = pointLists.length * pointLists[0].length;
   return { mean, variance: { x: (sum.x + prior) / count, y: (sum.y + prior) / count } };
 }
 
-/** Matches the mean and variance of the ink, which no fault of order or direction changes. */
-export function fitTransform(shapes: readonly Shape[], models: readonly Shape[]): Transform {
-  const from = getMoments(shapes);
-  const to = getMoments(models);
+/** Matches the points' mean and variance, which no fault of order or direction changes. */
+export function fitTransform(
+  shapes: readonly Shape[],
+  models: readonly Shape[],
+  listPoints = (shape: Shape): Stroke => shape.samples,
+): Transform {
+  const from = getMoments(shapes.map(listPoints));
+  const to = getMoments(models.map(listPoints));
   const idealStretch = Math.sqrt(
     (to.variance.x * from.variance.y) / (to.variance.y * from.variance.x),
   );
@@ -61,13 +65,13 @@ export function fitTransform(shapes: readonly Shape[], models: readonly Shape[])
 
 /**
  * Looks near `fit` for a transform that brings every end within the tolerance, by stepping towards
- * the worst end. Returns `fit` itself when there is none, so that only misplaced strokes fail.
+ * the worst end. Returns null when there is none.
  */
 export function refineTransform(
   fit: Transform,
   shapes: readonly Shape[],
   models: readonly Shape[],
-): Transform {
+): Transform | null {
   const ends = shapes.flatMap(listEnds);
   const targets = models.flatMap(listEnds);
   const pivot = getCentroid(targets);
@@ -80,14 +84,14 @@ export function refineTransform(
       const isNearFit = ends.every(
         (end, index) => getDistance(transformPoint(end, fit), positions[index]) <= MAX_REFINEMENT,
       );
-      return isNearFit ? transform : fit;
+      return isNearFit ? transform : null;
     }
     transform = stepTransform(transform, positions[worstIndex], targets[worstIndex], pivot);
   }
-  return fit;
+  return null;
 }
 
-function listEnds({ outline }: Shape): Point[] {
+export function listEnds({ outline }: Shape): Point[] {
   return [outline[0], getLastPoint(outline)];
 }
 

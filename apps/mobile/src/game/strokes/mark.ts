@@ -9,7 +9,6 @@ import {
   getVector,
 } from './geometry';
 import type { ModelStroke } from './model';
-import { getFormError } from './shape';
 import type { Shape } from './shape';
 import type { OffsetDirection, Point, Stroke, StrokeFault, StrokeMark } from './types';
 
@@ -44,10 +43,11 @@ export function getOffsetDirection(actual: Point, expected: Point): OffsetDirect
 
 /** A stroke that is nowhere near the model is reported as misplaced, whichever way it runs. */
 function isBackwards(shape: Shape, model: ModelStroke): boolean {
+  const chord = getVector(shape.outline[0], getLastPoint(shape.outline));
   return (
     !model.isRing &&
     getDistance(shape.center, model.center) <= 2 * END_TOLERANCE &&
-    getFormError(shape, model, 'reversed') < getFormError(shape, model, 'forward')
+    chord.x * model.form.bodyChord.x + chord.y * model.form.bodyChord.y < 0
   );
 }
 
