@@ -3,11 +3,16 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { RubySegment, Sentence, Token } from '../../data/types';
-import { groupIntoPhrases, type Phrase } from '../../game/dialogue/lineBreaks';
+import {
+  getLongestClusterLength,
+  groupIntoPhrases,
+  type Phrase,
+} from '../../game/dialogue/lineBreaks';
 import { useProfile } from '../../hooks/useSave';
 import { JAPANESE_FONT_SIZES, type ColorRole } from '../../theme/tokens';
 import type { JapaneseSize } from '../JapaneseLabel';
 import { SentenceToken, type TokenEmphasis } from './SentenceToken';
+import { useFittedSize } from './useFittedSize';
 import { useReadingAids, type ReadingAids } from './useReadingAids';
 
 const PHRASE_GAP_RATIO = 0.35;
@@ -16,6 +21,7 @@ const BLANK_TEXT = '\u3000\u3000\u3000';
 
 export interface JapaneseSentenceProps {
   sentence: Pick<Sentence, 'tokens' | 'isSpaced'>;
+  /** Stepped down if the longest word would not fit a row. */
   size?: JapaneseSize;
   color?: ColorRole;
   aids?: ReadingAids;
@@ -50,7 +56,7 @@ function hasTooltip(token: Token): boolean {
 
 export const JapaneseSentence = memo(function JapaneseSentenceView({
   sentence: { tokens, isSpaced },
-  size = 'medium',
+  size: maxSize = 'medium',
   color = 'ink',
   aids = 'profile',
   isCentered = false,
@@ -62,6 +68,7 @@ export const JapaneseSentence = memo(function JapaneseSentenceView({
   const { t } = useTranslation('japanese');
   const { displayName } = useProfile();
   const { hasFurigana, romajiTexts } = useReadingAids(tokens, aids);
+  const size = useFittedSize(maxSize, getLongestClusterLength(tokens));
   const hasRomajiRow = romajiTexts.some(Boolean);
   const phrases = groupIntoPhrases(tokens);
   const phraseGap = { marginRight: JAPANESE_FONT_SIZES[size] * PHRASE_GAP_RATIO };
@@ -104,6 +111,7 @@ export const JapaneseSentence = memo(function JapaneseSentenceView({
         size={size}
         color={isTokenFaint?.(token) ? 'outline' : color}
         emphasis={getEmphasis(token)}
+        isStartAligned={tokens.length === 1 && !isCentered}
         onPress={onPressToken && hasTooltip(token) ? () => onPressToken(token) : undefined}
       />
     );

@@ -17,13 +17,16 @@ interface RubyTextProps {
   romaji: string | null;
   size: JapaneseSize;
   color: ColorRole;
+  /** Lines the romaji up with the start of the word, for a word that stands alone in a list. */
+  isStartAligned?: boolean;
   /** Applies to the Japanese and its furigana, not to the romaji. */
   wordStyle?: StyleProp<ViewStyle>;
 }
 
 const styles = StyleSheet.create({
   column: { alignItems: 'center', flexShrink: 1 },
-  segments: { flexDirection: 'row', alignItems: 'flex-end', maxWidth: '100%' },
+  startAligned: { alignItems: 'flex-start' },
+  segments: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', maxWidth: '100%' },
   annotated: { alignItems: 'center' },
   plain: { flexShrink: 1 },
   romaji: { paddingHorizontal: 2 },
@@ -43,10 +46,11 @@ export function RubyText({
   romaji,
   size,
   color,
+  isStartAligned = false,
   wordStyle,
 }: RubyTextProps): ReactElement {
   return (
-    <View style={styles.column}>
+    <View style={[styles.column, isStartAligned && styles.startAligned]}>
       <View style={[styles.segments, wordStyle]}>
         {segments.map(({ text, reading }, index) =>
           hasFurigana && reading !== null ? (

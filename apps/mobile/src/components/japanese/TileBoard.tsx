@@ -32,7 +32,7 @@ function Tile({ tokens, aids, ...touchableProps }: TileProps): ReactElement {
       className="min-h-target min-w-target max-w-full items-center justify-center rounded-input border border-b-2 border-outline bg-raised px-3 py-1"
       {...touchableProps}
     >
-      <JapaneseSentence sentence={sentence} size="small" aids={aids} />
+      <JapaneseSentence sentence={sentence} size="small" aids={aids} isCentered />
     </Touchable>
   );
 }

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Token } from '../../data/types';
+import { getTokenText } from '../../game/dialogue/spelling';
 import { getTokenDetails } from '../../game/dialogue/tokenDetails';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { BottomSheet } from '../BottomSheet';
@@ -15,10 +16,10 @@ import { WordPicture } from '../WordPicture';
 import { CollectButton } from './CollectButton';
 import { JapanesePhrase } from './JapanesePhrase';
 import { JapaneseWord } from './JapaneseWord';
+import { useFittedSize } from './useFittedSize';
 
 const PICTURE_SIZE = 56;
-/** A longer word would wrap beside its picture at the large size. */
-const MAX_LARGE_READING_LENGTH = 4;
+const PICTURE_GAP = 12;
 
 interface WordTooltipProps {
   token: Token;
@@ -31,6 +32,7 @@ export function WordTooltip({ token, sentenceAudio, onClose }: WordTooltipProps)
   const { t } = useTranslation('japanese');
   const navigation = useStackNavigation();
   const { category, meaning, item, dictionaryWord, audio, grammarPoints } = getTokenDetails(token);
+  const size = useFittedSize('large', getTokenText(token).length, PICTURE_SIZE + PICTURE_GAP);
   const clipPath = audio ?? sentenceAudio;
 
   function openGrammarCard(itemId: string): void {
@@ -42,12 +44,7 @@ export function WordTooltip({ token, sentenceAudio, onClose }: WordTooltipProps)
     <BottomSheet title={t(`categories.${category}`)} onClose={onClose}>
       <View className="flex-row items-center gap-3">
         <View className="flex-1">
-          <JapanesePhrase
-            segments={token.segments}
-            romaji={token.romaji}
-            aids="all"
-            size={token.reading.length > MAX_LARGE_READING_LENGTH ? 'medium' : 'large'}
-          />
+          <JapanesePhrase segments={token.segments} romaji={token.romaji} aids="all" size={size} />
         </View>
         {item?.illustration ? <WordPicture name={item.illustration} size={PICTURE_SIZE} /> : null}
       </View>

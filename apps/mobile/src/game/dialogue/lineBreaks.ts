@@ -38,3 +38,11 @@ export function groupIntoPhrases(tokens: readonly Token[]): Phrase[] {
   }
   return phrases;
 }
+
+/** The character count of the longest run that must stay on one row. */
+export function getLongestClusterLength(tokens: readonly Token[]): number {
+  const clusterTexts = groupIntoClusters(tokens).map(cluster =>
+    cluster.map(tokenIndex => getTokenText(tokens[tokenIndex])).join(''),
+  );
+  return Math.max(...clusterTexts.map(text => text.length));
+}

@@ -2,7 +2,7 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,13 +10,15 @@ import { IconButton } from '../../components/IconButton';
 import { Meter } from '../../components/Meter';
 import { SceneBackdrop } from '../../components/story/SceneBackdrop';
 import { getConversation } from '../../data/story';
-import { getTranscript } from '../../game/dialogue/flow';
+import { getCurrentUtterance, getTranscript } from '../../game/dialogue/flow';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { RADII } from '../../theme/tokens';
 import { DoubleTapGuard } from './components/DoubleTapGuard';
 import { Stage } from './components/Stage';
 import { StepPanel } from './components/StepPanel';
 import { useConversationFlow } from './hooks/useConversationFlow';
+import { useNewGrammarCard } from './hooks/useNewGrammarCard';
+import { useSentenceVoice } from './hooks/useSentenceVoice';
 import { useStageHeights } from './hooks/useStageHeights';
 
 export function DialogueScreen({
@@ -30,6 +32,12 @@ export function DialogueScreen({
   const { state } = flow;
   const stage = useStageHeights(state);
   const utterances = getTranscript(state);
+  const utterance = getCurrentUtterance(state);
+  // A portrait is slow to draw, so it follows the text by a frame.
+  const deferredState = useDeferredValue(state);
+
+  useNewGrammarCard(utterance);
+  useSentenceVoice(utterance.sentence);
 
   return (
     <View
@@ -42,9 +50,11 @@ export function DialogueScreen({
         style={{ height: insets.top + stage.maxHeight + RADII.sheet }}
       >
         <SceneBackdrop cityId={conversation.cityId} conversationId={conversation.id} />
+        {/* Fades the street, so that the portrait stands out from it. */}
+        <View className="flex-1 bg-page opacity-25" />
       </View>
       <View>
-        <Stage state={state} height={stage.height} />
+        <Stage state={deferredState} height={stage.height} />
         <View className="absolute inset-x-3 top-1.5 flex-row justify-between">
           <IconButton
             icon={X}
@@ -66,11 +76,10 @@ export function DialogueScreen({
           testID={`line-${state.lineIndex}-${state.step.kind}`}
           className="w-full max-w-content flex-1 self-center"
         >
-          <View className="w-1/3 self-center pt-2.5">
+          <View className="px-5 pt-3">
             <Meter
               fraction={(state.lineIndex + 1) / conversation.lineIds.length}
               label={t('progress')}
-              color="outline"
             />
           </View>
           <StepPanel flow={flow} />

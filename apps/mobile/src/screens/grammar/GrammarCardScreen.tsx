@@ -13,12 +13,16 @@ import { Section } from '../../components/Section';
 import { TopBar } from '../../components/TopBar';
 import { Typography } from '../../components/Typography';
 import { getExample, getItem } from '../../data/items';
-import type { GrammarItem } from '../../data/types';
+import type { GrammarItem, Sentence } from '../../data/types';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { ConjugationRows } from './components/ConjugationRows';
 import { GrammarStep } from './components/GrammarStep';
 
-type GrammarCardScreenProps = StaticScreenProps<{ itemId: string; isNew?: boolean }>;
+type GrammarCardScreenProps = StaticScreenProps<{
+  itemId: string;
+  /** The line that has just introduced the point. Absent when the card is reopened. */
+  firstSentence?: Sentence;
+}>;
 
 function getGrammarItem(itemId: string): GrammarItem {
   const item = getItem(itemId);
@@ -29,7 +33,8 @@ function getGrammarItem(itemId: string): GrammarItem {
 }
 
 export function GrammarCardScreen({ route }: GrammarCardScreenProps): ReactElement {
-  const { itemId, isNew = false } = route.params;
+  const { itemId, firstSentence } = route.params;
+  const isNew = firstSentence !== undefined;
   const { t } = useTranslation('japanese');
   const navigation = useStackNavigation();
   const isMotionReduced = useReducedMotion();
@@ -70,7 +75,7 @@ export function GrammarCardScreen({ route }: GrammarCardScreenProps): ReactEleme
       footer={isNew && footer}
     >
       <ScrollView ref={scrollRef} contentContainerClassName="gap-4 px-5 pb-5 pt-2">
-        <Card className="items-center gap-2 py-6">
+        <Card className="items-center gap-2">
           {isNew && <Badge label={t('grammarCard.new')} tone="reward" />}
           <Typography variant="headline" className="text-center">
             {pattern}
@@ -79,6 +84,7 @@ export function GrammarCardScreen({ route }: GrammarCardScreenProps): ReactEleme
             {`${jp} (${romaji}): ${meanings.join('; ')}`}
           </Typography>
         </Card>
+        {isNew && <ExampleRow sentence={firstSentence} highlightedItemId={itemId} />}
         {steps.slice(0, visiblePartCount).map((step, index) => (
           <View
             key={index}

@@ -3,11 +3,16 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useEnglishText } from '../../../components/japanese/useEnglishText';
 import { Typography } from '../../../components/Typography';
+import { useIsCompact } from '../../../hooks/useIsCompact';
 
 export function Narration({ text }: { text: string }): ReactElement {
+  const english = useEnglishText({ en: text });
+  if (useIsCompact()) {
+    return <Typography color="muted">{english}</Typography>;
+  }
   return (
     <View className="rounded-input border border-paper-line bg-paper px-3 py-2">
-      <Typography>{useEnglishText({ en: text })}</Typography>
+      <Typography>{english}</Typography>
     </View>
   );
 }

@@ -1,19 +1,34 @@
 /** The contents of the sheet under the stage, with the step's main action kept in view. */
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, useRef, type ComponentRef, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
 interface PanelProps {
   footer?: ReactNode;
   /** `scroll` pads its content. `fixed` does not, and suits a canvas. */
   layout?: 'scroll' | 'fixed';
+  /** The panel scrolls back to its top when this changes. */
+  scrollKey?: number;
   children: ReactNode;
 }
 
-export function Panel({ footer, layout = 'scroll', children }: PanelProps): ReactElement {
+export function Panel({
+  footer,
+  layout = 'scroll',
+  scrollKey,
+  children,
+}: PanelProps): ReactElement {
+  const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [scrollKey]);
   return (
     <>
       {layout === 'scroll' ? (
-        <ScrollView className="flex-1" contentContainerClassName="grow gap-3 px-5 py-3">
+        <ScrollView
+          ref={scrollRef}
+          className="flex-1"
+          contentContainerClassName="grow gap-3 px-5 py-3"
+        >
           {children}
         </ScrollView>
       ) : (

@@ -3,7 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { TappableSentence } from '../../../components/japanese/TappableSentence';
+import type { JapaneseSize } from '../../../components/JapaneseLabel';
 import { getItem } from '../../../data/items';
+import type { Sentence } from '../../../data/types';
 import { needsWordCoaching } from '../../../game/dialogue/coaching';
 import { getCurrentUtterance, isSolved } from '../../../game/dialogue/flow';
 import { useIsCompact } from '../../../hooks/useIsCompact';
@@ -13,6 +15,16 @@ import { HiddenText } from './HiddenText';
 import { Note } from './Note';
 import { SpeakerRow } from './SpeakerRow';
 import { Translation } from './Translation';
+
+/** The most characters that fit one row at the large size, on a phone that is not compact. */
+const MAX_LARGE_LENGTH = 8;
+
+function getSentenceSize({ jp }: Sentence, isCompact: boolean, isQuestion: boolean): JapaneseSize {
+  if (isQuestion) {
+    return isCompact ? 'small' : 'medium';
+  }
+  return !isCompact && jp.length <= MAX_LARGE_LENGTH ? 'large' : 'medium';
+}
 
 export function Speech({ flow: { state, revealText } }: { flow: ConversationFlow }): ReactElement {
   const { t } = useTranslation('dialogue');
@@ -39,12 +51,12 @@ export function Speech({ flow: { state, revealText } }: { flow: ConversationFlow
       ) : (
         <TappableSentence
           sentence={sentence}
-          size={isCompact && isQuestion ? 'small' : 'medium'}
+          size={getSentenceSize(sentence, isCompact, isQuestion)}
           highlightedItemIds={highlightedItemIds}
         />
       )}
-      {!isListening && <Translation sentence={sentence} />}
       {isCoaching && <Note kind="tip" text={t('tapWordTip')} />}
+      {!isListening && <Translation key={sentence.jp} sentence={sentence} />}
     </View>
   );
 }

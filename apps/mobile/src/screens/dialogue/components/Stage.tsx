@@ -1,5 +1,5 @@
 /** The part of the screen above the sheet: the speaker's portrait, or a keepsake. */
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Animated, { FadeInLeft, FadeInRight, ZoomIn } from 'react-native-reanimated';
 import { Portrait } from '../../../components/people';
@@ -15,7 +15,7 @@ const CHARACTER_ENTRANCE = FadeInLeft.duration(MOTION.shortMs);
 const PLAYER_ENTRANCE = FadeInRight.duration(MOTION.shortMs);
 const KEEPSAKE_ENTRANCE = ZoomIn.duration(MOTION.mediumMs);
 
-export function Stage({ state, height }: { state: FlowState; height: number }): ReactElement {
+function StageView({ state, height }: { state: FlowState; height: number }): ReactElement {
   const { speakerId, expression } = getCurrentUtterance(state);
   const { look } = useSpeaker(speakerId);
   const size = Math.round(height * FIGURE_HEIGHT_RATIO);
@@ -39,3 +39,5 @@ export function Stage({ state, height }: { state: FlowState; height: number }): 
     </View>
   );
 }
+
+export const Stage = memo(StageView);

@@ -7,12 +7,12 @@ import { SummaryPanel } from './SummaryPanel';
 import { UtterancePanel } from './UtterancePanel';
 
 export function StepPanel({ flow }: { flow: ConversationFlow }): ReactElement {
-  const { step, stepId } = flow.state;
+  const { step } = flow.state;
   switch (step.kind) {
     case 'line':
     case 'reply':
     case 'reaction':
-      return <UtterancePanel key={stepId} flow={flow} />;
+      return <UtterancePanel flow={flow} />;
     case 'question':
       return <QuestionPanel flow={flow} />;
     case 'keepsake':

@@ -1,6 +1,6 @@
 /** Offers the conversation's uncollected words, one by one or all at once. */
-import { useTranslation } from 'react-i18next';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { CollectButton } from '../../../components/japanese/CollectButton';
@@ -8,12 +8,27 @@ import { JapaneseWord } from '../../../components/japanese/JapaneseWord';
 import { useCollect } from '../../../components/japanese/useCollect';
 import { Row } from '../../../components/Row';
 import { Typography } from '../../../components/Typography';
+import { WordPicture } from '../../../components/WordPicture';
 import type { WordItem } from '../../../data/types';
 import { useSaveSelector } from '../../../hooks/useSave';
 import { isCollected } from '../../../store/collection';
 import type { ConversationFlow } from '../hooks/useConversationFlow';
 import { AdvanceButton } from './AdvanceButton';
 import { Panel } from './Panel';
+
+const PICTURE_SIZE = 36;
+
+function WordSummary({ word }: { word: WordItem }): ReactElement {
+  return (
+    <View className="flex-row items-center gap-2">
+      <View className="flex-1">
+        <JapaneseWord word={word} size="small" />
+        <Typography variant="label">{word.meanings.join('; ')}</Typography>
+      </View>
+      {word.illustration !== null && <WordPicture name={word.illustration} size={PICTURE_SIZE} />}
+    </View>
+  );
+}
 
 export function SummaryPanel({
   flow,
@@ -54,8 +69,7 @@ export function SummaryPanel({
         {words.map(word => (
           <Row
             key={word.id}
-            title={<JapaneseWord word={word} size="small" />}
-            detail={word.meanings.join('; ')}
+            title={<WordSummary word={word} />}
             trailing={<CollectButton itemId={word.id} isSmall />}
           />
         ))}

@@ -12,7 +12,7 @@ import { Speech } from './Speech';
 
 export function UtterancePanel({ flow }: { flow: ConversationFlow }): ReactElement {
   const { t } = useTranslation('dialogue');
-  const { step, line } = flow.state;
+  const { step, stepId, line } = flow.state;
   const { narration } = getCurrentUtterance(flow.state);
   const footer =
     step.kind === 'line' && step.pendingLessonId !== null ? (
@@ -24,7 +24,7 @@ export function UtterancePanel({ flow }: { flow: ConversationFlow }): ReactEleme
       />
     );
   return (
-    <Panel footer={footer}>
+    <Panel footer={footer} scrollKey={stepId}>
       {isSolved(flow.state) && <Note kind="correct" text={t('correct')} />}
       {narration !== null && <Narration text={narration} />}
       <Speech flow={flow} />

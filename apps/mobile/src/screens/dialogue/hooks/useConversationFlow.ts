@@ -2,7 +2,7 @@
 import { useEffect, useMemo, useState } from 'react';
 import { getLine } from '../../../data/story';
 import type { Conversation } from '../../../data/types';
-import { applyEvent, getCurrentUtterance, startFlow } from '../../../game/dialogue/flow';
+import { applyEvent, startFlow } from '../../../game/dialogue/flow';
 import type { Answer, FlowContext, FlowEvent, FlowState } from '../../../game/dialogue/flowTypes';
 import { useAudio } from '../../../hooks/useAudio';
 import { useSave } from '../../../hooks/useSave';
@@ -12,11 +12,9 @@ import { isCollected } from '../../../store/collection';
 import {
   finishConversation,
   getConversationPosition,
-  isConversationFinished,
   isLessonFinished,
   saveConversationPosition,
 } from '../../../store/story';
-import { useUtteranceEffects } from './useUtteranceEffects';
 
 export interface ConversationFlow {
   state: FlowState;
@@ -39,11 +37,8 @@ export function useConversationFlow({ id, lineIds }: Conversation): Conversation
     }),
     [lineIds, random, save],
   );
-  const [isReplay] = useState(() => isConversationFinished(save, id));
   const [state, setState] = useState(() => startFlow(context, getConversationPosition(save, id)));
   const { step, stepId, lineIndex, isFinished } = state;
-
-  useUtteranceEffects(getCurrentUtterance(state), isReplay);
 
   useEffect(() => saveConversationPosition(save, id, lineIndex), [id, lineIndex, save]);
 

@@ -5,7 +5,7 @@ import { useIsCompact } from '../../../hooks/useIsCompact';
 import { SIZES } from '../../../theme/tokens';
 
 /** Fractions of the window's height. */
-const REGULAR_RATIOS = { tall: 0.38, short: 0.2, minimal: 0.1 };
+const REGULAR_RATIOS = { tall: 0.4, short: 0.25, minimal: 0.1 };
 const COMPACT_RATIOS = { tall: 0.26, short: 0.11, minimal: 0.1 };
 
 function getStageSize({ step, line }: FlowState): keyof typeof REGULAR_RATIOS {

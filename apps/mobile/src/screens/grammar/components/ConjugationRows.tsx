@@ -9,19 +9,18 @@ export function ConjugationRows({ table }: { table: ConjugationTable }): ReactEl
   return (
     <View role="table" className="overflow-hidden rounded-input border border-line">
       {table.rows.map(({ label, segments, romaji, en }, index) => (
-        <View
-          key={index}
-          role="row"
-          className={`flex-row border-line ${index > 0 ? 'border-t' : ''}`}
-        >
-          <View role="rowheader" className="w-1/4 justify-center bg-inset p-2">
-            <Typography variant="note" color="muted">
+        <View key={index} role="row">
+          <View role="rowheader" className="bg-inset px-3 py-1.5">
+            <Typography variant="label" color="muted">
               {label}
             </Typography>
           </View>
-          <View role="cell" className="flex-1 px-3 py-2">
+          <View
+            role="cell"
+            className="flex-row flex-wrap items-center justify-between gap-x-4 px-3 py-2"
+          >
             <JapanesePhrase segments={segments} romaji={romaji} size="small" />
-            <Typography variant="note">{en}</Typography>
+            <Typography>{en}</Typography>
           </View>
         </View>
       ))}
