@@ -1,14 +1,24 @@
 /** Asks for a character by its sound or meaning, never by showing it. */
 import type { TFunction } from 'i18next';
-import { isHiragana, toHiragana, toRomaji } from 'wanakana';
+import { isHiragana, toKatakana, toRomaji } from 'wanakana';
 import { findGlyphItem } from '../../data/items';
 import { findKanjiReference } from '../../data/kanjiReference';
 
 const MAX_MEANING_COUNT = 2;
-const SMALL_HIRAGANA = 'ぁぃぅぇぉっゃゅょゎゕゖ';
-const FULL_SIZE_HIRAGANA = 'あいうえおつやゆよわかけ';
-/** These sound like じ, ず and お, so they are told apart by how they are typed. */
-const HOMOPHONE_SOUNDS: Record<string, string> = { ぢ: 'ji (di)', づ: 'zu (du)', を: 'o (wo)' };
+const SMALL_KANA = 'ぁぃぅぇぉっゃゅょゎゕゖァィゥェォッャュョヮヵヶ';
+const FULL_SIZE_KANA = 'あいうえおつやゆよわかけアイウエオツヤユヨワカケ';
+/** By katakana. */
+const SOUND_OVERRIDES: Record<string, string> = {
+  // These sound like ジ, ズ and オ, so they are told apart by how they are typed.
+  ヂ: 'ji (di)',
+  ヅ: 'zu (du)',
+  ヲ: 'o (wo)',
+  // wanakana has no romaji for these obsolete katakana.
+  ヷ: 'va',
+  ヸ: 'vi',
+  ヹ: 've',
+  ヺ: 'vo',
+};
 
 interface GlyphDescription {
   title: string;
@@ -16,11 +26,10 @@ interface GlyphDescription {
 }
 
 function describeKana(t: TFunction<'writing'>, glyph: string): GlyphDescription {
-  const hiragana = toHiragana(glyph);
-  const fullSize = FULL_SIZE_HIRAGANA[SMALL_HIRAGANA.indexOf(hiragana)];
+  const fullSize = FULL_SIZE_KANA[SMALL_KANA.indexOf(glyph)];
   const title = fullSize
     ? t('prompt.small', { sound: toRomaji(fullSize) })
-    : (HOMOPHONE_SOUNDS[hiragana] ?? toRomaji(hiragana));
+    : (SOUND_OVERRIDES[toKatakana(glyph)] ?? toRomaji(glyph));
   return { title, detail: t(isHiragana(glyph) ? 'prompt.hiragana' : 'prompt.katakana') };
 }
 
