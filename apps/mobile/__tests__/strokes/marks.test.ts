@@ -111,7 +111,7 @@ describe.each([
     expect(markEdited('三', 2, createArch).fault).toEqual({ kind: 'should-be-straight' });
   });
 
-  test('the corner of 口 drawn down and then across has the wrong shape', () => {
+  test('the corner of the box in 名 drawn down and then across has the wrong shape', () => {
     const invertCorner = stroke => [
       stroke[0],
       { x: stroke[0].x, y: stroke.at(-1).y },

@@ -14,10 +14,8 @@ const LOOK_ALIKE_ERROR_RATIO = 0.9;
 
 /** Grades the strokes that `gradeGuidedStroke` accepted one by one. */
 export function gradeGuidedWriting(character: string, strokes: readonly Stroke[]): WritingGrade {
-  const model = getModel(character);
-  // Look-alikes are fitted to the writing, so a fair comparison fits this model too.
-  const lookAlike = findLookAlike(character, strokes, alignFromMemory(strokes, model));
-  return gradeWriting(alignGuided(strokes, model), lookAlike);
+  const alignment = alignGuided(strokes, getModel(character));
+  return gradeWriting(alignment, findLookAlike(character, strokes));
 }
 
 export function gradeWritingFromMemory(
@@ -25,7 +23,7 @@ export function gradeWritingFromMemory(
   strokes: readonly Stroke[],
 ): WritingGrade {
   const alignment = alignFromMemory(strokes, getModel(character));
-  return gradeWriting(alignment, findLookAlike(character, strokes, alignment));
+  return gradeWriting(alignment, findLookAlike(character, strokes));
 }
 
 function gradeWriting(alignment: Alignment, lookAlike: string | null): WritingGrade {
@@ -80,26 +78,27 @@ function getWritingError(alignment: Alignment): number {
   return hasModelStrokeCount(alignment) ? getMean(listStrokeErrors(alignment)) : Infinity;
 }
 
-function findLookAlike(
-  character: string,
-  strokes: readonly Stroke[],
-  alignment: Alignment,
-): string | null {
-  let bestCharacter = null;
-  let bestError = getWritingError(alignment) * LOOK_ALIKE_ERROR_RATIO;
-  for (const lookAlike of listLookAlikes(character)) {
-    const model = getModel(lookAlike);
-    if (model.length === strokes.length) {
-      const other = alignFromMemory(strokes, model);
-      const error = getWritingError(other);
-      // Writing that is neither character is better served by its own faults.
-      if (error < bestError && [other, alignment].some(isCleanWriting)) {
-        bestCharacter = lookAlike;
-        bestError = error;
-      }
+/** Every model is fitted to the writing, even under a guide, so that their errors are comparable. */
+function findLookAlike(character: string, strokes: readonly Stroke[]): string | null {
+  const candidates = listLookAlikes(character).filter(
+    candidate => getModel(candidate).length === strokes.length,
+  );
+  if (candidates.length === 0) {
+    return null;
+  }
+  const expected = alignFromMemory(strokes, getModel(character));
+  let bestCandidate = null;
+  let bestError = getWritingError(expected) * LOOK_ALIKE_ERROR_RATIO;
+  for (const candidate of candidates) {
+    const alignment = alignFromMemory(strokes, getModel(candidate));
+    const error = getWritingError(alignment);
+    // Writing that is neither character is better explained by its own faults.
+    if (error < bestError && [alignment, expected].some(isCleanWriting)) {
+      bestCandidate = candidate;
+      bestError = error;
     }
   }
-  return bestCharacter;
+  return bestCandidate;
 }
 
 /** The wrong character explains the most, then the wrong stroke count, then the first fault. */
