@@ -17,7 +17,8 @@ import {
 } from '../src/game/story/exploration';
 import { getNextStep } from '../src/game/story/nextStep';
 import { isConditionMet } from '../src/game/story/quests';
-import { encodeHandwriting, getReferencePoints } from '../src/game/strokes';
+import { encodeHandwriting } from '../src/game/strokes';
+import { getModelInk } from '../src/game/writing/modelInk';
 import { createSeededRandom, pickRandom, type RandomSource } from '../src/lib/random';
 import { collectItems } from '../src/store/collection';
 import type { SaveStore } from '../src/store/save/SaveStore';
@@ -30,8 +31,6 @@ import {
   recordBossResult,
   repaintSign,
 } from '../src/store/story';
-
-const BRUSH_WIDTH = 6;
 
 const getCityBosses = createCityTable('bosses');
 
@@ -72,11 +71,7 @@ export function completeConversation(save: SaveStore, conversationId: string): v
 function paintSignFromModel(save: SaveStore, signId: string): void {
   const inks = getSign(signId).glyphs.map(glyph => ({
     glyph,
-    ink: encodeHandwriting(
-      getReferencePoints(glyph).map(stroke =>
-        stroke.map(point => ({ ...point, width: BRUSH_WIDTH })),
-      ),
-    ),
+    ink: encodeHandwriting(getModelInk(glyph)),
   }));
   repaintSign(save, signId, inks);
 }

@@ -1,13 +1,12 @@
 /** A still view of a district that fills its parent, behind a conversation or a duel. */
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { clamp } from 'react-native-reanimated';
-import { getScene, type SceneTile } from '../../data/scenes';
-import { getCharacter, getCity, getConversation, getDistrict } from '../../data/story';
-import { GATE_ID, type SceneTarget } from '../../game/story/nextStep';
+import { View } from 'react-native';
+import { getScene } from '../../data/scenes';
+import { getCharacter, getCity, getConversation } from '../../data/story';
+import { getGateTarget, type SceneTarget } from '../../game/story/nextStep';
 import { useLayoutSize, type Size } from '../../hooks/useLayoutSize';
-import { getCenterX, getTargetRect } from './sceneGeometry';
-import { SceneTiles } from './SceneTiles';
+import { getCenter, getTargetRect } from './sceneGeometry';
+import { SceneStill } from './SceneStill';
 
 /** In scene units. A parent that is wide and low shows less sky, not more street. */
 const MAX_VIEW_WIDTH = 640;
@@ -20,22 +19,18 @@ interface SceneBackdropProps {
 
 interface Viewpoint {
   districtId: string;
-  centerX: number;
+  x: number;
 }
 
-const styles = StyleSheet.create({
-  frame: { overflow: 'hidden', pointerEvents: 'none' },
-  layer: { position: 'absolute' },
-});
-
 function getTargetViewpoint(target: SceneTarget): Viewpoint {
-  return { districtId: target.districtId, centerX: getCenterX(getTargetRect(target)) };
+  return { districtId: target.districtId, x: getCenter(getTargetRect(target)).x };
 }
 
 function getViewpoint({ cityId, conversationId }: SceneBackdropProps): Viewpoint {
-  const { districtIds, arrivalConversationId } = getCity(cityId);
-  if (conversationId === arrivalConversationId) {
-    return { districtId: districtIds[0], centerX: getScene(districtIds[0]).startX };
+  const city = getCity(cityId);
+  if (conversationId === city.arrivalConversationId) {
+    const [districtId] = city.districtIds;
+    return { districtId, x: getScene(districtId).startX };
   }
   if (conversationId !== undefined) {
     const { kind, npcId } = getConversation(conversationId);
@@ -44,45 +39,30 @@ function getViewpoint({ cityId, conversationId }: SceneBackdropProps): Viewpoint
       return getTargetViewpoint({ kind: 'person', id: npcId, districtId });
     }
   }
-  const districtId = districtIds[districtIds.length - 1];
-  return getTargetViewpoint({ kind: 'gate', id: GATE_ID, districtId });
-}
-
-function StillLayers({ districtId, centerX, size }: Viewpoint & { size: Size }): ReactElement[] {
-  const scene = getScene(districtId);
-  const scale = Math.max(size.height / scene.height, size.width / MAX_VIEW_WIDTH);
-  const viewWidth = size.width / scale;
-  const viewLeft = clamp(centerX - viewWidth / 2, 0, scene.width - viewWidth);
-  const viewTop = Math.max(0, scene.walkLine.y - size.height / scale);
-  const secrets = getDistrict(districtId).objects.filter(object => object.condition !== null);
-  const sprites = Object.entries(scene.sprites)
-    .filter(([name]) => !secrets.some(secret => secret.sprite === name))
-    .map(([, sprite]): SceneTile => sprite);
-
-  return [...scene.layers, { parallax: 1, tiles: sprites }].map(({ parallax, tiles }, index) => {
-    const left = parallax * viewLeft;
-    const visibleTiles = tiles.filter(({ x, width }) => x < left + viewWidth && x + width > left);
-    return (
-      <View key={index} style={[styles.layer, { left: -left * scale, top: -viewTop * scale }]}>
-        <SceneTiles tiles={visibleTiles} scale={scale} />
-      </View>
-    );
-  });
+  return getTargetViewpoint(getGateTarget(city));
 }
 
 export const SceneBackdrop = memo(function SceneBackdropView(
   props: SceneBackdropProps,
 ): ReactElement {
-  const [size, handleLayout] = useLayoutSize();
-  const viewpoint = getViewpoint(props);
-  const backgroundColor = getScene(viewpoint.districtId).sky.topColor;
+  const [measuredSize, handleLayout] = useLayoutSize();
+  const { districtId, x } = getViewpoint(props);
+  const { height, sky, walkLine } = getScene(districtId);
+
+  function renderStill(size: Size): ReactElement {
+    const scale = Math.max(size.height / height, size.width / MAX_VIEW_WIDTH);
+    const center = { x, y: walkLine.y - size.height / scale / 2 };
+    return <SceneStill districtId={districtId} size={size} scale={scale} center={center} />;
+  }
+
   return (
     <View
       aria-hidden
-      style={[StyleSheet.absoluteFill, styles.frame, { backgroundColor }]}
+      className="pointer-events-none absolute inset-0 overflow-hidden"
+      style={{ backgroundColor: sky.topColor }}
       onLayout={handleLayout}
     >
-      {size && <StillLayers {...viewpoint} size={size} />}
+      {measuredSize && renderStill(measuredSize)}
     </View>
   );
 });

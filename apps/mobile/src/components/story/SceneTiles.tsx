@@ -8,6 +8,7 @@ interface SceneTilesProps {
   tiles: readonly SceneTile[];
   /** Points per scene unit. */
   scale: number;
+  tintColor?: string;
 }
 
 const styles = StyleSheet.create({ tile: { position: 'absolute' } });
@@ -15,6 +16,7 @@ const styles = StyleSheet.create({ tile: { position: 'absolute' } });
 export const SceneTiles = memo(function SceneTilesView({
   tiles,
   scale,
+  tintColor,
 }: SceneTilesProps): ReactElement {
   return (
     <>
@@ -24,6 +26,7 @@ export const SceneTiles = memo(function SceneTilesView({
           aria-hidden
           source={tile.source}
           resizeMode="stretch"
+          tintColor={tintColor}
           fadeDuration={0}
           style={[styles.tile, scaleRect(tile, scale)]}
         />

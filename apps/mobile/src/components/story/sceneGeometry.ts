@@ -7,7 +7,7 @@ import type { SceneTarget } from '../../game/story/nextStep';
 export const FIGURE_HEIGHT = 160;
 export const FIGURE_WIDTH = 80;
 
-export interface Frame {
+interface Frame {
   left: number;
   top: number;
   width: number;
@@ -19,8 +19,12 @@ export function scaleRect({ x, y, width, height }: SceneRect, scale: number): Fr
   return { left: x * scale, top: y * scale, width: width * scale, height: height * scale };
 }
 
-export function getCenterX(rect: SceneRect): number {
-  return rect.x + rect.width / 2;
+export function scalePoint({ x, y }: ScenePoint, scale: number): ScenePoint {
+  return { x: x * scale, y: y * scale };
+}
+
+export function getCenter(rect: SceneRect): ScenePoint {
+  return { x: rect.x + rect.width / 2, y: rect.y + rect.height / 2 };
 }
 
 export function getFigureRect(feet: ScenePoint): SceneRect {

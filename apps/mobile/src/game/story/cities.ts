@@ -32,9 +32,13 @@ export function getCityProgress(city: City, table: CityProgressTable): CityProgr
   );
 }
 
+export function listReachedCities(table: CityProgressTable): City[] {
+  return listCities().filter(city => getCityProgress(city, table).state !== 'locked');
+}
+
 /** The furthest city that is not locked. */
 export function getCurrentCity(table: CityProgressTable): City {
-  const reached = listCities().filter(city => getCityProgress(city, table).state !== 'locked');
+  const reached = listReachedCities(table);
   return reached[reached.length - 1];
 }
 

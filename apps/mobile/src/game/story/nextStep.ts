@@ -5,9 +5,6 @@ import { findPendingArrivalId } from './exploration';
 import type { CityFacts } from './facts';
 import { listRequiredQuestStatuses, type QuestStatus } from './quests';
 
-/** `SceneTarget.id` of the castle gate. */
-export const GATE_ID = 'gate';
-
 /** Something in a district that can be tapped. */
 export interface SceneTarget {
   kind: 'person' | 'object' | 'sign' | 'gate';
@@ -21,6 +18,10 @@ export type NextStep =
   | { kind: 'boss'; target: SceneTarget }
   | { kind: 'cleared' };
 
+export function getGateTarget({ bossId, districtIds }: City): SceneTarget {
+  return { kind: 'gate', id: bossId, districtId: districtIds[districtIds.length - 1] };
+}
+
 export function getStepTarget({ type, targetId, objectId, districtId }: QuestStep): SceneTarget {
   if (objectId !== null) {
     return { kind: 'object', id: objectId, districtId };
@@ -30,20 +31,22 @@ export function getStepTarget({ type, targetId, objectId, districtId }: QuestSte
     : { kind: 'person', id: getConversation(targetId).npcId, districtId };
 }
 
-/** Never returns a step of a hidden quest. */
-export function getNextStep(city: City, facts: CityFacts, isCleared: boolean): NextStep {
+/** Prefers `trackedQuestId` among the active quests. Never returns a step of a hidden quest. */
+export function getNextStep(
+  city: City,
+  facts: CityFacts,
+  isCleared: boolean,
+  trackedQuestId?: string,
+): NextStep {
   const conversationId = findPendingArrivalId(city, facts);
   if (conversationId !== undefined) {
     return { kind: 'arrival', conversationId };
   }
-  const status = listRequiredQuestStatuses(city, facts).find(({ state }) => state === 'active');
+  const active = listRequiredQuestStatuses(city, facts).filter(({ state }) => state === 'active');
+  const status = active.find(({ quest }) => quest.id === trackedQuestId) ?? active.at(0);
   if (status) {
     const step = status.quest.steps[status.stepIndex];
     return { kind: 'quest', status, step, target: getStepTarget(step) };
   }
-  if (isCleared) {
-    return { kind: 'cleared' };
-  }
-  const districtId = city.districtIds[city.districtIds.length - 1];
-  return { kind: 'boss', target: { kind: 'gate', id: GATE_ID, districtId } };
+  return isCleared ? { kind: 'cleared' } : { kind: 'boss', target: getGateTarget(city) };
 }

@@ -66,8 +66,13 @@ export function listRequiredQuestStatuses(city: City, facts: CityFacts): QuestSt
   return listQuestStatuses(city, facts).filter(({ quest }) => !quest.hidden);
 }
 
+/** The quests that keep the castle gate closed. */
+export function listGateRequirements(city: City, facts: CityFacts): QuestStatus[] {
+  return listRequiredQuestStatuses(city, facts).filter(({ state }) => state !== 'done');
+}
+
 export function isGateOpen(city: City, facts: CityFacts): boolean {
-  return listRequiredQuestStatuses(city, facts).every(({ state }) => state === 'done');
+  return listGateRequirements(city, facts).length === 0;
 }
 
 /** The boss counts as one step, so only a cleared city reaches 100. */

@@ -1,2 +1,4 @@
 /** Routes of the journal screens. */
-export const JOURNAL_SCREENS = {};
+import { JournalScreen } from '../../screens/journal/JournalScreen';
+
+export const JOURNAL_SCREENS = { Journal: JournalScreen };

@@ -1,2 +1,9 @@
 /** Routes of the story screens. */
-export const STORY_SCREENS = {};
+import { CityScreen } from '../../screens/city/CityScreen';
+import { SignScreen } from '../../screens/sign/SignScreen';
+
+export const STORY_SCREENS = {
+  // The iOS back swipe would take the drag that pans the scene to the left.
+  City: { screen: CityScreen, options: { gestureEnabled: false } },
+  Sign: SignScreen,
+};

@@ -1,13 +1,55 @@
-/** The World Map tab. */
-import type { ReactElement } from 'react';
-import { Screen } from '../../components/Screen';
-import { Typography } from '../../components/Typography';
-import { useProfile } from '../../hooks/useSave';
+/** The World Map tab. It reads only the list of cities and the save, never a city's script. */
+import ScrollText from 'lucide-react-native/icons/scroll-text';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { OverlayBar } from '../../components/story/OverlayBar';
+import type { City } from '../../data/types';
+import { getCurrentCity } from '../../game/story/cities';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
+import { useTable } from '../../hooks/useSave';
+import { useStackNavigation } from '../../hooks/useStackNavigation';
+import { CityCard } from './components/CityCard';
+import { JapanMap } from './components/JapanMap';
+import { MapShortcut } from './components/MapShortcut';
 
 export function WorldMapScreen(): ReactElement {
+  const { t } = useTranslation('journal');
+  const navigation = useStackNavigation();
+  const insets = useSafeAreaInsets();
+  const [size, handleLayout] = useLayoutSize();
+  const currentCity = getCurrentCity(useTable('cities'));
+  const [browsedCity, setBrowsedCity] = useState<City | null>(null);
+  const selectedCity = browsedCity ?? currentCity;
+
+  function enterCity(city: City): void {
+    // With no city browsed, the map follows the journey if this visit opens the next one.
+    setBrowsedCity(city === currentCity ? null : city);
+    navigation.navigate('City', { cityId: city.id });
+  }
+
   return (
-    <Screen>
-      <Typography variant="title">{useProfile().displayName}</Typography>
-    </Screen>
+    <View testID="world-map" className="flex-1 bg-page" onLayout={handleLayout}>
+      {size && (
+        <JapanMap
+          key={`${size.width}x${size.height}`}
+          viewport={size}
+          selectedCity={selectedCity}
+          onSelect={setBrowsedCity}
+          onEnter={enterCity}
+        />
+      )}
+      <OverlayBar edge="top" inset={insets.top}>
+        <MapShortcut
+          icon={ScrollText}
+          label={t('title')}
+          onPress={() => navigation.navigate('Journal', { cityId: currentCity.id })}
+        />
+      </OverlayBar>
+      <OverlayBar edge="bottom">
+        <CityCard city={selectedCity} onSelect={setBrowsedCity} onEnter={enterCity} />
+      </OverlayBar>
+    </View>
   );
 }

@@ -3,10 +3,8 @@ import { z } from 'zod';
 import { CITY_STATES, type CityProgress } from '../../game/story/cities';
 import type { CityFacts } from '../../game/story/facts';
 import { QUEST_STATES, type QuestProgress } from '../../game/story/quests';
-import { isEncodedHandwriting } from '../../game/strokes/codec';
 import { countSchema, timestampSchema } from './fields';
-
-const inkSchema = z.string().refine(isEncodedHandwriting);
+import { inkSchema } from './writing';
 
 const questProgressSchema: z.ZodType<QuestProgress> = z.object({
   questId: z.string(),

@@ -1,0 +1,36 @@
+/** How much of Fumi's letter the player can read. */
+import { hasItem } from '../../data/items';
+import type { Sentence, Token } from '../../data/types';
+import type { ItemProgress } from '../review/schedule';
+
+type ItemTable = ReadonlyMap<string, ItemProgress>;
+
+/** A name or a filler is no item, so it needs only its kana. */
+function listRequiredItemIds({ itemId, grammarIds, reading }: Token): string[] {
+  return itemId === null
+    ? Array.from(reading, kana => `kana:${kana}`).filter(hasItem)
+    : [itemId, ...grammarIds];
+}
+
+export function listMissingItemIds(token: Token, items: ItemTable): string[] {
+  return listRequiredItemIds(token).filter(itemId => !items.get(itemId)?.collected);
+}
+
+export function isTokenReadable(token: Token, items: ItemTable): boolean {
+  return listMissingItemIds(token, items).length === 0;
+}
+
+export function isSentenceReadable({ tokens }: Sentence, items: ItemTable): boolean {
+  return tokens.every(token => isTokenReadable(token, items));
+}
+
+export function countLetterWords(
+  sentences: readonly Sentence[],
+  items: ItemTable,
+): { readableCount: number; totalCount: number } {
+  const words = sentences
+    .flatMap(sentence => sentence.tokens)
+    .filter(({ kind }) => kind !== 'punctuation' && kind !== 'player-name');
+  const readableCount = words.filter(token => isTokenReadable(token, items)).length;
+  return { readableCount, totalCount: words.length };
+}

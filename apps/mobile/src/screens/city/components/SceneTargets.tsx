@@ -1,0 +1,141 @@
+/** The gate, sign, objects and people of a district, from back to front, with their markers. */
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FIGURE_HEIGHT, getTargetRect } from '../../../components/story/sceneGeometry';
+import { SignLettering } from '../../../components/story/SignLettering';
+import { StandingFigure } from '../../../components/story/StandingFigure';
+import { useCityFacts, useCityProgress } from '../../../components/story/useStory';
+import { getItem } from '../../../data/items';
+import { getScene, type SceneRect } from '../../../data/scenes';
+import { getCharacter, getCity, getSign } from '../../../data/story';
+import type { Character, District, SceneObject } from '../../../data/types';
+import {
+  findConversationOffer,
+  getSignState,
+  listVisibleObjects,
+} from '../../../game/story/exploration';
+import type { SceneTarget } from '../../../game/story/nextStep';
+import { isGateOpen } from '../../../game/story/quests';
+import { ObjectSprite } from './ObjectSprite';
+import type { MarkerKind } from './SceneMarker';
+import { TargetButton } from './TargetButton';
+import type { ObjectTap } from './useObjectTap';
+
+/** How much shorter than an adult a child is drawn, in scene units. */
+const CHILD_HEADROOM = 34;
+
+interface SceneTargetsProps {
+  district: District;
+  scale: number;
+  guideTarget: SceneTarget | null;
+  /** The id of the target that the avatar last walked to. */
+  approachedId: string | null;
+  objectTap: ObjectTap | null;
+  onPress(target: SceneTarget): void;
+  onFocus(rect: SceneRect): void;
+}
+
+interface TargetAppearance {
+  label: string;
+  marker?: MarkerKind | null;
+  headroom?: number;
+  children?: ReactNode;
+}
+
+export function SceneTargets({
+  district,
+  scale,
+  guideTarget,
+  approachedId,
+  objectTap,
+  onPress,
+  onFocus,
+}: SceneTargetsProps): ReactElement {
+  const { t } = useTranslation('city');
+  const city = getCity(district.cityId);
+  const scene = getScene(district.id);
+  const facts = useCityFacts(city.id);
+  const { sealEarned } = useCityProgress(city);
+
+  function renderTarget(
+    kind: SceneTarget['kind'],
+    id: string,
+    appearance: TargetAppearance,
+  ): ReactElement {
+    const target = { kind, id, districtId: district.id };
+    const rect = getTargetRect(target);
+    const isGuided = guideTarget?.kind === kind && guideTarget.id === id;
+    return (
+      <TargetButton
+        key={id}
+        {...appearance}
+        testID={`${kind}-${id}`}
+        rect={rect}
+        scale={scale}
+        marker={isGuided ? 'guide' : appearance.marker}
+        onPress={() => onPress(target)}
+        onFocus={() => onFocus(rect)}
+      />
+    );
+  }
+
+  function renderGate(): ReactElement {
+    const appearance: TargetAppearance = isGateOpen(city, facts)
+      ? { label: t('gate.open'), marker: sealEarned ? null : 'boss' }
+      : { label: t('gate.closed'), marker: 'locked' };
+    return renderTarget('gate', city.bossId, appearance);
+  }
+
+  function renderSign(signId: string): ReactElement {
+    const state = getSignState(getSign(signId), facts);
+    const marker = state === 'paintable' ? 'sign' : null;
+    return (
+      <>
+        <SignLettering signId={signId} scale={scale} />
+        {renderTarget('sign', signId, { label: t(`sign.labels.${state}`), marker })}
+      </>
+    );
+  }
+
+  function renderObject({ id, sprite, itemId, reaction, condition }: SceneObject): ReactElement {
+    return renderTarget('object', id, {
+      label: getItem(itemId).meanings[0],
+      children: (
+        <ObjectSprite
+          sprite={scene.sprites[sprite]}
+          scale={scale}
+          reaction={reaction}
+          hasSparkle={condition === null && !facts.foundObjectIds.includes(id)}
+          tap={objectTap?.object.id === id ? objectTap : null}
+        />
+      ),
+    });
+  }
+
+  function renderPerson(character: Character, index: number): ReactElement {
+    const { id, name, job, look } = character;
+    const marker = findConversationOffer(character, facts)?.marker;
+    return renderTarget('person', id, {
+      label: t(`person.labels.${marker ?? 'idle'}`, { name, job }),
+      marker,
+      headroom: look.body === 'girl' || look.body === 'boy' ? CHILD_HEADROOM : 0,
+      children: (
+        <StandingFigure
+          look={look}
+          height={FIGURE_HEIGHT * scale}
+          facing={index % 2 === 0 ? 'right' : 'left'}
+          expression={id === approachedId ? 'happy' : 'neutral'}
+        />
+      ),
+    });
+  }
+
+  return (
+    <>
+      {scene.gate !== null && renderGate()}
+      {district.signId !== null && renderSign(district.signId)}
+      {listVisibleObjects(district, facts).map(renderObject)}
+      {district.characterIds.map(getCharacter).map(renderPerson)}
+    </>
+  );
+}
