@@ -41,5 +41,6 @@ export function compileWord(word: WordEntry, context: ItemContext): WordItem {
     audio: requestSpeech(source, [token], city, NARRATOR_VOICE),
     partOfSpeech,
     segments: splitFurigana(word),
+    alternativeReadings: word.alternativeForms.map(form => form.reading),
   };
 }

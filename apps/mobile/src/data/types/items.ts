@@ -85,6 +85,8 @@ export interface WordItem extends ItemBase {
   partOfSpeech: PartOfSpeech;
   /** `jp`, the ordinary spelling, split for furigana. */
   segments: RubySegment[];
+  /** Readings other than `reading` that are also correct: なに for 何. */
+  alternativeReadings?: string[];
 }
 
 export interface KanaItem extends ItemBase {

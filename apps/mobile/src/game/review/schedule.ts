@@ -3,7 +3,7 @@ import { DAY_MS, formatTimestamp, HOUR_MS, MINUTE_MS } from '../../lib/time';
 
 export const MAX_BOX = 5;
 export const RECENT_RESULT_COUNT = 10;
-const BOX_INTERVALS_MS = [0, 4 * HOUR_MS, DAY_MS, 3 * DAY_MS, 7 * DAY_MS, 21 * DAY_MS];
+export const BOX_INTERVALS_MS = [0, 4 * HOUR_MS, DAY_MS, 3 * DAY_MS, 7 * DAY_MS, 21 * DAY_MS];
 const BOX_AFTER_MISS = 1;
 const INTERVAL_AFTER_MISS_MS = 10 * MINUTE_MS;
 const MIN_LEARNED_BOX = 2;
@@ -46,7 +46,13 @@ export function countAnswer(progress: ItemProgress, isCorrect: boolean): ItemPro
   };
 }
 
-export function moveBox(progress: ItemProgress, isCorrect: boolean, now: number): ItemProgress {
+/** A right answer raises the box no higher than `boxLimit`, and never lowers it. */
+export function moveBox(
+  progress: ItemProgress,
+  isCorrect: boolean,
+  now: number,
+  boxLimit: number = MAX_BOX,
+): ItemProgress {
   if (!isCorrect) {
     return {
       ...progress,
@@ -54,7 +60,7 @@ export function moveBox(progress: ItemProgress, isCorrect: boolean, now: number)
       dueAt: formatTimestamp(now + INTERVAL_AFTER_MISS_MS),
     };
   }
-  const box = Math.min(progress.box + 1, MAX_BOX);
+  const box = progress.box < boxLimit ? progress.box + 1 : progress.box;
   return { ...progress, box, dueAt: formatTimestamp(now + BOX_INTERVALS_MS[box]) };
 }
 
@@ -66,10 +72,14 @@ export function isLearned(progress: ItemProgress): boolean {
   return progress.box >= MIN_LEARNED_BOX;
 }
 
-export function isWeak({ lastResults }: ItemProgress): boolean {
-  const correctCount = lastResults.filter(Boolean).length;
+/** The share of `lastResults` that was right; 1 before the first answer. */
+export function getRecentAccuracy({ lastResults }: ItemProgress): number {
+  return lastResults.length === 0 ? 1 : lastResults.filter(Boolean).length / lastResults.length;
+}
+
+export function isWeak(progress: ItemProgress): boolean {
   return (
-    lastResults.length >= MIN_WEAK_ANSWER_COUNT &&
-    correctCount / lastResults.length < WEAK_ACCURACY_LIMIT
+    progress.lastResults.length >= MIN_WEAK_ANSWER_COUNT &&
+    getRecentAccuracy(progress) < WEAK_ACCURACY_LIMIT
   );
 }

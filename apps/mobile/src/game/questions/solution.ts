@@ -1,0 +1,59 @@
+/** The right answer of a question, as it is shown and spoken afterwards. */
+import { getItem } from '../../data/items';
+import type { Item, RubySegment, Sentence } from '../../data/types';
+import { createToken, getDisplayedSegments } from '../dialogue/spelling';
+import { toRomaji } from '../language';
+import type { ItemProgress } from '../review/schedule';
+import { createPlainText } from './knowledge';
+import type { Question } from './types';
+
+type ProgressTable = ReadonlyMap<string, ItemProgress>;
+
+export interface Solution extends Pick<Sentence, 'tokens' | 'isSpaced' | 'en'> {
+  audio: string | null;
+}
+
+function createPhrase(
+  segments: RubySegment[],
+  romaji: string,
+): Pick<Sentence, 'tokens' | 'isSpaced'> {
+  return { tokens: [createToken(segments, romaji)], isSpaced: false };
+}
+
+/** A kana has no English: its romaji says it all. */
+export function describeItem(item: Item, progress: ProgressTable): Solution {
+  const segments =
+    item.kind === 'word' ? getDisplayedSegments(item, progress) : createPlainText(item.jp).segments;
+  // A kanji's clip is of a whole word, whose sound may not be the reading shown here.
+  const audio = item.kind === 'kanji' ? null : item.audio;
+  const en = item.kind === 'kana' ? '' : item.meanings.join('; ');
+  return { ...createPhrase(segments, item.romaji), en, audio };
+}
+
+export function getSolution(question: Question, progress: ProgressTable): Solution {
+  const { item, prompt } = question;
+  if (question.format === 'tiles') {
+    return question.puzzle.sentence;
+  }
+  if (question.format === 'choice' && question.sentence) {
+    return question.sentence;
+  }
+  if (question.format === 'choice' && question.word) {
+    return describeItem(question.word, progress);
+  }
+  if (question.format === 'typing' && prompt.form) {
+    const [reading] = question.acceptedReadings;
+    const phrase = createPhrase(createPlainText(reading).segments, toRomaji(reading));
+    return { ...phrase, en: '', audio: null };
+  }
+  const solution = describeItem(item, progress);
+  if (item.kind === 'kana' && item.audio === null) {
+    const { jp, romaji, audio } = item.exampleWord;
+    return { ...solution, en: `${jp} (${romaji})`, audio };
+  }
+  if (item.kind === 'kanji' && item.wordIds.length > 0) {
+    const word = getItem(item.wordIds[0]);
+    return { ...solution, en: `${solution.en} · ${word.jp} (${word.romaji})`, audio: item.audio };
+  }
+  return solution;
+}

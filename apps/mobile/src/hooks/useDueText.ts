@@ -1,0 +1,14 @@
+/** Says when an item comes back for review. */
+import { useTranslation } from 'react-i18next';
+import { isDue, type ItemProgress } from '../game/review/schedule';
+import { formatTimeUntil } from '../lib/dueTime';
+import { useNow } from './useNow';
+
+/** "Due now" or "Comes back in 3 days". */
+export function useDueText(progress: ItemProgress): string {
+  const { t } = useTranslation('review');
+  const now = useNow();
+  return progress.dueAt === null || isDue(progress, now)
+    ? t('dueNow')
+    : t('comesBack', { when: formatTimeUntil(progress.dueAt, now) });
+}
