@@ -25,3 +25,8 @@ body,
   display: flex;
   flex-direction: column;
 }
+
+/* A browser scrolls a hidden overflow to show a focused child; a phone does not. */
+[data-testid='pan-viewport'] {
+  overflow: clip !important;
+}
