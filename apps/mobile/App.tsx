@@ -1,10 +1,12 @@
 /** The providers and the root navigator. Each entry point hands in its own services. */
+import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState, type ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { I18nextProvider } from 'react-i18next';
 import { StatusBar, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { createQueryClient } from './src/api/queryClient';
 import { AudioProvider } from './src/components/AudioProvider';
 import { ToastHost } from './src/components/ToastHost';
 import { ServicesContext } from './src/hooks/useServices';
@@ -13,12 +15,14 @@ import { pickLocale } from './src/i18n/locales';
 import { BackgroundTasks } from './src/navigation/BackgroundTasks';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { SaveGate } from './src/navigation/SaveGate';
+import { SyncQuestionHost } from './src/screens/account/SyncQuestionHost';
 import { CrashScreen } from './src/screens/recovery/CrashScreen';
 import type { Services } from './src/services';
 import { ThemeScope } from './src/theme/ThemeScope';
 
 export function App({ services }: { services: Services }): ReactElement {
   const [i18n] = useState(() => createI18n(pickLocale(services.deviceLanguages)));
+  const [queryClient] = useState(createQueryClient);
   const isDark = useColorScheme() === 'dark';
 
   useEffect(() => {
@@ -36,12 +40,15 @@ export function App({ services }: { services: Services }): ReactElement {
                 FallbackComponent={CrashScreen}
                 onError={error => services.crashReporter.reportError(error, 'render')}
               >
-                <SaveGate>
-                  <AudioProvider>
-                    <BackgroundTasks />
-                    <RootNavigator />
-                  </AudioProvider>
-                </SaveGate>
+                <QueryClientProvider client={queryClient}>
+                  <SaveGate>
+                    <AudioProvider>
+                      <BackgroundTasks />
+                      <RootNavigator />
+                      <SyncQuestionHost />
+                    </AudioProvider>
+                  </SaveGate>
+                </QueryClientProvider>
               </ErrorBoundary>
               <ToastHost />
             </ThemeScope>

@@ -2,6 +2,7 @@
 import type { Services } from '../src/services';
 import type { KeyValueStorage } from '../src/services/storage';
 import { createVideoClipPlayer } from '../src/services/videoClipPlayer';
+import { createPreviewBackend } from './previewBackend';
 import { MemoryReminders } from './standIns/MemoryReminders';
 import { offsetClock } from './standIns/offsetClock';
 import { TypedTimePicker } from './standIns/TypedTimePicker';
@@ -10,6 +11,7 @@ export function createPreviewServices(storage: KeyValueStorage): Services {
   const parameters = new URLSearchParams(location.search);
   return {
     storage,
+    ...createPreviewBackend(parameters),
     clock: offsetClock,
     random: Math.random,
     crashReporter: {

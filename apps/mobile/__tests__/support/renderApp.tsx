@@ -2,6 +2,7 @@ import { render } from '@testing-library/react-native';
 import { useEffect } from 'react';
 import { App } from '../../App';
 import { ManualClock } from '../../dev/standIns/ManualClock';
+import { MemoryBackend } from '../../dev/standIns/MemoryBackend';
 import { MemoryReminders } from '../../dev/standIns/MemoryReminders';
 import { MemoryStorage } from '../../dev/standIns/MemoryStorage';
 import { TypedTimePicker } from '../../dev/standIns/TypedTimePicker';
@@ -18,6 +19,8 @@ function InstantClipPlayer({ onEnd }: ClipPlayerProps) {
 export function renderApp(overrides: Partial<Services> = {}) {
   const services: Services = {
     storage: new MemoryStorage(),
+    openSecureStorage: async () => new MemoryStorage(),
+    backend: new MemoryBackend(),
     clock: new ManualClock(),
     random: createSeededRandom(1),
     crashReporter: { reportError: jest.fn(), setUserId: jest.fn() },

@@ -1,7 +1,13 @@
 /** Work that follows the open save on every screen. */
+import { useAutoSync } from '../hooks/useAutoSync';
+import { useDailyReminder } from '../hooks/useDailyReminder';
 import { useProfileLanguage } from '../hooks/useProfileLanguage';
+import { useSyncToasts } from '../hooks/useSyncToasts';
 
 export function BackgroundTasks(): null {
   useProfileLanguage();
+  useAutoSync();
+  useSyncToasts();
+  useDailyReminder();
   return null;
 }

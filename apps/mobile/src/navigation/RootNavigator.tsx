@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { PALETTES, type ThemeName } from '../theme/tokens';
 import { useThemeName } from '../theme/usePalette';
 import { RootStack } from './RootStack';
+import { useIdleTracking } from './useIdleTracking';
 
 function createNavigationTheme(themeName: ThemeName): Theme {
   const { accent, page, ink, line, vermilion } = PALETTES[themeName];
@@ -29,6 +30,10 @@ const Navigation = createStaticNavigation(RootStack);
 
 export function RootNavigator(): ReactElement {
   return (
-    <Navigation theme={NAVIGATION_THEMES[useThemeName()]} documentTitle={{ enabled: false }} />
+    <Navigation
+      theme={NAVIGATION_THEMES[useThemeName()]}
+      documentTitle={{ enabled: false }}
+      onStateChange={useIdleTracking()}
+    />
   );
 }

@@ -3,7 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useSaveSelector } from '../hooks/useSave';
 import { AvatarCreatorScreen } from '../screens/onboarding/AvatarCreatorScreen';
 import { WelcomeScreen } from '../screens/onboarding/WelcomeScreen';
-import { findProfile } from '../store/profile';
+import { hasProfile } from '../store/profile';
 import { MainTabs } from './MainTabs';
 import { ACCOUNT_SCREENS } from './routes/account';
 import { BOSS_SCREENS } from './routes/boss';
@@ -20,7 +20,7 @@ import { WRITING_SCREENS } from './routes/writing';
 import { WRITING_HUB_SCREENS } from './routes/writingHub';
 
 function useHasProfile(): boolean {
-  return useSaveSelector(save => findProfile(save) !== undefined);
+  return useSaveSelector(hasProfile);
 }
 
 function useNeedsProfile(): boolean {

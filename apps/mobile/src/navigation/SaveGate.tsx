@@ -1,17 +1,21 @@
 /** Opens the save, and shows its children only when that worked. */
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AccountProvider } from '../components/account/AccountProvider';
 import { useIsForeground } from '../hooks/useIsForeground';
 import { SaveContext } from '../hooks/useSave';
 import { useServices } from '../hooks/useServices';
 import { DamagedSaveScreen } from '../screens/recovery/DamagedSaveScreen';
 import { UpdateNeededScreen } from '../screens/recovery/UpdateNeededScreen';
+import { SessionStore } from '../store/account/SessionStore';
 import { openSave, type OpenSaveResult } from '../store/save/openSave';
 import type { SaveProblem } from '../store/save/SaveStore';
 import { postToast } from '../store/toast';
 
 export function SaveGate({ children }: { children: ReactNode }): ReactElement {
-  const { storage, clock, crashReporter } = useServices();
+  const services = useServices();
+  const { storage, clock, crashReporter } = services;
+  const [sessions] = useState(() => new SessionStore(services));
   const { i18n } = useTranslation();
   const isForeground = useIsForeground();
 
@@ -39,9 +43,15 @@ export function SaveGate({ children }: { children: ReactNode }): ReactElement {
 
   switch (result.status) {
     case 'ready':
-      return <SaveContext value={result.save}>{children}</SaveContext>;
+      return (
+        <SaveContext value={result.save}>
+          <AccountProvider sessions={sessions}>{children}</AccountProvider>
+        </SaveContext>
+      );
     case 'damaged':
-      return <DamagedSaveScreen onReplaced={() => setResult(openStoredSave())} />;
+      return (
+        <DamagedSaveScreen sessions={sessions} onReplaced={() => setResult(openStoredSave())} />
+      );
     case 'newer-format':
       return <UpdateNeededScreen />;
   }

@@ -1,5 +1,5 @@
 /** Crash reports. They carry no personal data beyond the user id. */
-export type ErrorSource = 'render' | 'save' | 'sync' | 'audio' | 'reminder';
+export type ErrorSource = 'render' | 'save' | 'sync' | 'session' | 'audio' | 'reminder';
 
 export interface CrashReporter {
   reportError(error: unknown, source: ErrorSource): void;

@@ -1,6 +1,8 @@
 /** The daily review reminder and the system picker for its time. */
 import type { ComponentType } from 'react';
 
+export const REMINDER_TIME_FORMAT = 'HH:mm';
+
 export interface Reminder {
   /** Epoch milliseconds of the first notification. It repeats daily from then on. */
   firstTriggerAt: number;

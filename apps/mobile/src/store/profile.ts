@@ -15,6 +15,10 @@ export function findProfile(save: SaveStore): Profile | undefined {
   return save.getRecord('profile', SINGLETON_KEY);
 }
 
+export function hasProfile(save: SaveStore): boolean {
+  return findProfile(save) !== undefined;
+}
+
 export function getProfile(save: SaveStore): Profile {
   const profile = findProfile(save);
   if (!profile) {

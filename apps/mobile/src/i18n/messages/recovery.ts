@@ -6,6 +6,16 @@ export const recovery = defineMessages({
       title: 'Progress file damaged — start again?',
       message: 'Your progress on this device could not be read. A copy of the file will be kept.',
       startAgain: 'Start again',
+      retry: 'Retry',
+      restored: 'Progress file damaged, and restored from the cloud',
+      cloud: {
+        'signed-out': 'If you have a cloud save, start again and sign in to restore it.',
+        'no-save': 'Your account has no cloud save to restore.',
+        unreachable: 'Your cloud save could not be reached. Check your connection and retry.',
+        'cloud-damaged': 'Your cloud save could not be read either.',
+        'cloud-newer-format':
+          'Your cloud save comes from a newer version. Update Fudemichi to restore it.',
+      },
     },
     updateNeeded: {
       title: 'Please update Fudemichi',
@@ -28,6 +38,18 @@ export const recovery = defineMessages({
       message:
         'No se ha podido leer tu progreso en este dispositivo. Se guardará una copia del archivo.',
       startAgain: 'Empezar de nuevo',
+      retry: 'Reintentar',
+      restored: 'Archivo de progreso dañado y restaurado desde la nube',
+      cloud: {
+        'signed-out':
+          'Si tienes una partida en la nube, empieza de nuevo e inicia sesión para restaurarla.',
+        'no-save': 'Tu cuenta no tiene ninguna partida en la nube.',
+        unreachable:
+          'No se ha podido acceder a tu partida en la nube. Comprueba la conexión y reinténtalo.',
+        'cloud-damaged': 'Tampoco se ha podido leer tu partida en la nube.',
+        'cloud-newer-format':
+          'Tu partida en la nube es de una versión más reciente. Actualiza Fudemichi para restaurarla.',
+      },
     },
     updateNeeded: {
       title: 'Actualiza Fudemichi',
@@ -50,6 +72,17 @@ export const recovery = defineMessages({
       message:
         'Votre progression est illisible sur cet appareil. Une copie du fichier sera conservée.',
       startAgain: 'Recommencer',
+      retry: 'Réessayer',
+      restored: 'Fichier endommagé, progression restaurée depuis le cloud',
+      cloud: {
+        'signed-out':
+          'Si vous avez une sauvegarde cloud, recommencez puis connectez-vous pour la restaurer.',
+        'no-save': 'Votre compte n’a aucune sauvegarde cloud à restaurer.',
+        unreachable: 'Votre sauvegarde cloud est injoignable. Vérifiez la connexion et réessayez.',
+        'cloud-damaged': 'Votre sauvegarde cloud est illisible, elle aussi.',
+        'cloud-newer-format':
+          'Votre sauvegarde cloud vient d’une version plus récente. Mettez Fudemichi à jour pour la restaurer.',
+      },
     },
     updateNeeded: {
       title: 'Mettez Fudemichi à jour',

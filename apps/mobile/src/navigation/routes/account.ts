@@ -1,2 +1,14 @@
-/** Routes of the account screens. */
-export const ACCOUNT_SCREENS = {};
+/** Routes of the account screens that open both from Welcome and in the game. */
+import { AccountScreen } from '../../screens/account/AccountScreen';
+import { DeleteAccountScreen } from '../../screens/account/DeleteAccountScreen';
+import { ForgotPasswordScreen } from '../../screens/account/ForgotPasswordScreen';
+import { ResetPasswordScreen } from '../../screens/account/ResetPasswordScreen';
+import { SignInScreen } from '../../screens/account/SignInScreen';
+
+export const ACCOUNT_SCREENS = {
+  Account: AccountScreen,
+  SignIn: SignInScreen,
+  ForgotPassword: ForgotPasswordScreen,
+  ResetPassword: ResetPasswordScreen,
+  DeleteAccount: DeleteAccountScreen,
+};

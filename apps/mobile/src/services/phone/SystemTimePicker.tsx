@@ -1,43 +1,50 @@
 /** The system's time picker: a dialog on Android, a wheel in a sheet on iOS. */
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import moment from 'moment';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
+import { Platform, View } from 'react-native';
 import { BottomSheet } from '../../components/BottomSheet';
 import { Button } from '../../components/Button';
-import type { TimePickerProps } from '../reminders';
+import { REMINDER_TIME_FORMAT, type TimePickerProps } from '../reminders';
 
-const TIME_FORMAT = 'HH:mm';
+const parseTime = (time: string): Date => moment(time, REMINDER_TIME_FORMAT).toDate();
+const formatTime = (date: Date): string => moment(date).format(REMINDER_TIME_FORMAT);
 
-export function SystemTimePicker({
-  initialTime,
-  onConfirm,
-  onCancel,
-}: TimePickerProps): ReactElement {
+/** Uses the imperative API, because the component resets the dialog whenever a callback changes. */
+function AndroidTimeDialog({ initialTime, onConfirm, onCancel }: TimePickerProps): null {
+  const confirmTime = useEffectEvent(onConfirm);
+  const cancelPicker = useEffectEvent(onCancel);
+  useEffect(() => {
+    DateTimePickerAndroid.open({
+      mode: 'time',
+      value: parseTime(initialTime),
+      onValueChange: (_, date) => confirmTime(formatTime(date)),
+      onDismiss: () => cancelPicker(),
+    });
+    return () => {
+      DateTimePickerAndroid.dismiss('time');
+    };
+  }, [initialTime]);
+  return null;
+}
+
+function IosTimeSheet({ initialTime, onConfirm, onCancel }: TimePickerProps): ReactElement {
   const { t } = useTranslation();
-  const [date, setDate] = useState(() => moment(initialTime, TIME_FORMAT).toDate());
-  const confirmDate = (picked: Date): void => onConfirm(moment(picked).format(TIME_FORMAT));
-
-  if (Platform.OS === 'android') {
-    return (
-      <DateTimePicker
-        mode="time"
-        value={date}
-        onValueChange={(_, picked) => confirmDate(picked)}
-        onDismiss={onCancel}
-      />
-    );
-  }
+  const [date, setDate] = useState(() => parseTime(initialTime));
   return (
     <BottomSheet title={t('pickTime')} onClose={onCancel}>
-      <DateTimePicker
-        mode="time"
-        display="spinner"
-        value={date}
-        onValueChange={(_, picked) => setDate(picked)}
-      />
-      <Button label={t('done')} onPress={() => confirmDate(date)} />
+      <View className="items-center">
+        <DateTimePicker
+          mode="time"
+          display="spinner"
+          value={date}
+          onValueChange={(_, pickedDate) => setDate(pickedDate)}
+        />
+      </View>
+      <Button label={t('done')} onPress={() => onConfirm(formatTime(date))} />
     </BottomSheet>
   );
 }
+
+export const SystemTimePicker = Platform.OS === 'android' ? AndroidTimeDialog : IosTimeSheet;

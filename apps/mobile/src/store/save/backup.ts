@@ -15,3 +15,8 @@ export function backUpStoredSave(storage: KeyValueStorage): void {
   const entries = storageKeys.map(storageKey => [storageKey, storage.getString(storageKey)]);
   storage.set(BACKUP_KEY, JSON.stringify(Object.fromEntries(entries)));
 }
+
+/** Keeps the `data` of a cloud save that is about to be overwritten. Replaces the last backup. */
+export function backUpCloudData(storage: KeyValueStorage, data: Record<string, unknown>): void {
+  storage.set(BACKUP_KEY, JSON.stringify(data));
+}

@@ -1,5 +1,7 @@
 /** How a save is laid out in storage: one header, and one key for each record. */
+import { v4 as createUuid } from 'uuid';
 import { z } from 'zod';
+import { postScoreRequestSchema } from '../../../../server/src/contract/leaderboard';
 import type { KeyValueStorage } from '../../services/storage';
 import { countSchema, timestampSchema } from '../tables/fields';
 
@@ -14,6 +16,14 @@ const saveMetaSchema = z.object({
   dirty: z.boolean(),
   /** Rises with each local change, so that an upload can tell whether it is still current. */
   revision: countSchema,
+  /** The user id of the account that the save and its queued scores belong to. */
+  ownerId: z.string().nullable(),
+  /** Uploads of this save that were sent without a success response, and may have been stored. */
+  unconfirmedUploadIds: z.array(z.string()),
+  /** Scores that the player asked to post: at most one for each game. */
+  queuedScores: z.array(postScoreRequestSchema),
+  /** The name that this device last sent to the account. */
+  sentDisplayName: z.string().nullable(),
 });
 
 export const headerSchema = z.object({
@@ -29,6 +39,20 @@ export type SaveHeader = z.infer<typeof headerSchema>;
 export interface RecordAddress {
   table: string;
   key: string;
+}
+
+export function createMeta(): SaveMeta {
+  return {
+    version: 0,
+    deviceId: createUuid(),
+    lastSyncedAt: null,
+    dirty: false,
+    revision: 0,
+    ownerId: null,
+    unconfirmedUploadIds: [],
+    queuedScores: [],
+    sentDisplayName: null,
+  };
 }
 
 export function getStorageKey({ table, key }: RecordAddress): string {

@@ -1,9 +1,9 @@
 /** Opens the stored save: finishes an interrupted write, migrates, validates. */
-import { v4 as createUuid } from 'uuid';
 import type { KeyValueStorage } from '../../services/storage';
 import { backUpStoredSave } from './backup';
 import { replayJournal, StorageWriteError, writeBatch, type WriteBatch } from './journal';
 import {
+  createMeta,
   getStorageKey,
   HEADER_KEY,
   headerSchema,
@@ -20,10 +20,6 @@ export type OpenSaveResult =
   | { status: 'ready'; save: SaveStore }
   | { status: 'damaged'; error: unknown }
   | { status: 'newer-format' };
-
-function createMeta(): SaveMeta {
-  return { version: 0, deviceId: createUuid(), lastSyncedAt: null, dirty: false, revision: 0 };
-}
 
 function overwriteStoredSave(
   storage: KeyValueStorage,
@@ -86,12 +82,18 @@ export function openSave(environment: SaveEnvironment): OpenSaveResult {
   }
 }
 
+/** Keeps the damaged save as the backup. */
+export function replaceDamagedSave(
+  storage: KeyValueStorage,
+  snapshot: SaveSnapshot,
+  meta: SaveMeta,
+): void {
+  backUpStoredSave(storage);
+  overwriteStoredSave(storage, snapshot, meta);
+}
+
 /** Keeps the damaged save as the backup, and leaves an empty save in its place. */
 export function discardDamagedSave(storage: KeyValueStorage): void {
-  backUpStoredSave(storage);
-  overwriteStoredSave(
-    storage,
-    buildSnapshot(() => []),
-    createMeta(),
-  );
+  const emptySnapshot = buildSnapshot(() => []);
+  replaceDamagedSave(storage, emptySnapshot, createMeta());
 }

@@ -1,7 +1,8 @@
 /** A whole save as one JSON value, as it is migrated, backed up and sent to the cloud. */
 import { z } from 'zod';
+import { forEachInSlices } from '../../lib/slices';
 import { TABLE_NAMES, TABLES, validateRecord, type TableName, type TableRecord } from '../tables';
-import { migrateTables, NewerFormatError, SAVE_FORMAT } from './migrations';
+import { migrateTables, NewerFormatError, SAVE_FORMAT, type RawTables } from './migrations';
 
 export type SaveSnapshot = {
   format: number;
@@ -35,15 +36,32 @@ export function buildSnapshot(
   return { format: SAVE_FORMAT, tables: Object.fromEntries(tables) };
 }
 
-/** Migrates and validates. Throws NewerFormatError, or another error if `value` is damaged. */
-export function parseSnapshot(value: unknown): SaveSnapshot {
+function readRawTables(value: unknown): RawTables {
   const format = readSupportedFormat(value);
   const tables = migrateTables(rawSnapshotSchema.parse(value).tables, format);
   Object.keys(tables).forEach(assertTableName);
+  return tables;
+}
+
+/** Migrates and validates. Throws NewerFormatError, or another error if `value` is damaged. */
+export function parseSnapshot(value: unknown): SaveSnapshot {
+  const tables = readRawTables(value);
   return buildSnapshot(table =>
     Object.entries(tables[table] ?? {}).map(([key, record]) => [
       key,
       validateRecord(table, record),
     ]),
   );
+}
+
+/** Like `parseSnapshot`, without blocking the interface. */
+export async function parseSnapshotInSlices(value: unknown): Promise<SaveSnapshot> {
+  const tables = readRawTables(value);
+  const snapshot = buildSnapshot(() => []);
+  for (const table of TABLE_NAMES) {
+    await forEachInSlices(Object.entries(tables[table] ?? {}), ([key, record]) => {
+      snapshot.tables[table][key] = validateRecord(table, record);
+    });
+  }
+  return snapshot;
 }

@@ -1,0 +1,28 @@
+/** The account of a player who has no progress on this device yet, while it is being restored. */
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccountRows } from '../../components/account/AccountRows';
+import { RestoreIndicator } from '../../components/account/RestoreIndicator';
+import { Button } from '../../components/Button';
+import { Screen } from '../../components/Screen';
+import { TopBar } from '../../components/TopBar';
+import { useSyncState } from '../../hooks/useAccount';
+import { useStackNavigation } from '../../hooks/useStackNavigation';
+
+export function AccountScreen(): ReactElement {
+  const { t } = useTranslation('account');
+  const navigation = useStackNavigation();
+  const { isSyncing, outcome } = useSyncState();
+  return (
+    <Screen
+      header={<TopBar leading="back" title={t('title')} />}
+      footer={
+        outcome?.kind === 'no-save' && (
+          <Button label={t('restore.startNew')} onPress={() => navigation.goBack()} />
+        )
+      }
+    >
+      {isSyncing ? <RestoreIndicator /> : <AccountRows />}
+    </Screen>
+  );
+}

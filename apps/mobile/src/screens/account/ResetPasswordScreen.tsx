@@ -1,0 +1,50 @@
+/** Sets a new password with the mailed code, and signs in with it. */
+import type { StaticScreenProps } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { HTTP_STATUS } from '../../api/errors';
+import { Button } from '../../components/Button';
+import { useAccount } from '../../hooks/useAccount';
+import { useStackNavigation } from '../../hooks/useStackNavigation';
+import { signIn } from '../../store/account/actions';
+import { postToast } from '../../store/toast';
+import { AccountFormScreen } from './components/AccountFormScreen';
+import { useAccountForm } from './useAccountForm';
+import { useFinishSignIn } from './useFinishSignIn';
+
+export function ResetPasswordScreen({ route }: StaticScreenProps<{ email: string }>): ReactElement {
+  const { email } = route.params;
+  const { t } = useTranslation('account');
+  const navigation = useStackNavigation();
+  const account = useAccount();
+  const finishSignIn = useFinishSignIn();
+  const form = useAccountForm({
+    fieldNames: ['code', 'newPassword'],
+    refusalMessages: { [HTTP_STATUS.badRequest]: t('resetPassword.wrongCode') },
+    async onSubmit({ code, newPassword: password }) {
+      await account.sessions.getBackend().confirmPasswordReset({ email, code, password });
+      postToast(t('resetPassword.done'));
+      // The code is spent, so a failed sign-in is retried on the sign-in form.
+      await signIn(account, { email, password }).then(finishSignIn, () => {
+        if (navigation.isFocused()) {
+          navigation.popTo('SignIn');
+        }
+      });
+    },
+  });
+
+  return (
+    <AccountFormScreen
+      form={form}
+      title={t('resetPassword.title')}
+      intro={t('resetPassword.intro', { email })}
+      submitLabel={t('resetPassword.submit')}
+    >
+      <Button
+        variant="text"
+        label={t('resetPassword.resend')}
+        onPress={() => navigation.goBack()}
+      />
+    </AccountFormScreen>
+  );
+}

@@ -1,0 +1,46 @@
+/** The Profile tab: the avatar, the settings and the account. */
+import Info from 'lucide-react-native/icons/info';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AccountRows } from '../../components/account/AccountRows';
+import { Icon } from '../../components/Icon';
+import { Row } from '../../components/Row';
+import { Screen } from '../../components/Screen';
+import { Section } from '../../components/Section';
+import { TopBar } from '../../components/TopBar';
+import { useStackNavigation } from '../../hooks/useStackNavigation';
+import { AvatarCard } from './components/AvatarCard';
+import { Settings } from './components/Settings';
+
+export function ProfileScreen(): ReactElement {
+  const { t } = useTranslation(['profile', 'account', 'common']);
+  const navigation = useStackNavigation();
+  return (
+    <Screen header={<TopBar title={t('common:tabs.profile')} />}>
+      <View className="gap-1">
+        <AvatarCard />
+      </View>
+      <Section title={t('account:title')}>
+        <AccountRows />
+      </Section>
+      <Section title={t('settings')}>
+        <Settings />
+      </Section>
+      <Section title={t('more')}>
+        <Row
+          leading={<Icon source={Info} />}
+          title={t('credits.title')}
+          onPress={() => navigation.navigate('Credits')}
+        />
+        <Row
+          leading={<Icon source={RotateCcw} color="error" />}
+          title={t('reset.title')}
+          color="error"
+          onPress={() => navigation.navigate('ResetProgress')}
+        />
+      </Section>
+    </Screen>
+  );
+}

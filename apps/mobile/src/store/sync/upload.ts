@@ -1,0 +1,36 @@
+/** Sends the save to the cloud. */
+import { v4 as createUuid } from 'uuid';
+import { formatTimestamp } from '../../lib/time';
+import { exportSave, preloadSave } from '../wholeSave';
+import type { SyncContext } from './types';
+
+/** Forgetting an older id can cause a needless conflict, but no loss. */
+const MAX_UNCONFIRMED_UPLOAD_COUNT = 10;
+
+/** Rejects with status 409 unless the cloud holds `baseVersion` or no save. */
+export async function uploadSave(
+  { save, backend, token }: SyncContext,
+  baseVersion: number,
+): Promise<void> {
+  await preloadSave(save);
+
+  // The id is stored before the request, because the app can close before the response.
+  const uploadId = createUuid();
+  const uploadIds = [...save.getMeta().unconfirmedUploadIds, uploadId];
+  save.updateMeta({
+    version: baseVersion,
+    unconfirmedUploadIds: uploadIds.slice(-MAX_UNCONFIRMED_UPLOAD_COUNT),
+  });
+  const { deviceId, lastSyncedAt, dirty, revision } = save.getMeta();
+  const { version } = await backend.putSave(token, {
+    data: { ...exportSave(save), uploadId },
+    meta: { version: baseVersion, deviceId, lastSyncedAt, dirty },
+  });
+
+  save.updateMeta({
+    version,
+    dirty: save.getMeta().revision !== revision,
+    lastSyncedAt: formatTimestamp(save.getNow()),
+    unconfirmedUploadIds: [],
+  });
+}
