@@ -1,0 +1,194 @@
+import type { Page } from '@playwright/test';
+import {
+  CHOICE_LINE,
+  findStoryLine,
+  FIRST_LINE,
+  GRAMMAR_LINE,
+  LISTENING_LINE,
+  TILE_LINE,
+  WRITE_LINE,
+  type StoryLine,
+} from '../../__tests__/dialogue/storyLines';
+import { playStory } from '../../dev/playStory';
+import { getExample, getItem } from '../../src/data/items';
+import { getConversation } from '../../src/data/story';
+import { getTokenText } from '../../src/game/dialogue/spelling';
+import { isConversationFinished, saveConversationPosition } from '../../src/store/story';
+import {
+  advanceDialogue,
+  getStep,
+  pickChoice,
+  playConversation,
+  submitTiles,
+  tapInDialogue,
+} from '../support/dialogue';
+import { openAppWithSave, readSave } from '../support/save';
+import { enterCity, followQuestPanel } from '../support/story';
+import { expect, test } from '../support/test';
+import { writeWord } from '../support/writing';
+
+async function openLine(page: Page, { conversationId, lineIndex }: StoryLine) {
+  await openAppWithSave(page, save => {
+    playStory(save, { until: { conversationId } });
+    saveConversationPosition(save, conversationId, lineIndex);
+  });
+  await enterCity(page, 'tokyo');
+  if (getConversation(conversationId).kind === 'quest') {
+    await followQuestPanel(page, 'tokyo');
+  }
+}
+
+function getButton(page: Page, name: string) {
+  return page.getByRole('button', { name, exact: true });
+}
+
+function getSpokenSentence(page: Page) {
+  return page.getByTestId('speech').getByTestId('japanese-sentence');
+}
+
+test('acceptance 2: a word collected in Dialogue is in box 0 and due for review', async ({
+  page,
+}) => {
+  await openLine(page, FIRST_LINE);
+  await tapInDialogue(getButton(page, getTokenText(FIRST_LINE.value)));
+  await getButton(page, 'Collect').tap();
+  await expect(page.getByText('Collected', { exact: true })).toBeVisible();
+
+  const items = [...(await readSave(page)).getTable('items').values()];
+  expect(items).toMatchObject([
+    { itemId: FIRST_LINE.value.itemId, box: 0, dueAt: items[0].collectedAt },
+  ]);
+});
+
+test('a double tap advances one line', async ({ page }) => {
+  await page.clock.install();
+  await openLine(page, FIRST_LINE);
+  const nextButton = getButton(page, 'Next');
+  await nextButton.hover({ trial: true });
+  const { x, y } = await nextButton.evaluate(button => button.getBoundingClientRect().toJSON());
+  await page.clock.pauseAt(Date.now() + 5000);
+  await page.touchscreen.tap(x + 20, y + 20);
+  await expect(getStep(page, 1, 'line')).toBeVisible();
+  await page.clock.runFor(150);
+  await page.touchscreen.tap(x + 20, y + 20);
+  await page.clock.resume();
+  await expect(page.getByTestId('double-tap-guard')).toHaveCount(0);
+  await expect(getStep(page, 1, 'line')).toBeVisible();
+});
+
+test('a reload resumes at the same line', async ({ page }) => {
+  await openLine(page, FIRST_LINE);
+  await advanceDialogue(page);
+  await expect(getStep(page, 1, 'line')).toBeVisible();
+  await page.reload();
+  await enterCity(page, 'tokyo');
+  await expect(getStep(page, 1, 'line')).toBeVisible();
+});
+
+test('a wrong choice plays out, gives its hint and allows a retry', async ({ page }) => {
+  const { correctChoice, wrongChoice, reaction } = CHOICE_LINE.value;
+  await openLine(page, CHOICE_LINE);
+  await advanceDialogue(page);
+  await pickChoice(page, wrongChoice);
+  await expect(page.getByTestId('speech')).toContainText('Robin');
+  await advanceDialogue(page);
+  await expect(page.getByTestId('speech')).toContainText(reaction.en);
+  await advanceDialogue(page);
+  await expect(page.getByText(wrongChoice.hint)).toBeVisible();
+  await pickChoice(page, correctChoice);
+  await expect(page.getByText('That’s right!')).toBeVisible();
+});
+
+test('a wrong order of tiles gives the hint and can be corrected', async ({ page }) => {
+  const { puzzle, hint } = TILE_LINE.value;
+  const [firstTileIndex, ...otherTileIndexes] = puzzle.acceptedOrders[0];
+  await openLine(page, TILE_LINE);
+  await advanceDialogue(page);
+  await submitTiles(page, [firstTileIndex]);
+  await expect(page.getByText(hint)).toBeVisible();
+  await tapInDialogue(getButton(page, 'Try again'));
+  await submitTiles(page, otherTileIndexes);
+  await expect(page.getByText('That’s right!')).toBeVisible();
+});
+
+test('a listening line shows its text only once it is answered', async ({ page }) => {
+  await openLine(page, LISTENING_LINE);
+  await advanceDialogue(page);
+  await expect(page.getByTestId('choices')).toBeVisible();
+  await expect(getSpokenSentence(page)).toHaveCount(0);
+  await pickChoice(page, LISTENING_LINE.value.correctChoice);
+  await expect(getSpokenSentence(page)).toBeVisible();
+});
+
+test('an answer is written by hand', async ({ page }) => {
+  await openLine(page, WRITE_LINE);
+  await advanceDialogue(page);
+  await writeWord(page, WRITE_LINE.value.glyphs.join(''));
+  await getButton(page, 'Next').tap();
+  await expect(page.getByText('That’s right!')).toBeVisible();
+});
+
+test('a new Grammar Card is read step by step, and then its line is shown', async ({ page }) => {
+  await openLine(page, GRAMMAR_LINE);
+  await expect(page.getByText('New grammar')).toBeVisible();
+  while (await getButton(page, 'Next step').isVisible()) {
+    await getButton(page, 'Next step').tap();
+  }
+  await getButton(page, 'See it in use').tap();
+  const [exampleId] = getItem(GRAMMAR_LINE.value).exampleIds;
+  await expect(page.getByText(getExample(exampleId).en).last()).toBeVisible();
+  await getButton(page, 'Got it').tap();
+  await expect(getStep(page, GRAMMAR_LINE.lineIndex, 'line')).toBeVisible();
+});
+
+test('playing a conversation to its end records it as finished', async ({ page }) => {
+  await openLine(page, { ...CHOICE_LINE, lineIndex: 0 });
+  await playConversation(page, CHOICE_LINE.conversationId);
+  expect(isConversationFinished(await readSave(page), CHOICE_LINE.conversationId)).toBe(true);
+});
+
+test.describe('at 320 points wide', () => {
+  test.use({ viewport: { width: 320, height: 568 } });
+
+  test('a long line wraps between words, and no row starts with 。 or 、', async ({ page }) => {
+    const longLine = findStoryLine(
+      line => line.jp.length > 12 && !line.isListening && line.newItemIds.length === 0,
+    );
+    await openLine(page, longLine);
+    const runs = await getSpokenSentence(page).evaluate(sentence =>
+      Array.from(sentence.querySelectorAll('[dir]:not([aria-hidden])'), run => ({
+        text: run.textContent,
+        ...(run.getBoundingClientRect().toJSON() as DOMRect),
+      })),
+    );
+    const rowStarts = runs.filter((run, index) => index === 0 || run.top >= runs[index - 1].bottom);
+    expect(rowStarts.length).toBeGreaterThan(1);
+    expect(rowStarts.filter(({ text }) => /^[。、]/.test(text))).toEqual([]);
+    expect(runs.filter(run => run.right > 320 || run.height > runs[0].height)).toEqual([]);
+  });
+});
+
+test.describe('when a clip fails', () => {
+  test.use({ expectedProblem: /Crash report \(audio\)|no supported source/ });
+  test.beforeEach(({ page }) =>
+    page.route('**/voice/**/*.mp3', route => route.fulfill({ body: 'not audio' })),
+  );
+
+  test('the speaker-off icon appears, the failure is reported and play goes on', async ({
+    page,
+  }) => {
+    const crashReport = page.waitForEvent('console', message =>
+      message.text().includes('Crash report (audio)'),
+    );
+    await openLine(page, FIRST_LINE);
+    await expect(page.getByRole('button', { name: /^Sound unavailable/ }).first()).toBeVisible();
+    expect((await crashReport).text()).toContain(FIRST_LINE.line.audio);
+    await advanceDialogue(page);
+    await expect(getStep(page, 1, 'line')).toBeVisible();
+  });
+
+  test('a listening line shows its text', async ({ page }) => {
+    await openLine(page, LISTENING_LINE);
+    await expect(getSpokenSentence(page)).toBeVisible();
+  });
+});

@@ -1,0 +1,125 @@
+/** Plays conversations through the Dialogue screen, taking the answers from the story data. */
+import { expect, type Locator, type Page } from '@playwright/test';
+import { getItem } from '../../src/data/items';
+import { getConversation, getLine } from '../../src/data/story';
+import type { Choice, DialogueLine } from '../../src/data/types';
+import { hasQuestion } from '../../src/game/dialogue/flow';
+import type { Step } from '../../src/game/dialogue/flowTypes';
+import { writeWord } from './writing';
+
+/** Plays an open lesson until it closes. */
+type LessonPlayer = (page: Page, lessonId: string) => Promise<void>;
+
+const GUARD_SELECTOR = '[data-testid="double-tap-guard"]';
+
+export function getStep(page: Page, lineIndex: number, kind: Step['kind']): Locator {
+  return page.getByTestId(`line-${lineIndex}-${kind}`).filter({ visible: true });
+}
+
+/** Waits out the double-tap guard by polling each frame. Playwright's own retries take twice as long. */
+export async function tapInDialogue(target: Locator): Promise<void> {
+  await target
+    .page()
+    .waitForFunction(selector => !document.querySelector(selector), GUARD_SELECTOR);
+  await target.tap();
+}
+
+export function advanceDialogue(page: Page): Promise<void> {
+  return tapInDialogue(page.getByTestId('advance-dialogue'));
+}
+
+export function pickChoice(page: Page, { text }: Choice): Promise<void> {
+  return tapInDialogue(
+    page.getByTestId('choices').getByRole('button', { name: text, exact: true }),
+  );
+}
+
+export async function submitTiles(page: Page, order: readonly number[]): Promise<void> {
+  for (const tileIndex of order) {
+    await tapInDialogue(page.getByTestId(`tile-${tileIndex}`));
+  }
+  await page.getByRole('button', { name: 'Check' }).tap();
+}
+
+async function answerQuestion(page: Page, { id, choices, activity }: DialogueLine): Promise<void> {
+  const correctChoice = choices?.find(choice => choice.correct);
+  if (correctChoice) {
+    return pickChoice(page, correctChoice);
+  }
+  switch (activity?.kind) {
+    case 'tiles':
+      return submitTiles(page, activity.puzzle.acceptedOrders[0]);
+    case 'write':
+      await writeWord(page, activity.glyphs.join(''));
+      return page.getByTestId('submit-writing').tap();
+    default:
+      throw new Error(
+        `answerQuestion: line "${id}" has unsupported activity kind "${activity?.kind}"`,
+      );
+  }
+}
+
+/** The card opens only for a point that is not collected. While it is open, the guard stays up. */
+async function closeNewGrammarCard(page: Page, line: DialogueLine): Promise<void> {
+  if (!line.newItemIds.some(itemId => getItem(itemId).kind === 'grammar')) {
+    return;
+  }
+  const badge = page.getByText('New grammar');
+  await expect
+    .poll(async () => (await page.locator(GUARD_SELECTOR).count()) === 0 || badge.isVisible())
+    .toBe(true);
+  if (await badge.isVisible()) {
+    await page.getByRole('button', { name: 'Close' }).tap();
+  }
+}
+
+/** Advances through the steps that need no answer, such as a reply, a keepsake or the summary. */
+async function finishLine(page: Page, dialogue: Locator, lineIndex: number): Promise<void> {
+  const step = dialogue.getByTestId(new RegExp(`^line-${lineIndex}-`));
+  const readTestIds = () => step.evaluateAll(steps => steps.map(({ dataset }) => dataset.testid));
+  for (let [testId] = await readTestIds(); testId; [testId] = await readTestIds()) {
+    if (testId.endsWith('summary')) {
+      await tapInDialogue(page.getByRole('button', { name: 'Collect all' }));
+    }
+    await advanceDialogue(page);
+    await expect(dialogue.getByTestId(testId)).toHaveCount(0);
+  }
+}
+
+async function playLine(
+  page: Page,
+  line: DialogueLine,
+  lineIndex: number,
+  playLesson?: LessonPlayer,
+): Promise<void> {
+  const dialogue = page.getByTestId(`dialogue-${line.conversationId}`);
+  const lineStep = dialogue.getByTestId(`line-${lineIndex}-line`);
+  await closeNewGrammarCard(page, line);
+  await expect(lineStep).toBeVisible();
+  const lessonButton = page.getByTestId('start-lesson');
+  if (line.activity?.kind === 'lesson' && (await lessonButton.isVisible())) {
+    if (!playLesson) {
+      throw new Error(`playLesson is required: lesson "${line.activity.lessonId}" is unfinished`);
+    }
+    await tapInDialogue(lessonButton);
+    await playLesson(page, line.activity.lessonId);
+    await expect(lineStep).toHaveCount(0);
+  } else if (hasQuestion(line)) {
+    await advanceDialogue(page);
+    await answerQuestion(page, line);
+    await expect(page.getByTestId('advance-dialogue')).toBeVisible();
+  }
+  await finishLine(page, dialogue, lineIndex);
+}
+
+/** Plays an open conversation from its first line until it closes, and collects its words. */
+export async function playConversation(
+  page: Page,
+  conversationId: string,
+  playLesson?: LessonPlayer,
+): Promise<void> {
+  await expect(page.getByTestId(`dialogue-${conversationId}`)).toBeAttached();
+  for (const [lineIndex, lineId] of getConversation(conversationId).lineIds.entries()) {
+    await playLine(page, getLine(lineId), lineIndex, playLesson);
+  }
+}
