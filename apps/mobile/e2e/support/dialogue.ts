@@ -5,10 +5,8 @@ import { getConversation, getLine } from '../../src/data/story';
 import type { Choice, DialogueLine } from '../../src/data/types';
 import { hasQuestion } from '../../src/game/dialogue/flow';
 import type { Step } from '../../src/game/dialogue/flowTypes';
+import { playLesson } from './lesson';
 import { writeWord } from './writing';
-
-/** Plays an open lesson until it closes. */
-type LessonPlayer = (page: Page, lessonId: string) => Promise<void>;
 
 const GUARD_SELECTOR = '[data-testid="double-tap-guard"]';
 
@@ -86,21 +84,13 @@ async function finishLine(page: Page, dialogue: Locator, lineIndex: number): Pro
   }
 }
 
-async function playLine(
-  page: Page,
-  line: DialogueLine,
-  lineIndex: number,
-  playLesson?: LessonPlayer,
-): Promise<void> {
+async function playLine(page: Page, line: DialogueLine, lineIndex: number): Promise<void> {
   const dialogue = page.getByTestId(`dialogue-${line.conversationId}`);
   const lineStep = dialogue.getByTestId(`line-${lineIndex}-line`);
   await closeNewGrammarCard(page, line);
   await expect(lineStep).toBeVisible();
   const lessonButton = page.getByTestId('start-lesson');
   if (line.activity?.kind === 'lesson' && (await lessonButton.isVisible())) {
-    if (!playLesson) {
-      throw new Error(`playLesson is required: lesson "${line.activity.lessonId}" is unfinished`);
-    }
     await tapInDialogue(lessonButton);
     await playLesson(page, line.activity.lessonId);
     await expect(lineStep).toHaveCount(0);
@@ -113,11 +103,7 @@ async function playLine(
 }
 
 /** Plays an open conversation from its first line until it closes, and collects its words. */
-export async function playConversation(
-  page: Page,
-  conversationId: string,
-  playLesson?: LessonPlayer,
-): Promise<void> {
+export async function playConversation(page: Page, conversationId: string): Promise<void> {
   await expect(page.getByTestId(`dialogue-${conversationId}`)).toBeAttached();
   for (const [lineIndex, lineId] of getConversation(conversationId).lineIds.entries()) {
     await playLine(page, getLine(lineId), lineIndex, playLesson);

@@ -1,2 +1,4 @@
-/** Routes of the lesson screens. */
-export const LESSON_SCREENS = {};
+/** The route of the Lesson screen. */
+import { LessonScreen } from '../../screens/lesson/LessonScreen';
+
+export const LESSON_SCREENS = { Lesson: LessonScreen };

@@ -8,6 +8,7 @@ import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ExampleRow } from '../../components/japanese/ExampleRow';
+import { NumberedStep } from '../../components/NumberedStep';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { TopBar } from '../../components/TopBar';
@@ -16,7 +17,6 @@ import { getExample, getItem } from '../../data/items';
 import type { GrammarItem, Sentence } from '../../data/types';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { ConjugationRows } from './components/ConjugationRows';
-import { GrammarStep } from './components/GrammarStep';
 
 type GrammarCardScreenProps = StaticScreenProps<{
   itemId: string;
@@ -90,7 +90,7 @@ export function GrammarCardScreen({ route }: GrammarCardScreenProps): ReactEleme
             key={index}
             onLayout={index === visiblePartCount - 1 ? scrollToRevealedPart : undefined}
           >
-            <GrammarStep number={index + 1} text={step} />
+            <NumberedStep number={index + 1} text={step} />
           </View>
         ))}
         {isComplete && (

@@ -1,5 +1,6 @@
 /** The tables of the save. A lazy table's records are read when needed, not at start-up. */
 import type { z } from 'zod';
+import { LESSON_TABLES } from './lesson';
 import { PROFILE_TABLES } from './profile';
 import { REVIEW_TABLES } from './review';
 import { SCORE_TABLES } from './scores';
@@ -7,6 +8,7 @@ import { STORY_TABLES } from './story';
 import { WRITING_TABLES } from './writing';
 
 export const TABLES = {
+  ...LESSON_TABLES,
   ...PROFILE_TABLES,
   ...REVIEW_TABLES,
   ...SCORE_TABLES,

@@ -1,9 +1,9 @@
-/** One numbered step of a grammar explanation. */
+/** One numbered step of an explanation. */
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Typography } from '../../../components/Typography';
+import { Typography } from './Typography';
 
-export function GrammarStep({ number, text }: { number: number; text: string }): ReactElement {
+export function NumberedStep({ number, text }: { number: number; text: string }): ReactElement {
   return (
     <View className="flex-row items-start gap-3">
       <View className="min-h-6 min-w-6 items-center justify-center rounded-full bg-inset">

@@ -1,0 +1,78 @@
+/** The kana that follow from a rule, each beside the kana that it is made from. */
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '../../../components/Button';
+import { Icon } from '../../../components/Icon';
+import { SpeakerButton } from '../../../components/SpeakerButton';
+import { Typography } from '../../../components/Typography';
+import { ModelGlyph } from '../../../components/writing/ModelGlyph';
+import { Paper } from '../../../components/writing/Paper';
+import { getGlyph } from '../../../data/glyphs';
+import { getItem } from '../../../data/items';
+import type { KanaItem } from '../../../data/types';
+import { findBaseKana } from '../../../game/lesson/material';
+import type { StepProps } from '../useLessonFlow';
+import { StepLayout } from './StepLayout';
+
+const PAPER_SIZE = 60;
+const BASE_SIZE = 44;
+
+function DerivedRow({ kana }: { kana: KanaItem }): ReactElement {
+  const base = findBaseKana(kana);
+  const baseStrokeCount = getGlyph((base ?? kana).jp).strokes.length;
+  const markStrokeIndices = [...getGlyph(kana.jp).strokes.keys()].slice(baseStrokeCount);
+  return (
+    <View className="gap-2 border-b border-line py-2.5">
+      <View className="flex-row items-center gap-3">
+        {base && (
+          <>
+            <View accessible role="img" aria-label={base.jp} className="items-center">
+              <ModelGlyph glyph={base.jp} size={BASE_SIZE} />
+              <Typography variant="note" color="muted">
+                {base.romaji}
+              </Typography>
+            </View>
+            <Icon source={ArrowRight} size="small" />
+          </>
+        )}
+        <View accessible role="img" aria-label={kana.jp}>
+          <Paper size={PAPER_SIZE}>
+            <ModelGlyph
+              glyph={kana.jp}
+              size={PAPER_SIZE}
+              highlightedStrokeIndices={markStrokeIndices}
+            />
+          </Paper>
+        </View>
+        <Typography variant="title" className="flex-1">
+          {kana.romaji}
+        </Typography>
+        {kana.audio !== null && <SpeakerButton path={kana.audio} />}
+      </View>
+      {/* A kana with no sound of its own is explained instead. */}
+      {kana.audio === null && <Typography>{kana.mnemonic}</Typography>}
+    </View>
+  );
+}
+
+export function DerivedStep({ flow, itemIds }: StepProps & { itemIds: string[] }): ReactElement {
+  const { t } = useTranslation(['lesson', 'common']);
+  const kanaItems = itemIds.map(getItem).filter(item => item.kind === 'kana');
+  return (
+    <StepLayout
+      title={t('derived.title', { count: kanaItems.length })}
+      message={t('derived.message', { count: kanaItems.length })}
+      actions={
+        <Button testID="lesson-next" label={t('common:continue')} onPress={flow.advanceStep} />
+      }
+    >
+      <View>
+        {kanaItems.map(kana => (
+          <DerivedRow key={kana.id} kana={kana} />
+        ))}
+      </View>
+    </StepLayout>
+  );
+}

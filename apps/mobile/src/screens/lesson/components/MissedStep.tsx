@@ -1,0 +1,23 @@
+/** After the test: the characters that are left to learn. */
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/Button';
+import type { StepProps } from '../useLessonFlow';
+import { GlyphTiles } from './GlyphTiles';
+import { StepLayout } from './StepLayout';
+
+export function MissedStep({ flow, itemIds }: StepProps & { itemIds: string[] }): ReactElement {
+  const { t } = useTranslation(['lesson', 'common']);
+  return (
+    <StepLayout
+      isCentered
+      title={t('missed.title', { count: itemIds.length })}
+      message={t('missed.message')}
+      actions={
+        <Button testID="lesson-next" label={t('common:continue')} onPress={flow.advanceStep} />
+      }
+    >
+      <GlyphTiles itemIds={itemIds} />
+    </StepLayout>
+  );
+}

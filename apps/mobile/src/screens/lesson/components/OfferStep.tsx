@@ -1,0 +1,28 @@
+/** On Hard, a lesson opens by offering its test. */
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/Button';
+import { listLessonItemIds } from '../../../game/lesson/steps';
+import type { StepProps } from '../useLessonFlow';
+import { GlyphTiles } from './GlyphTiles';
+import { StepLayout } from './StepLayout';
+
+export function OfferStep({ flow }: StepProps): ReactElement {
+  const { t } = useTranslation('lesson');
+  const actions = (
+    <>
+      <Button
+        testID="lesson-next"
+        variant="text"
+        label={t('offer.study')}
+        onPress={flow.advanceStep}
+      />
+      <Button testID="lesson-test" label={t('offer.test')} onPress={flow.startTest} />
+    </>
+  );
+  return (
+    <StepLayout isCentered title={flow.lesson.title} message={t('offer.message')} actions={actions}>
+      <GlyphTiles itemIds={listLessonItemIds(flow.lesson)} />
+    </StepLayout>
+  );
+}
