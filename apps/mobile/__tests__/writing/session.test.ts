@@ -6,11 +6,16 @@ import {
   findLatestFault,
   getHelp,
   reduceSession,
+  type WritingSession,
 } from '../../src/game/writing/session';
 import { addStrokes, createAttempt, pickStrokes } from './fixtures';
 
 function writeKana(level: WritingLevel, strokeIndices: number[]) {
   return addStrokes(createSession('あ', level), pickStrokes('あ', strokeIndices));
+}
+
+function gradeSession(session: WritingSession) {
+  return reduceSession(session, { type: 'check' }).attempt;
 }
 
 describe('with a guide', () => {
@@ -40,16 +45,16 @@ describe('with a guide', () => {
 
   test('clearing the paper does not erase a miss from the attempt', () => {
     const cleared = reduceSession(writeKana('trace', [0, 2]), { type: 'clear' });
-    const { attempt } = addStrokes(cleared, getReferencePoints('あ'));
+    const attempt = gradeSession(addStrokes(cleared, getReferencePoints('あ')));
     expect(attempt?.missedStrokeIndices).toEqual([1]);
   });
 
   test('the model earns three stars', () => {
-    expect(writeKana('trace', [0, 1, 2]).attempt?.grade.stars).toBe(3);
+    expect(gradeSession(writeKana('trace', [0, 1, 2]))?.grade.stars).toBe(3);
   });
 
   test('a miss costs the third star', () => {
-    expect(writeKana('trace', [0, 2, 1, 2]).attempt?.grade.stars).toBe(2);
+    expect(gradeSession(writeKana('trace', [0, 2, 1, 2]))?.grade.stars).toBe(2);
   });
 
   test('a stroke with a form note passes and earns no star', () => {
@@ -89,6 +94,6 @@ describe('from memory', () => {
   });
 
   test('checking blank paper is no attempt', () => {
-    expect(reduceSession(writeKana('memory', []), { type: 'check' }).attempt).toBeNull();
+    expect(gradeSession(writeKana('memory', []))).toBeNull();
   });
 });

@@ -33,9 +33,9 @@ export function SessionNote({ session }: { session: WritingSession }): ReactElem
       </TeacherNote>
     );
   }
+  const count = getGlyph(glyph).strokes.length;
   if (level === 'memory') {
-    const count = getGlyph(glyph).strokes.length;
     return <TeacherNote title={t('fromMemory')} detail={t('strokeCount', { count })} />;
   }
-  return <StrokeCaption glyph={glyph} strokeIndex={strokes.length} />;
+  return <StrokeCaption glyph={glyph} strokeIndex={Math.min(strokes.length, count - 1)} />;
 }

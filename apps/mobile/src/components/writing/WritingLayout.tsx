@@ -33,10 +33,14 @@ export function WritingLayout({
     area && Math.min(area.width, Math.max(area.height - noteHeight, area.height * MIN_PAPER_SHARE));
   return (
     <View className={`flex-1 px-5 ${isCompact ? 'pb-2' : 'gap-2 pb-3'}`}>
-      <View testID="paper-area" className="flex-1" onLayout={handleLayout}>
+      <View
+        testID="paper-area"
+        className={`flex-1 ${marks || toolbar ? 'justify-end' : 'justify-center'}`}
+        onLayout={handleLayout}
+      >
         <ScrollView
           tabIndex={0}
-          className="flex-1"
+          className="max-h-52 flex-1"
           contentContainerClassName="grow justify-center py-1"
         >
           <View aria-live="polite" testID="teacher-note">

@@ -1,8 +1,9 @@
 /** Holds a writing session, and reports its attempt once, after the marks are on screen. */
-import { useEffect, useEffectEvent, useReducer, type Dispatch } from 'react';
+import { startTransition, useEffect, useEffectEvent, useReducer, type Dispatch } from 'react';
 import type { WritingAttempt, WritingLevel } from '../../game/writing/progress';
 import {
   createSession,
+  hasAllStrokes,
   reduceSession,
   type SessionAction,
   type WritingSession,
@@ -19,6 +20,15 @@ export function useWritingSession(
   onAttempt: (attempt: WritingAttempt) => void,
 ): SessionControl {
   const [session, dispatch] = useReducer(reduceSession, createSession(initialGlyph, initialLevel));
+
+  // The last guided stroke gets its mark at once. The whole character is graded after that render.
+  const isGradeDue = session.level !== 'memory' && hasAllStrokes(session) && !session.attempt;
+  useEffect(() => {
+    if (isGradeDue) {
+      startTransition(() => dispatch({ type: 'check' }));
+    }
+  }, [isGradeDue]);
+
   const reportAttempt = useEffectEvent(onAttempt);
   useEffect(() => {
     if (session.attempt) {

@@ -30,7 +30,7 @@ export interface GlyphProgress {
   practicedAt: string;
 }
 
-export interface InkSample {
+interface InkSample {
   ink: string;
   stars: StarCount;
   level: GuideLevel;

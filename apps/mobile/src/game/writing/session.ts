@@ -92,6 +92,9 @@ function finishSession(session: WritingSession, grade: WritingGrade): WritingSes
 }
 
 function addGuidedStroke(session: WritingSession, stroke: InkStroke): WritingSession {
+  if (hasAllStrokes(session)) {
+    return session;
+  }
   const strokeIndex = session.strokes.length;
   const mark = gradeGuidedStroke(session.glyph, strokeIndex, stroke);
   if (!mark.pass) {
@@ -103,8 +106,7 @@ function addGuidedStroke(session: WritingSession, stroke: InkStroke): WritingSes
     };
   }
   const strokes = [...session.strokes, stroke];
-  const next = { ...session, strokes, marks: [...session.marks, mark], miss: null, helpCount: 0 };
-  return hasAllStrokes(next) ? finishSession(next, gradeGuidedWriting(next.glyph, strokes)) : next;
+  return { ...session, strokes, marks: [...session.marks, mark], miss: null, helpCount: 0 };
 }
 
 /** Faulty writing stays open until 'check', because the player may be about to add a stroke. */
@@ -112,6 +114,12 @@ function addStrokeFromMemory(session: WritingSession, stroke: InkStroke): Writin
   const next = { ...session, strokes: [...session.strokes, stroke], helpCount: 0 };
   const grade = hasAllStrokes(next) ? gradeWritingFromMemory(next.glyph, next.strokes) : null;
   return grade?.clean ? finishSession(next, grade) : next;
+}
+
+function checkWriting(session: WritingSession): WritingSession {
+  const { glyph, level, strokes } = session;
+  const gradeWriting = level === 'memory' ? gradeWritingFromMemory : gradeGuidedWriting;
+  return strokes.length === 0 ? session : finishSession(session, gradeWriting(glyph, strokes));
 }
 
 function keepStrokes(session: WritingSession, strokeCount: number): WritingSession {
@@ -150,9 +158,7 @@ export function reduceSession(session: WritingSession, action: SessionAction): W
     case 'hint':
       return addHint(session);
     case 'check':
-      return session.strokes.length === 0
-        ? session
-        : finishSession(session, gradeWritingFromMemory(session.glyph, session.strokes));
+      return checkWriting(session);
   }
 }
 
