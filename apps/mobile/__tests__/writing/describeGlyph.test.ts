@@ -1,6 +1,6 @@
 import { listGlyphCharacters } from '../../src/data/glyphs';
 import { createI18n } from '../../src/i18n';
-import { describeGlyph } from '../../src/screens/practice/describeGlyph';
+import { describeGlyph } from '../../src/components/writing/describeGlyph';
 
 const t = createI18n('en').getFixedT('en', 'writing');
 

@@ -9,6 +9,7 @@ import { Screen } from '../../../components/Screen';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { TopBar } from '../../../components/TopBar';
 import { Typography } from '../../../components/Typography';
+import { GlyphPrompt } from '../../../components/writing/GlyphPrompt';
 import { WritingExercise } from '../../../components/writing/WritingExercise';
 import {
   getHarderLevel,
@@ -19,7 +20,6 @@ import {
   type WritingLevel,
 } from '../../../game/writing/progress';
 import { useIsCompact } from '../../../hooks/useIsCompact';
-import { GlyphPrompt } from './GlyphPrompt';
 
 interface GlyphPracticeProps {
   glyph: string;

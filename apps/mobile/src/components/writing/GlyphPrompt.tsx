@@ -2,11 +2,11 @@
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { SpeakerButton } from '../../../components/SpeakerButton';
-import { Typography } from '../../../components/Typography';
-import { findGlyphItem } from '../../../data/items';
-import { useAudio } from '../../../hooks/useAudio';
-import { describeGlyph } from '../describeGlyph';
+import { SpeakerButton } from '../SpeakerButton';
+import { Typography } from '../Typography';
+import { findGlyphItem } from '../../data/items';
+import { useAudio } from '../../hooks/useAudio';
+import { describeGlyph } from './describeGlyph';
 
 interface GlyphPromptProps {
   glyph: string;
