@@ -14,7 +14,7 @@ import { listTeachingWords } from '../../../game/lesson/material';
 import { createKanaSample, createWordSample } from '../../../game/writing/sampleWords';
 import { useIsCompact } from '../../../hooks/useIsCompact';
 import { useTable } from '../../../hooks/useSave';
-import { GlyphPrompt } from '../../practice/components/GlyphPrompt';
+import { GlyphPrompt } from '../../../components/writing/GlyphPrompt';
 import type { StepProps } from '../useLessonFlow';
 import { StepLayout } from './StepLayout';
 

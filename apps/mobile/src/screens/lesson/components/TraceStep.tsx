@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { WritingExercise } from '../../../components/writing/WritingExercise';
-import { GlyphPrompt } from '../../practice/components/GlyphPrompt';
+import { GlyphPrompt } from '../../../components/writing/GlyphPrompt';
 import type { StepProps } from '../useLessonFlow';
 
 export function TraceStep({ flow, glyph }: StepProps & { glyph: string }): ReactElement {
