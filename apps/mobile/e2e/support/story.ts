@@ -50,6 +50,11 @@ export async function paintOpenSign(page: Page, glyphs: readonly string[]): Prom
   await page.getByRole('button', { name: 'Back to the street' }).tap();
 }
 
+/** From now on, closes each "Quest finished" sheet that would block a tap. */
+export function dismissFinishedQuests(page: Page): Promise<void> {
+  return page.addLocatorHandler(page.getByTestId('dismiss-quest'), button => button.tap());
+}
+
 /** Taps the quest panel's button, then whatever it points at. Returns the step that this began. */
 export async function followQuestPanel(page: Page, cityId: string): Promise<NextStep> {
   await page.getByTestId('quest-guide').tap();

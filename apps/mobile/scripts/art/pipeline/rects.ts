@@ -28,12 +28,3 @@ export function padToTapSize(rect: SceneRect): SceneRect {
     height,
   };
 }
-
-export function hasOverlap(first: SceneRect, second: SceneRect): boolean {
-  return (
-    first.x < second.x + second.width &&
-    second.x < first.x + first.width &&
-    first.y < second.y + second.height &&
-    second.y < first.y + first.height
-  );
-}

@@ -1,7 +1,7 @@
 /** Checks that everything tappable in a scene is visible, large enough and unobstructed. */
 import type { Scene, SceneRect } from '../../../src/data/sceneTypes';
+import { hasOverlap } from '../../../src/lib/rects';
 import { getPersonRect, MIN_TAP_SIZE, SAFE_BOTTOM_Y, SAFE_TOP_Y, SPOT_COUNT } from '../geometry';
-import { hasOverlap } from './rects';
 
 interface Target {
   label: string;

@@ -4,6 +4,7 @@ import type { Sentence, Token } from '../../data/types';
 import type { ItemProgress } from '../review/schedule';
 
 type ItemTable = ReadonlyMap<string, ItemProgress>;
+type Tokenized = Pick<Sentence, 'tokens'>;
 
 /** A name or a filler is no item, so it needs only its kana. */
 function listRequiredItemIds({ itemId, grammarIds, reading }: Token): string[] {
@@ -20,12 +21,12 @@ export function isTokenReadable(token: Token, items: ItemTable): boolean {
   return listMissingItemIds(token, items).length === 0;
 }
 
-export function isSentenceReadable({ tokens }: Sentence, items: ItemTable): boolean {
+export function isSentenceReadable({ tokens }: Tokenized, items: ItemTable): boolean {
   return tokens.every(token => isTokenReadable(token, items));
 }
 
 export function countLetterWords(
-  sentences: readonly Sentence[],
+  sentences: readonly Tokenized[],
   items: ItemTable,
 ): { readableCount: number; totalCount: number } {
   const words = sentences

@@ -25,6 +25,7 @@ export const city = defineMessages({
     },
     quests: {
       title: 'Active quests',
+      finished: 'Quest finished: {{title}}',
       empty: 'No quest is under way. Keep chatting: small talk can hide a secret.',
       secret: 'Secret',
       showWay: 'Show me the way',
@@ -91,6 +92,7 @@ export const city = defineMessages({
     },
     quests: {
       title: 'Misiones activas',
+      finished: 'Misión terminada: {{title}}',
       empty:
         'No hay misiones en curso. Sigue hablando con la gente: una charla puede esconder un secreto.',
       secret: 'Secreto',
@@ -158,6 +160,7 @@ export const city = defineMessages({
     },
     quests: {
       title: 'Quêtes en cours',
+      finished: 'Quête terminée : {{title}}',
       empty: 'Aucune quête en cours. Continuez à discuter : un bavardage peut cacher un secret.',
       secret: 'Secret',
       showWay: 'Montrer le chemin',

@@ -20,6 +20,7 @@ import { DistrictScene, type SceneEntrance } from './components/DistrictScene';
 import { DistrictSheet } from './components/DistrictSheet';
 import { GateSheet } from './components/GateSheet';
 import { PersonSheet } from './components/PersonSheet';
+import { QuestDoneSheet } from './components/QuestDoneSheet';
 import { QuestPanel } from './components/QuestPanel';
 import { QuestSheet } from './components/QuestSheet';
 
@@ -133,6 +134,7 @@ export function CityScreen({ route }: StaticScreenProps<{ cityId: string }>): Re
         onOpenQuests={() => setSheet({ kind: 'quests' })}
         onFollow={followNextStep}
       />
+      <QuestDoneSheet city={city} isPaused={sheet !== null} />
       {sheet?.kind === 'districts' && (
         <DistrictSheet
           current={district}

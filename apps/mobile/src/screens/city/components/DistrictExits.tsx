@@ -11,6 +11,7 @@ import { getScene, type Scene, type SceneRect } from '../../../data/scenes';
 import { getCity } from '../../../data/story';
 import type { District } from '../../../data/types';
 import { listOpenDistricts } from '../../../game/story/exploration';
+import { hasOverlap } from '../../../lib/rects';
 import { SIZES } from '../../../theme/tokens';
 
 const MAX_WIDTH = 170;
@@ -27,10 +28,6 @@ interface DistrictExitsProps {
   onTravel(districtId: string, entrance: StreetEnd): void;
 }
 
-function isOverlapping(a: SceneRect, b: SceneRect): boolean {
-  return a.x < b.x + b.width && b.x < a.x + a.width && a.y < b.y + b.height && b.y < a.y + a.height;
-}
-
 /** Returns the lowest position at which the signpost covers nothing that can be tapped. */
 function getExitRect(
   { width: sceneWidth, sprites, sign, gate }: Scene,
@@ -41,7 +38,7 @@ function getExitRect(
   const x = end === 'left' ? 0 : sceneWidth - width;
   const obstacles = [...Object.values(sprites), sign, gate].filter(rect => rect !== null);
   const candidates = CANDIDATE_TOPS.map(y => ({ x, y, width, height: SIZES.target / scale }));
-  const freeRect = candidates.find(rect => !obstacles.some(other => isOverlapping(rect, other)));
+  const freeRect = candidates.find(rect => !obstacles.some(other => hasOverlap(rect, other)));
   return freeRect ?? candidates[candidates.length - 1];
 }
 

@@ -1,6 +1,7 @@
 /** The gate, sign, objects and people of a district, from back to front, with their markers. */
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { FIGURE_HEIGHT, getTargetRect } from '../../../components/story/sceneGeometry';
 import { SignLettering } from '../../../components/story/SignLettering';
 import { StandingFigure } from '../../../components/story/StandingFigure';
@@ -41,6 +42,9 @@ interface TargetAppearance {
   headroom?: number;
   children?: ReactNode;
 }
+
+/** The zIndex keeps the targets' own stacking order under the avatar and the tooltip. */
+const styles = StyleSheet.create({ stack: { zIndex: 0, pointerEvents: 'box-none' } });
 
 export function SceneTargets({
   district,
@@ -131,11 +135,11 @@ export function SceneTargets({
   }
 
   return (
-    <>
+    <View style={[StyleSheet.absoluteFill, styles.stack]}>
       {scene.gate !== null && renderGate()}
       {district.signId !== null && renderSign(district.signId)}
       {listVisibleObjects(district, facts).map(renderObject)}
       {district.characterIds.map(getCharacter).map(renderPerson)}
-    </>
+    </View>
   );
 }

@@ -1,6 +1,6 @@
 /** The touch target around something in the scene, with its marker above it. */
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { getCenter, scalePoint } from '../../../components/story/sceneGeometry';
 import { Touchable } from '../../../components/Touchable';
 import type { SceneRect } from '../../../data/sceneTypes';
@@ -20,9 +20,11 @@ interface TargetButtonProps {
   children?: ReactNode;
 }
 
+// A marker is drawn over every target, and takes only the touches that miss all of them.
 const styles = StyleSheet.create({
-  target: { position: 'absolute', alignItems: 'center', justifyContent: 'center' },
-  marker: { width: SIZES.target, height: SIZES.target, justifyContent: 'flex-end' },
+  markerBox: { position: 'absolute', width: SIZES.target, height: SIZES.target },
+  target: { position: 'absolute', zIndex: 1, alignItems: 'center', justifyContent: 'center' },
+  marker: { zIndex: 2, justifyContent: 'flex-end', pointerEvents: 'none' },
 });
 
 export function TargetButton({
@@ -56,15 +58,18 @@ export function TargetButton({
         {children}
       </Touchable>
       {marker && (
-        <Touchable
-          aria-hidden
-          tabIndex={-1}
-          testID={`marker-${marker}`}
-          style={[styles.target, styles.marker, markerPosition]}
-          onPress={onPress}
-        >
-          <SceneMarker kind={marker} />
-        </Touchable>
+        <>
+          <Touchable
+            aria-hidden
+            tabIndex={-1}
+            testID={`marker-${marker}`}
+            style={[styles.markerBox, markerPosition]}
+            onPress={onPress}
+          />
+          <View aria-hidden style={[styles.markerBox, styles.marker, markerPosition]}>
+            <SceneMarker kind={marker} />
+          </View>
+        </>
       )}
     </>
   );

@@ -1,9 +1,9 @@
 /** One quest in the journal: its next step or its culture note, and its conversations so far. */
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { BottomSheet } from '../../../components/BottomSheet';
 import { Section } from '../../../components/Section';
+import { CultureNote } from '../../../components/story/CultureNote';
 import { Typography } from '../../../components/Typography';
 import { listPlayedConversationIds } from '../../../game/story/journal';
 import type { QuestStatus } from '../../../game/story/quests';
@@ -30,15 +30,7 @@ export function QuestDetailSheet({
           <Typography>{quest.steps[stepIndex].instruction}</Typography>
         </Section>
       )}
-      {state === 'done' && quest.cultureNote && (
-        <View className="gap-1 rounded-card border border-paper-line bg-paper p-4">
-          <Typography variant="badge" color="muted">
-            {t('quests.cultureNote')}
-          </Typography>
-          <Typography variant="strong">{quest.cultureNote.title}</Typography>
-          <Typography>{quest.cultureNote.text}</Typography>
-        </View>
-      )}
+      {state === 'done' && <CultureNote quest={quest} />}
       <ConversationList
         title={t('quests.replay')}
         conversationIds={listPlayedConversationIds(status)}

@@ -26,7 +26,7 @@ function EarnedSeal({ city }: { city: City }): ReactElement {
     >
       <Seal glyph={seal.glyph} size={SEAL_SIZE} />
       <Typography variant="label" className="pt-2 text-center">
-        {`${seal.reading} ${seal.meaning}`}
+        {`${seal.reading} · ${seal.meaning}`}
       </Typography>
       <Typography variant="note" color="muted" className="text-center">
         {`${name}, ${city.name}`}
