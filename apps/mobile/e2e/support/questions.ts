@@ -1,10 +1,12 @@
 /** Answers whichever question is on screen, in Review, a lesson test or the Boss Fight. */
 import type { Locator, Page } from '@playwright/test';
-import { getGlyph, GLYPH_SIZE } from '../../src/data/glyphs';
+import { GLYPH_SIZE } from '../../src/data/glyphs';
 import { getItem } from '../../src/data/items';
 import type { GrammarItem, Item } from '../../src/data/types';
 import type { QuestionType } from '../../src/game/questions/questionTypes';
-import { drawStrokes, writeGlyph, writeStrokes } from './writing';
+import { drawStroke, writeGlyph, writeStrokes } from './writing';
+
+const WRITING_TRY_COUNT = 2;
 
 /** A zigzag across the whole box, which resembles no stroke. */
 const SCRIBBLE = [0.1, 0.9, 0.1, 0.9, 0.1].map((x, index) => ({
@@ -74,12 +76,14 @@ export async function answerCorrectly(page: Page): Promise<ShownQuestion> {
 /** Uses up the free redraw of a writing question too. */
 export async function answerWrongly(page: Page): Promise<ShownQuestion> {
   const question = await readQuestion(page);
-  const { type, item } = question;
+  const { type } = question;
   if (type === 'missing-stroke' || type.endsWith('-writing')) {
-    const strokeCount = type === 'missing-stroke' ? 1 : getGlyph(item.jp).strokes.length;
-    const strokes = Array.from({ length: strokeCount }, () => SCRIBBLE);
-    await drawStrokes(page, strokes);
-    await drawStrokes(page, strokes);
+    for (let tryCount = 0; tryCount < WRITING_TRY_COUNT; tryCount++) {
+      await drawStroke(page, SCRIBBLE);
+      if (type !== 'missing-stroke') {
+        await page.getByRole('button', { name: 'Check' }).tap();
+      }
+    }
   } else if (type.endsWith('-typing') || type === 'grammar-conjugation') {
     await typeAnswer(page, 'nununu');
   } else if (type === 'grammar-tiles') {

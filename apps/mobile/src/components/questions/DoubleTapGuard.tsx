@@ -1,10 +1,8 @@
 /** Ignores touches just after it mounts, when the second tap of a double tap would land on it. */
 import { useEffect, useState, type ReactElement } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 
 const GUARD_DURATION_MS = 300;
-
-const styles = StyleSheet.create({ guarded: { pointerEvents: 'box-only' } });
 
 /** Change its `key` whenever its controls are replaced by others. */
 export function DoubleTapGuard(props: Pick<ViewProps, 'className' | 'children'>): ReactElement {
@@ -17,7 +15,7 @@ export function DoubleTapGuard(props: Pick<ViewProps, 'className' | 'children'>)
     <View className={props.className}>
       {props.children}
       {isGuarded && (
-        <View testID="double-tap-guard" style={[StyleSheet.absoluteFill, styles.guarded]} />
+        <View testID="double-tap-guard" collapsable={false} className="absolute inset-0" />
       )}
     </View>
   );

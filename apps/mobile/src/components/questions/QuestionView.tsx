@@ -5,12 +5,16 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { isCorrectResponse } from '../../game/questions/grading';
 import type { Question, QuestionResponse } from '../../game/questions/types';
 import { useAudio } from '../../hooks/useAudio';
+import { useLayoutSize, type Size } from '../../hooks/useLayoutSize';
 import type { ClipOutcome } from '../../store/audio';
 import { WritingQuestion } from '../writing/WritingQuestion';
 import { ChoiceGrid } from './ChoiceGrid';
 import { QuestionPrompt } from './QuestionPrompt';
 import { TilesAnswer } from './TilesAnswer';
 import { TypingAnswer } from './TypingAnswer';
+
+const EXPLANATION_STRIP_HEIGHT = 48;
+const MIN_WRITING_HEIGHT = 300;
 
 interface QuestionViewProps {
   /** Give the view a new `key` with each question. */
@@ -19,6 +23,8 @@ interface QuestionViewProps {
   response: QuestionResponse | null;
   /** Shown under an answered question, and scrolled into view. */
   explanation?: ReactNode;
+  /** Shown last, and scrolled with the question. */
+  children?: ReactNode;
   /** Called at most once. */
   onRespond(response: QuestionResponse): void;
   /** Called when the first playback of a listening question's clip is over. */
@@ -32,14 +38,24 @@ function useClipAutoplay(
   const audio = useAudio();
   const reportOutcome = useEffectEvent((outcome: ClipOutcome) => onClipEnd?.(outcome));
   useEffect(() => {
-    let isMounted = true;
-    if (clip !== undefined) {
-      audio.playClip(clip).then(outcome => isMounted && reportOutcome(outcome));
+    if (clip === undefined) {
+      return undefined;
     }
+    let isMounted = true;
+    audio.playClip(clip).then(outcome => isMounted && reportOutcome(outcome));
     return () => {
       isMounted = false;
+      if (audio.state.getState().voice?.path === clip) {
+        audio.stopClip();
+      }
     };
   }, [audio, clip]);
+}
+
+/** The paper fills the view, less a strip where an explanation starts. */
+function getWritingHeight(viewport: Size | null, hasExplanation: boolean): number {
+  const height = viewport?.height ?? 0;
+  return hasExplanation ? Math.max(height - EXPLANATION_STRIP_HEIGHT, MIN_WRITING_HEIGHT) : height;
 }
 
 function getTestId(question: Question): string {
@@ -51,11 +67,13 @@ export function QuestionView({
   question,
   response,
   explanation,
+  children,
   onRespond,
   onClipEnd,
 }: QuestionViewProps): ReactElement {
   const scrollView = useRef<ScrollView>(null);
   const hasResponded = useRef(false);
+  const [viewport, handleLayout] = useLayoutSize();
   const isMotionReduced = useReducedMotion();
   useClipAutoplay(question.prompt.clip, onClipEnd);
 
@@ -67,14 +85,17 @@ export function QuestionView({
   }
 
   function scrollToExplanation({ nativeEvent }: LayoutChangeEvent): void {
-    scrollView.current?.scrollTo({ y: nativeEvent.layout.y, animated: !isMotionReduced });
+    // Handwriting stays in view, because the player may want to overrule its grade.
+    if (question.format !== 'writing') {
+      scrollView.current?.scrollTo({ y: nativeEvent.layout.y, animated: !isMotionReduced });
+    }
   }
 
   function renderQuestion(): ReactElement {
     const prompt = <QuestionPrompt question={question} isAnswered={response !== null} />;
     if (question.format === 'writing') {
       return (
-        <View className={explanation ? 'h-[480px]' : 'flex-1'}>
+        <View style={{ height: getWritingHeight(viewport, Boolean(explanation)) }}>
           <View className="px-5">{prompt}</View>
           <WritingQuestion
             glyph={question.glyph}
@@ -104,7 +125,7 @@ export function QuestionView({
     );
   }
 
-  // The paper fills the view, and a scroll gesture would compete with the brush.
+  // A scroll gesture would compete with the brush.
   const isFixed = question.format === 'writing' && !explanation;
   return (
     <ScrollView
@@ -113,7 +134,8 @@ export function QuestionView({
       scrollEnabled={!isFixed}
       keyboardShouldPersistTaps="handled"
       className="flex-1"
-      contentContainerClassName={isFixed ? 'flex-1' : 'grow'}
+      contentContainerClassName="grow"
+      onLayout={handleLayout}
     >
       {renderQuestion()}
       {explanation ? (
@@ -121,6 +143,7 @@ export function QuestionView({
           {explanation}
         </View>
       ) : null}
+      {children}
     </ScrollView>
   );
 }

@@ -4,7 +4,7 @@
  */
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, TextInput, View } from 'react-native';
+import { Keyboard, StyleSheet, TextInput, View } from 'react-native';
 import { convertTypedText, findTypedReading } from '../../game/questions/typedAnswers';
 import type { QuestionResponse, TypingBody } from '../../game/questions/types';
 import { MAX_FONT_SCALE, TEXT_STYLES } from '../../theme/tokens';
@@ -15,13 +15,18 @@ import { JapaneseLabel } from '../JapaneseLabel';
 const MAX_TEXT_LENGTH = 48;
 /** Keeps the height of the kana row while it is empty. */
 const IDEOGRAPHIC_SPACE = '\u3000';
-const { fontFamily, fontSize } = TEXT_STYLES.subtitle;
+const { fontFamily, fontSize } = TEXT_STYLES.body;
 
 const SURFACES = {
   open: 'border-outline bg-inset',
   correct: 'border-accent bg-accent-tint',
   wrong: 'border-error bg-error-tint',
 };
+
+const styles = StyleSheet.create({
+  // The border around both rows is the field's outline.
+  input: { fontFamily, fontSize, outlineStyle: 'solid', outlineWidth: 0 },
+});
 
 interface TypingAnswerProps {
   question: TypingBody;
@@ -70,7 +75,7 @@ export function TypingAnswer({ question, result, onRespond }: TypingAnswerProps)
           placeholderTextColor={palette.muted}
           selectionColor={palette.accent}
           className="min-h-target min-w-0 flex-1 p-0 text-ink"
-          style={{ fontFamily, fontSize }}
+          style={styles.input}
           onChangeText={setText}
           onSubmitEditing={submitText}
         />

@@ -1,5 +1,5 @@
 /** The question builder of Review, the Boss Fight, lesson tests and the minigames. */
-import type { GrammarItem, Item, ItemKind, KanaItem, KanjiItem, WordItem } from '../../data/types';
+import type { GrammarItem, Item, KanaItem, KanjiItem, WordItem } from '../../data/types';
 import { buildConjugation } from './conjugationQuestion';
 import { buildGrammarGap, buildGrammarMeaning, buildGrammarTiles } from './grammarQuestions';
 import {
@@ -73,7 +73,7 @@ export const TIMED_QUESTION_TYPES = {
 } satisfies Record<string, QuestionType[]>;
 
 /** Every item suits exactly one of these, whatever the player has collected. */
-const BASIC_TYPES: QuestionType[] = [
+export const BASIC_TYPES: QuestionType[] = [
   'kana-sound',
   'kana-spelling',
   ...TIMED_QUESTION_TYPES.meaning,

@@ -1,8 +1,12 @@
 /** Questions on a kana. Each builder returns null for a kana that it does not suit. */
 import type { KanaItem } from '../../data/types';
-import { createToken } from '../dialogue/spelling';
 import { toRomaji } from '../language';
-import { createChoiceBody, createGlyphChoice, pickDistractors } from './choices';
+import {
+  createChoiceBody,
+  createGlyphChoice,
+  createJapaneseChoice,
+  pickDistractors,
+} from './choices';
 import { createPlainText, listItemsOfKind } from './knowledge';
 import type { ChoiceBody, QuestionContext, TypingBody } from './types';
 
@@ -83,24 +87,27 @@ export function buildKanaTyping(kana: KanaItem): TypingBody | null {
   };
 }
 
-/** A small kana or ー has no sound of its own, so it is asked as the gap in a romanised word. */
+/** A small kana or ー has no sound of its own, so the player picks how a word is spelled with it. */
 export function buildKanaSpelling(kana: KanaItem, context: QuestionContext): ChoiceBody | null {
   if (hasSound(kana)) {
     return null;
   }
   const { jp, romaji, en } = kana.exampleWord;
-  const getWordSound = (option: KanaItem): string => toRomaji(jp.replace(kana.jp, option.jp));
+  const spellWord = (option: KanaItem): string => jp.replace(kana.jp, option.jp);
+  const getWordSound = (option: KanaItem): string =>
+    option === kana ? romaji : toRomaji(spellWord(option));
+  const isFullSizeForm = (other: KanaItem): boolean => kana.romaji === `small ${other.romaji}`;
   const distractors = pickDistractors(
     kana,
-    listSameScript(kana, context),
+    listSameScript(kana, context).filter(other => !hasSound(other) || isFullSizeForm(other)),
     {
-      getSimilarity: other => (hasSound(other) ? 0 : 1),
+      getSimilarity: other => (isFullSizeForm(other) ? 1 : 0),
       isAmbiguous: (first, second) => getWordSound(first) === getWordSound(second),
     },
     context,
   );
-  const tokens = Array.from(jp, glyph => createToken(createPlainText(glyph).segments, ''));
-  const gap = { sentence: { tokens, isSpaced: false }, tokenIndex: jp.indexOf(kana.jp) };
-  const choices = [kana, ...distractors].map(createGlyphChoice);
-  return createChoiceBody({ gap, sound: romaji, english: en }, choices, context);
+  const choices = [kana, ...distractors].map(option =>
+    createJapaneseChoice(createPlainText(spellWord(option)), option.id),
+  );
+  return createChoiceBody({ sound: romaji, english: en }, choices, context);
 }

@@ -3,7 +3,9 @@ import type { Item } from '../../data/types';
 
 type HasMeanings = Pick<Item, 'meanings'>;
 
-const MAX_LABEL_MEANING_COUNT = 2;
+/** A label that would be longer keeps only its first meanings. */
+const MAX_FULL_LABEL_LENGTH = 32;
+const SHORT_LABEL_MEANING_COUNT = 2;
 const NOTE_PATTERN = /\s*\([^)]*\)/g;
 const JAPANESE_PATTERN = /[～々ぁ-ー一-鿿]+/g;
 const JAPANESE_NOTE_PATTERN = /\s*\([^)]*[ぁ-ー一-鿿][^)]*\)/g;
@@ -18,6 +20,8 @@ const SYNONYM_GROUPS = [
   'yes yeah',
   'ok okay fine alright well',
   'good nice great amazing',
+  'like love favourite',
+  'dislike hate',
   'big large',
   'small little',
   'many much lot',
@@ -81,6 +85,11 @@ export function hasAnyKeyword(entry: HasMeanings, keywords: readonly string[]): 
   return getSenses(entry).some(sense => sense.some(keyword => keywords.includes(keyword)));
 }
 
+/** Whether `keywords` include the whole of one of the meanings. */
+export function hasWholeMeaning(entry: HasMeanings, keywords: readonly string[]): boolean {
+  return getSenses(entry).some(sense => sense.every(keyword => keywords.includes(keyword)));
+}
+
 /** Errs towards true: one shared keyword is enough. */
 export function hasOverlappingMeaning(first: HasMeanings, second: HasMeanings): boolean {
   return hasAnyKeyword(first, getSenses(second).flat());
@@ -96,8 +105,8 @@ export function hasIdenticalMeaning(first: HasMeanings, second: HasMeanings): bo
 
 /** The meaning as a card shows it, without quoted Japanese, which could give the answer away. */
 export function getMeaningLabel({ meanings }: HasMeanings): string {
-  return meanings
-    .slice(0, MAX_LABEL_MEANING_COUNT)
+  const isShort = meanings.join('; ').length <= MAX_FULL_LABEL_LENGTH;
+  return (isShort ? meanings : meanings.slice(0, SHORT_LABEL_MEANING_COUNT))
     .join('; ')
     .replace(JAPANESE_NOTE_PATTERN, '')
     .replace(JAPANESE_PATTERN, '…');

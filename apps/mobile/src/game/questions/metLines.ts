@@ -24,11 +24,16 @@ export function findMetLine(
   return lineId === undefined ? undefined : getLine(lineId);
 }
 
+/** The lines of a city's arrival and quests, which are where its lessons are. */
 function listQuestLineIds(cityId: string): string[] {
-  return getCity(cityId)
-    .questIds.flatMap(questId => getQuest(questId).steps)
+  const { arrivalConversationId, questIds } = getCity(cityId);
+  const talkIds = questIds
+    .flatMap(questId => getQuest(questId).steps)
     .filter(step => step.type === 'talk' || step.type === 'answer')
-    .flatMap(step => getConversation(step.targetId).lineIds);
+    .map(step => step.targetId);
+  return [arrivalConversationId, ...talkIds].flatMap(id =>
+    id === null ? [] : getConversation(id).lineIds,
+  );
 }
 
 function opensLessonOf(itemId: string, { activity }: DialogueLine): boolean {

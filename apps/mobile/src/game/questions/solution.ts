@@ -1,11 +1,14 @@
 /** The right answer of a question, as it is shown and spoken afterwards. */
-import { getItem } from '../../data/items';
+import { findItem, getItem } from '../../data/items';
+import { findKanjiReference } from '../../data/kanjiReference';
+import { findLookAlikeTip } from '../../data/lookAlikes';
 import type { Item, RubySegment, Sentence } from '../../data/types';
 import { createToken, getDisplayedSegments } from '../dialogue/spelling';
 import { toRomaji } from '../language';
 import type { ItemProgress } from '../review/schedule';
 import { createPlainText } from './knowledge';
-import type { Question } from './types';
+import { getMeaningLabel } from './meanings';
+import type { Question, QuestionChoice } from './types';
 
 type ProgressTable = ReadonlyMap<string, ItemProgress>;
 
@@ -56,4 +59,29 @@ export function getSolution(question: Question, progress: ProgressTable): Soluti
     return { ...solution, en: `${solution.en} · ${word.jp} (${word.romaji})`, audio: item.audio };
   }
   return solution;
+}
+
+function getChoiceGlyph({ itemId }: QuestionChoice): string {
+  return itemId?.split(':')[1] ?? '';
+}
+
+/** What a choice stands for. Null for romaji that is not the sound of any item. */
+export function describeChoice(choice: QuestionChoice, progress: ProgressTable): Solution | null {
+  const item = choice.itemId === null ? undefined : findItem(choice.itemId);
+  if (item) {
+    return describeItem(item, progress);
+  }
+  const lookAlike = findKanjiReference(getChoiceGlyph(choice));
+  const text = lookAlike ? createPlainText(lookAlike.character) : choice.japanese;
+  const en = lookAlike ? getMeaningLabel(lookAlike) : '';
+  return text && { ...createPhrase(text.segments, text.romaji), en, audio: null };
+}
+
+/** How to tell `item` from the character that was picked, if they look alike. */
+export function findConfusionTip(
+  item: Item,
+  picked: QuestionChoice | undefined,
+): string | undefined {
+  const isGlyph = item.kind === 'kana' || item.kind === 'kanji';
+  return isGlyph && picked ? findLookAlikeTip(item.jp, getChoiceGlyph(picked)) : undefined;
 }

@@ -36,7 +36,7 @@ const KATAKANA_CONVENTION: Convention = {
   kanaMapping: { ti: 'てぃ', di: 'でぃ' },
 };
 
-function normalizeInput(text: string): string {
+export function normalizeInput(text: string): string {
   return text
     .normalize('NFKC')
     .toLowerCase()
@@ -56,7 +56,7 @@ function convertToHiragana(text: string, convention: Convention): string {
     .replace(/[ōô]/g, longVowels.o)
     .replace(/m(?=[bp])/g, 'n')
     .replace(doubleNPattern, "n'")
-    .replace(/([td])(?=\1[iu])/g, 'っ')
+    .replace(/([td])(?=\1[iu])|t(?=ch)/g, 'っ')
     .replace(/[td][iu]|wo/g, syllable => kanaMapping[syllable] ?? syllable);
   return toHiraganaScript(toKana(romaji)).replace(/[\s']/g, '');
 }
@@ -77,7 +77,7 @@ function contractLongVowels(hiragana: string): string {
 }
 
 /** A reading may be typed as it is spelled or as it sounds: を as "o", ぢ as "ji". */
-function listSpellings(reading: string): string[] {
+export function listSpellings(reading: string): string[] {
   const spelled = expandLongVowels(toHiraganaScript(reading));
   const spoken = toPronunciation(spelled, false)
     .replace(/を/g, 'お')
@@ -100,14 +100,17 @@ export function convertTypedText(text: string, script: TypingBody['script']): st
   }
 }
 
+/** The hiragana that `text` spells under each convention, with ー as a vowel. */
+export function listInterpretations(text: string): string[] {
+  return CONVENTIONS.map(convention => expandLongVowels(convertToHiragana(text, convention)));
+}
+
 /** Returns the one of `acceptedReadings` that `text` spells, if any. */
 export function findTypedReading(
   text: string,
   acceptedReadings: readonly string[],
 ): string | undefined {
-  const interpretations = CONVENTIONS.map(convention =>
-    expandLongVowels(convertToHiragana(text, convention)),
-  );
+  const interpretations = listInterpretations(text);
   return acceptedReadings.find(reading =>
     listSpellings(reading).some(spelling => interpretations.includes(spelling)),
   );

@@ -12,7 +12,7 @@ import {
   isShownWithKanji,
   listItemsOfKind,
 } from './knowledge';
-import { extractKeywords, hasAnyKeyword } from './meanings';
+import { extractKeywords, hasAnyKeyword, hasWholeMeaning } from './meanings';
 import { findMetLine } from './metLines';
 import type { ChoiceBody, QuestionChoice, QuestionContext } from './types';
 import { pickWordDistractors } from './wordQuestions';
@@ -41,7 +41,7 @@ function canBlankWord(word: WordItem, sentence: Sentence, context: QuestionConte
     !isRepeated &&
     otherTokens.some(token => token.kind === 'word') &&
     gapToken.reading === conjugateWord(word, gapToken.forms).reading &&
-    hasAnyKeyword(word, extractKeywords(sentence.en)) &&
+    hasWholeMeaning(word, extractKeywords(sentence.en)) &&
     hasCollectedGlyphs('kanji', sentence.jp, context)
   );
 }

@@ -22,8 +22,17 @@ import { extractKeywords, getMeaningLabel, hasAnyKeyword, hasIdenticalMeaning } 
 import { listWordReadings } from './readingQuestions';
 import type { ChoiceBody, QuestionChoice, QuestionContext, TypingBody } from './types';
 
-/** Nouns under these tags can describe almost any picture. */
-const ABSTRACT_TAGS = ['colours', 'numbers', 'directions', 'describing', 'time', 'people'];
+/** Nouns under these tags can be seen in the pictures of many other nouns. */
+const GENERAL_TAGS = [
+  'colours',
+  'numbers',
+  'directions',
+  'describing',
+  'time',
+  'people',
+  'body',
+  'clothes',
+];
 /** A shorter sound turns up in English words by chance. */
 const MIN_REVEALING_SOUND_LENGTH = 3;
 
@@ -92,7 +101,7 @@ export function buildWordPicture(word: WordItem, context: QuestionContext): Choi
       other.illustration !== null &&
       other.illustration !== illustration &&
       !hasSharedTag(word, other) &&
-      !other.tags.some(tag => ABSTRACT_TAGS.includes(tag)) &&
+      !other.tags.some(tag => GENERAL_TAGS.includes(tag)) &&
       !hasAnyKeyword(other, pictureKeywords),
   );
   const distractors = pickWordDistractors(word, candidates, context);

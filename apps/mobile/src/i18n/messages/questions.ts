@@ -5,7 +5,7 @@ export const questions = defineMessages({
     instructions: {
       'kana-sound': 'How does it sound?',
       'kana-listening': 'Which one do you hear?',
-      'kana-spelling': 'Complete the spelling',
+      'kana-spelling': 'How is it spelled?',
       'kana-typing': 'Type its sound',
       'kana-writing': 'Write it in {{script}}',
       'word-meaning': 'What does it mean?',
@@ -35,7 +35,7 @@ export const questions = defineMessages({
     instructions: {
       'kana-sound': '¿Cómo suena?',
       'kana-listening': '¿Cuál oyes?',
-      'kana-spelling': 'Completa la palabra',
+      'kana-spelling': '¿Cómo se escribe?',
       'kana-typing': 'Escribe su sonido',
       'kana-writing': 'Escríbelo en {{script}}',
       'word-meaning': '¿Qué significa?',
@@ -65,7 +65,7 @@ export const questions = defineMessages({
     instructions: {
       'kana-sound': 'Comment se prononce-t-il\u00a0?',
       'kana-listening': 'Lequel entendez-vous\u00a0?',
-      'kana-spelling': 'Complétez le mot',
+      'kana-spelling': 'Comment s’écrit ce mot\u00a0?',
       'kana-typing': 'Tapez sa prononciation',
       'kana-writing': 'Écrivez-le en {{script}}',
       'word-meaning': 'Que signifie ce mot\u00a0?',

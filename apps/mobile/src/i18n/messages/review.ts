@@ -52,7 +52,6 @@ export const review = defineMessages({
       correct: 'Correct',
       wrong: 'Not quite',
       skipped: 'Here’s the answer',
-      schedule: '{{box}} · {{dueText}}',
       practice: 'Just practice',
       writingNeeded: 'Write it from memory to reach box 5.',
       undoTypo: 'Undo typo',
@@ -75,7 +74,6 @@ export const review = defineMessages({
         practice: 'Practice complete',
       },
       percent: '{{percent}}%',
-      accuracy: 'Accuracy',
       score: '{{correct}} of {{total}} right',
       groups: {
         demoted: 'Back to box 1',
@@ -140,7 +138,6 @@ export const review = defineMessages({
       correct: 'Correcto',
       wrong: 'No es eso',
       skipped: 'Esta es la respuesta',
-      schedule: '{{box}} · {{dueText}}',
       practice: 'Solo práctica',
       writingNeeded: 'Escríbelo de memoria para llegar a la caja 5.',
       undoTypo: 'Fue una errata',
@@ -163,7 +160,6 @@ export const review = defineMessages({
         practice: 'Práctica terminada',
       },
       percent: '{{percent}} %',
-      accuracy: 'Precisión',
       score: 'Aciertos: {{correct}} de {{total}}',
       groups: {
         demoted: 'De vuelta a la caja 1',
@@ -228,7 +224,6 @@ export const review = defineMessages({
       correct: 'Correct',
       wrong: 'Pas tout à fait',
       skipped: 'Voici la réponse',
-      schedule: '{{box}} · {{dueText}}',
       practice: 'Simple entraînement',
       writingNeeded: 'Écrivez-le de mémoire pour atteindre la boîte 5.',
       undoTypo: 'Faute de frappe',
@@ -251,7 +246,6 @@ export const review = defineMessages({
         practice: 'Entraînement terminé',
       },
       percent: '{{percent}}\u00a0%',
-      accuracy: 'Précision',
       score: 'Bonnes réponses\u00a0: {{correct}} sur {{total}}',
       groups: {
         demoted: 'Retour en boîte 1',

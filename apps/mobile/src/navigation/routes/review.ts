@@ -1,4 +1,0 @@
-/** Routes of the review screens. */
-export const REVIEW_SCREENS = {};
-
-export const REVIEW_TABS = {};

@@ -1,0 +1,24 @@
+/** Routes of the review screens. */
+import type { BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
+import Layers from 'lucide-react-native/icons/layers';
+import { DueBadge } from '../../screens/review/components/DueBadge';
+import { ReviewScreen } from '../../screens/review/ReviewScreen';
+import { ReviewSessionScreen } from '../../screens/review/ReviewSessionScreen';
+import { createTabOptions } from '../tabOptions';
+
+export const REVIEW_SCREENS = { ReviewSession: ReviewSessionScreen };
+
+const { tabBarLabel, ...tabOptions } = createTabOptions('review', Layers);
+
+/** `tabBarBadge` takes a fixed value, so the live badge is rendered with the label. */
+const reviewTabOptions: BottomTabNavigationOptions = {
+  ...tabOptions,
+  tabBarLabel: labelProps => (
+    <>
+      {typeof tabBarLabel === 'function' && tabBarLabel(labelProps)}
+      <DueBadge />
+    </>
+  ),
+};
+
+export const REVIEW_TABS = { Review: { screen: ReviewScreen, options: reviewTabOptions } };

@@ -1,0 +1,65 @@
+/** Teaches a missed item again: the two answers side by side, its line, and its stroke order. */
+import { useDeferredValue, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { ExampleRow } from '../../../components/japanese/ExampleRow';
+import { Section } from '../../../components/Section';
+import { Typography } from '../../../components/Typography';
+import { StrokeOrderPlayer } from '../../../components/writing/StrokeOrderPlayer';
+import { getExample } from '../../../data/items';
+import type { DialogueLine, Item } from '../../../data/types';
+import type { Question, QuestionResponse } from '../../../game/questions/types';
+import { AnswerComparison } from './AnswerComparison';
+import { TeachingLine } from './TeachingLine';
+
+const PAPER_SIZE = 180;
+
+interface MissExplanationProps {
+  question: Question;
+  response: QuestionResponse;
+  /** Undefined for an item that no finished conversation taught, such as a word from an object. */
+  teachingLine: DialogueLine | undefined;
+}
+
+function Reminder({
+  item,
+  teachingLine,
+}: { item: Item } & Pick<MissExplanationProps, 'teachingLine'>): ReactElement {
+  const { t } = useTranslation('review');
+  const line = teachingLine && <TeachingLine line={teachingLine} itemId={item.id} />;
+  if (item.kind === 'kana' || item.kind === 'kanji') {
+    return (
+      <>
+        <Section title={t('miss.strokeOrder')}>
+          <StrokeOrderPlayer glyph={item.jp} paperSize={PAPER_SIZE} />
+        </Section>
+        <Section title={t('miss.mnemonic')}>
+          <Typography>{item.mnemonic}</Typography>
+        </Section>
+        {line}
+      </>
+    );
+  }
+  return (
+    line ?? (
+      <Section title={t('miss.example')}>
+        <ExampleRow sentence={getExample(item.exampleIds[0])} highlightedItemId={item.id} />
+      </Section>
+    )
+  );
+}
+
+export function MissExplanation({
+  question,
+  response,
+  teachingLine,
+}: MissExplanationProps): ReactElement {
+  // The portrait and the stroke player mount a moment later, so that they never delay the verdict.
+  const isVerdictShown = useDeferredValue(true, false);
+  return (
+    <View className="gap-2">
+      <AnswerComparison question={question} response={response} />
+      {isVerdictShown && <Reminder item={question.item} teachingLine={teachingLine} />}
+    </View>
+  );
+}

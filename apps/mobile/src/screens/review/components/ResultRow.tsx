@@ -1,0 +1,30 @@
+/** One item of a session's summary, with the box that it moved to. */
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Badge } from '../../../components/Badge';
+import { JapaneseSentence } from '../../../components/japanese/JapaneseSentence';
+import { Row } from '../../../components/Row';
+import { getItem } from '../../../data/items';
+import { describeItem } from '../../../game/questions/solution';
+import { getResultGroup, type CardResult } from '../../../game/review/sessionCards';
+import { useTable } from '../../../hooks/useSave';
+
+const TONES = { demoted: 'error', missed: 'neutral', promoted: 'accent', kept: 'neutral' } as const;
+
+export function ResultRow({ result }: { result: CardResult }): ReactElement {
+  const { t } = useTranslation('review');
+  const { itemId, previousBox, box } = result;
+  const item = getItem(itemId);
+  const description = describeItem(item, useTable('items'));
+  const label =
+    box === previousBox
+      ? t('box', { box })
+      : t('summary.boxChange', { from: previousBox, to: box });
+  return (
+    <Row
+      title={<JapaneseSentence sentence={description} size="small" aids="none" />}
+      detail={[item.romaji, description.en].filter(Boolean).join(' · ')}
+      trailing={<Badge label={label} tone={TONES[getResultGroup(result)]} />}
+    />
+  );
+}

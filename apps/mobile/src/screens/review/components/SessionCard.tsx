@@ -1,0 +1,101 @@
+/** One card of a session: the question, and under it the ways out or the feedback. */
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Meter } from '../../../components/Meter';
+import { DoubleTapGuard } from '../../../components/questions/DoubleTapGuard';
+import { QuestionView } from '../../../components/questions/QuestionView';
+import { Screen } from '../../../components/Screen';
+import { TopBar } from '../../../components/TopBar';
+import { Typography } from '../../../components/Typography';
+import { findTeachingLine } from '../../../game/questions/metLines';
+import type { Question } from '../../../game/questions/types';
+import { useSave } from '../../../hooks/useSave';
+import type { ClipOutcome } from '../../../store/audio';
+import { readFinishedConversationIds } from '../../../store/questionContext';
+import { replaceListeningQuestion, submitResponse } from '../../../store/reviewSession';
+import { postToast } from '../../../store/toast';
+import type { SessionControl } from '../useReviewSession';
+import { FeedbackPanel } from './FeedbackPanel';
+import { MissExplanation } from './MissExplanation';
+import { QuestionActions } from './QuestionActions';
+
+export function SessionCard({
+  session,
+  question,
+  applyStep,
+}: SessionControl & { question: Question }): ReactElement {
+  const { t } = useTranslation('review');
+  const save = useSave();
+  const { cards, cardIndex, questionCount, outcome } = session;
+  const isMissed = outcome?.answer.correct === false;
+  const teachingLine = useMemo(
+    () =>
+      isMissed ? findTeachingLine(question.item, readFinishedConversationIds(save)) : undefined,
+    [isMissed, question, save],
+  );
+
+  function handleClipEnd(clipOutcome: ClipOutcome): void {
+    if (clipOutcome === 'failed' || clipOutcome === 'muted') {
+      applyStep(replaceListeningQuestion);
+      postToast(t('session.clipFailed'), 'error');
+    }
+  }
+
+  const header = (
+    <TopBar
+      leading="close"
+      trailing={
+        <Typography variant="label" color="muted" className="px-2">
+          {t('session.position', { number: cardIndex + 1, total: cards.length })}
+        </Typography>
+      }
+    >
+      <Meter
+        fraction={(cardIndex + (outcome ? 1 : 0)) / cards.length}
+        label={t('session.progress')}
+      />
+    </TopBar>
+  );
+  const feedback = outcome && (
+    <DoubleTapGuard key={`${questionCount} ${outcome.answer.correct}`}>
+      <FeedbackPanel
+        question={question}
+        outcome={outcome}
+        teachingLine={teachingLine}
+        canListen={session.capabilities.canListen}
+        applyStep={applyStep}
+      />
+    </DoubleTapGuard>
+  );
+  const actions = !outcome && (
+    <DoubleTapGuard key={questionCount}>
+      <QuestionActions question={question} applyStep={applyStep} />
+    </DoubleTapGuard>
+  );
+  // The keyboard leaves a small phone no room for a footer, so the actions scroll with the card.
+  const isTyping = question.format === 'typing' && !outcome;
+
+  return (
+    <Screen layout="fixed" header={header} footer={isTyping ? null : (feedback ?? actions)}>
+      <QuestionView
+        key={questionCount}
+        question={question}
+        response={outcome?.response ?? null}
+        explanation={
+          isMissed && (
+            <MissExplanation
+              question={question}
+              response={outcome.response}
+              teachingLine={teachingLine}
+            />
+          )
+        }
+        onRespond={response => applyStep(submitResponse, response)}
+        onClipEnd={handleClipEnd}
+      >
+        {isTyping && <View className="px-5 py-2">{actions}</View>}
+      </QuestionView>
+    </Screen>
+  );
+}
