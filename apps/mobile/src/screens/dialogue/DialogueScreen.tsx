@@ -11,6 +11,7 @@ import { Meter } from '../../components/Meter';
 import { SceneBackdrop } from '../../components/story/SceneBackdrop';
 import { getConversation } from '../../data/story';
 import { getCurrentUtterance, getTranscript } from '../../game/dialogue/flow';
+import { useSentenceVoice } from '../../hooks/useSentenceVoice';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { RADII } from '../../theme/tokens';
 import { DoubleTapGuard } from './components/DoubleTapGuard';
@@ -18,7 +19,6 @@ import { Stage } from './components/Stage';
 import { StepPanel } from './components/StepPanel';
 import { useConversationFlow } from './hooks/useConversationFlow';
 import { useNewGrammarCard } from './hooks/useNewGrammarCard';
-import { useSentenceVoice } from './hooks/useSentenceVoice';
 import { useStageHeights } from './hooks/useStageHeights';
 
 export function DialogueScreen({

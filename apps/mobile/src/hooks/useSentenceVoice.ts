@@ -1,8 +1,8 @@
 /** Plays each new sentence once the screen has the focus, and stops it when the focus is lost. */
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useDeferredValue, useRef } from 'react';
-import type { Sentence } from '../../../data/types';
-import { useAudio } from '../../../hooks/useAudio';
+import type { Sentence } from '../data/types';
+import { useAudio } from './useAudio';
 
 export function useSentenceVoice(currentSentence: Sentence): void {
   const audio = useAudio();
