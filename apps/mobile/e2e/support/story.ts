@@ -1,5 +1,5 @@
 /** Moves around the World Map and a city by touch. */
-import { expect, type Locator, type Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import { playStory, type StopPoint } from '../../dev/playStory';
 import { getCity, getDistrict } from '../../src/data/story';
 import { getCurrentCity } from '../../src/game/story/cities';
