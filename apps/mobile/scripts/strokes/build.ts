@@ -68,3 +68,9 @@ mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
 writeStringTable('glyphs.json', Object.fromEntries(glyphEntries));
 writeStringTable('kanjiReferences.json', { json: JSON.stringify([...kanjiReferences.values()]) });
 writeStringTable('lookAlikes.json', { json: JSON.stringify(readLookAlikeGroups()) });
+writeStringTable('fontCoverage.json', {
+  missingCharacters: glyphEntries
+    .map(([character]) => character)
+    .filter(character => !isInJapaneseFont(character))
+    .join(''),
+});

@@ -4,6 +4,7 @@ import MapIcon from 'lucide-react-native/icons/map';
 import { WorldMapScreen } from '../screens/map/WorldMapScreen';
 import { DICTIONARY_TABS } from './routes/dictionary';
 import { GAMES_TABS } from './routes/games';
+import { KANJIDEX_TABS } from './routes/kanjidex';
 import { PROFILE_TABS } from './routes/profile';
 import { REVIEW_TABS } from './routes/review';
 import { createTabOptions } from './tabOptions';
@@ -13,6 +14,7 @@ export const MainTabs = createBottomTabNavigator({
   screens: {
     WorldMap: { screen: WorldMapScreen, options: createTabOptions('map', MapIcon) },
     ...DICTIONARY_TABS,
+    ...KANJIDEX_TABS,
     ...REVIEW_TABS,
     ...GAMES_TABS,
     ...PROFILE_TABS,

@@ -30,7 +30,7 @@ export interface GlyphProgress {
   practicedAt: string;
 }
 
-interface InkSample {
+export interface InkSample {
   ink: string;
   stars: StarCount;
   level: GuideLevel;

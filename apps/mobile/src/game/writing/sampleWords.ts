@@ -31,3 +31,7 @@ export function createSentenceSample({ tokens, en, audio }: Sentence): SampleWor
     audio,
   };
 }
+
+export function getSampleText({ segments }: SampleWord): string {
+  return segments.map(segment => segment.text).join('');
+}

@@ -12,6 +12,7 @@ export const common = defineMessages({
     save: 'Save',
     check: 'Check',
     pickTime: 'Choose a time',
+    clearSearch: 'Clear the search',
     tabs: {
       map: 'Map',
       dictionary: 'Dictionary',
@@ -49,6 +50,7 @@ export const common = defineMessages({
     save: 'Guardar',
     check: 'Comprobar',
     pickTime: 'Elige una hora',
+    clearSearch: 'Borrar la búsqueda',
     tabs: {
       map: 'Mapa',
       dictionary: 'Diccionario',
@@ -95,6 +97,7 @@ export const common = defineMessages({
     save: 'Enregistrer',
     check: 'Vérifier',
     pickTime: 'Choisissez une heure',
+    clearSearch: 'Effacer la recherche',
     tabs: {
       map: 'Carte',
       dictionary: 'Lexique',

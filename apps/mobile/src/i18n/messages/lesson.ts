@@ -3,6 +3,7 @@ import { defineMessages } from '../defineMessages';
 export const lesson = defineMessages({
   en: {
     progress: 'Lesson progress',
+    usage: 'as in {{spelling}} ({{romaji}})',
     offer: {
       message: 'Take a quick test, and learn only what you miss.',
       test: 'Take the test',
@@ -39,6 +40,7 @@ export const lesson = defineMessages({
   },
   es: {
     progress: 'Progreso de la lección',
+    usage: 'como en {{spelling}} ({{romaji}})',
     offer: {
       message: 'Haz una prueba rápida y aprende solo lo que falles.',
       test: 'Hacer la prueba',
@@ -75,6 +77,7 @@ export const lesson = defineMessages({
   },
   fr: {
     progress: 'Progression de la leçon',
+    usage: 'comme dans {{spelling}} ({{romaji}})',
     offer: {
       message: 'Faites un test rapide et n’apprenez que ce qui vous manque.',
       test: 'Passer le test',

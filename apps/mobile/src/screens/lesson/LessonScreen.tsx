@@ -37,7 +37,7 @@ function renderStep(flow: LessonFlow): ReactElement {
     case 'introduction':
       return <IntroductionStep flow={flow} item={getItem(step.itemId)} />;
     case 'trace':
-      return <TraceStep flow={flow} glyph={getItem(step.itemId).jp} />;
+      return <TraceStep flow={flow} item={getItem(step.itemId)} />;
     case 'derived':
       return <DerivedStep flow={flow} itemIds={step.itemIds} />;
     case 'reading':

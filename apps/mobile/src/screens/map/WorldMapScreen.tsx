@@ -1,4 +1,5 @@
 /** The World Map tab. It reads only the list of cities and the save, never a city's script. */
+import Brush from 'lucide-react-native/icons/brush';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,7 +16,7 @@ import { JapanMap } from './components/JapanMap';
 import { MapShortcut } from './components/MapShortcut';
 
 export function WorldMapScreen(): ReactElement {
-  const { t } = useTranslation('journal');
+  const { t } = useTranslation(['journal', 'writingHub']);
   const navigation = useStackNavigation();
   const insets = useSafeAreaInsets();
   const [size, handleLayout] = useLayoutSize();
@@ -45,6 +46,11 @@ export function WorldMapScreen(): ReactElement {
           icon={ScrollText}
           label={t('title')}
           onPress={() => navigation.navigate('Journal', { cityId: currentCity.id })}
+        />
+        <MapShortcut
+          icon={Brush}
+          label={t('writingHub:title')}
+          onPress={() => navigation.navigate('WritingHub')}
         />
       </OverlayBar>
       <OverlayBar edge="bottom">

@@ -4,11 +4,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
+import { ModelTile } from '../../../components/glyph/ModelTile';
 import { Icon } from '../../../components/Icon';
 import { SpeakerButton } from '../../../components/SpeakerButton';
 import { Typography } from '../../../components/Typography';
 import { ModelGlyph } from '../../../components/writing/ModelGlyph';
-import { Paper } from '../../../components/writing/Paper';
 import { getGlyph } from '../../../data/glyphs';
 import { getItem } from '../../../data/items';
 import type { KanaItem } from '../../../data/types';
@@ -37,15 +37,7 @@ function DerivedRow({ kana }: { kana: KanaItem }): ReactElement {
             <Icon source={ArrowRight} size="small" />
           </>
         )}
-        <View accessible role="img" aria-label={kana.jp}>
-          <Paper size={PAPER_SIZE}>
-            <ModelGlyph
-              glyph={kana.jp}
-              size={PAPER_SIZE}
-              highlightedStrokeIndices={markStrokeIndices}
-            />
-          </Paper>
-        </View>
+        <ModelTile glyph={kana.jp} size={PAPER_SIZE} highlightedStrokeIndices={markStrokeIndices} />
         <Typography variant="title" className="flex-1">
           {kana.romaji}
         </Typography>

@@ -14,11 +14,11 @@ import { listTeachingWords } from '../../../game/lesson/material';
 import { createKanaSample, createWordSample } from '../../../game/writing/sampleWords';
 import { useIsCompact } from '../../../hooks/useIsCompact';
 import { useTable } from '../../../hooks/useSave';
-import { GlyphPrompt } from '../../../components/writing/GlyphPrompt';
 import type { StepProps } from '../useLessonFlow';
+import { ItemPrompt } from './ItemPrompt';
 import { StepLayout } from './StepLayout';
 
-const PAPER_SIZES = { compact: 156, regular: 216 };
+const PAPER_SIZES = { compact: 156, regular: 232 };
 
 export function IntroductionStep({ flow, item }: StepProps & { item: Item }): ReactElement {
   const { t } = useTranslation('writing');
@@ -35,7 +35,7 @@ export function IntroductionStep({ flow, item }: StepProps & { item: Item }): Re
   );
   return (
     <>
-      <GlyphPrompt glyph={item.jp} isCompact={false} />
+      <ItemPrompt item={item} />
       <StepLayout actions={action}>
         {'mnemonic' in item && <Mnemonic text={item.mnemonic} />}
         <StrokeOrderPlayer glyph={item.jp} paperSize={paperSize} />

@@ -3,16 +3,17 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { WritingExercise } from '../../../components/writing/WritingExercise';
-import { GlyphPrompt } from '../../../components/writing/GlyphPrompt';
+import type { Item } from '../../../data/types';
 import type { StepProps } from '../useLessonFlow';
+import { ItemPrompt } from './ItemPrompt';
 
-export function TraceStep({ flow, glyph }: StepProps & { glyph: string }): ReactElement {
+export function TraceStep({ flow, item }: StepProps & { item: Item }): ReactElement {
   const { t } = useTranslation();
   return (
     <>
-      <GlyphPrompt glyph={glyph} isCompact={false} />
+      <ItemPrompt item={item} />
       <WritingExercise
-        glyph={glyph}
+        glyph={item.jp}
         level="trace"
         onComplete={flow.completeStep}
         renderActions={() => (

@@ -1,0 +1,62 @@
+/** A search input with a button that clears it. */
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextInput, View } from 'react-native';
+import { MAX_FONT_SCALE, TEXT_STYLES } from '../theme/tokens';
+import { usePalette } from '../theme/usePalette';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+
+const MAX_QUERY_LENGTH = 60;
+const INPUT_STYLE = {
+  fontFamily: TEXT_STYLES.body.fontFamily,
+  fontSize: TEXT_STYLES.body.fontSize,
+};
+const ICON_STYLE = { pointerEvents: 'none' } as const;
+
+interface SearchFieldProps {
+  /** For screen readers. */
+  label: string;
+  placeholder: string;
+  value: string;
+  autoFocus?: boolean;
+  onChangeText(text: string): void;
+}
+
+export function SearchField({ label, ...inputProps }: SearchFieldProps): ReactElement {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  return (
+    <View className="justify-center">
+      <TextInput
+        role="searchbox"
+        aria-label={label}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        maxLength={MAX_QUERY_LENGTH}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        placeholderTextColor={palette.muted}
+        selectionColor={palette.accent}
+        className="min-h-target rounded-input border border-line bg-inset pl-10 pr-11 text-ink"
+        style={INPUT_STYLE}
+        {...inputProps}
+      />
+      <View className="absolute left-2.5" style={ICON_STYLE}>
+        <Icon source={Search} />
+      </View>
+      {inputProps.value !== '' && (
+        <View className="absolute right-0">
+          <IconButton
+            icon={X}
+            label={t('clearSearch')}
+            color="muted"
+            onPress={() => inputProps.onChangeText('')}
+          />
+        </View>
+      )}
+    </View>
+  );
+}

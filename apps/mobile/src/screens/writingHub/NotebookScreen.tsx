@@ -1,0 +1,56 @@
+/** The notebook: the first clean writing of each character beside the best. */
+import BookOpenText from 'lucide-react-native/icons/book-open-text';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
+import { EmptyState } from '../../components/EmptyState';
+import { Screen } from '../../components/Screen';
+import { TopBar } from '../../components/TopBar';
+import { Typography } from '../../components/Typography';
+import { listGlyphCharacters } from '../../data/glyphs';
+import { useSave, useSaveSelector } from '../../hooks/useSave';
+import { ContinueButton } from './components/ContinueButton';
+import { NotebookRow } from './components/NotebookRow';
+
+/** In viewport heights. Each row decodes two samples of ink. */
+const RENDER_WINDOW_SIZE = 5;
+const INITIAL_ROW_COUNT = 6;
+
+export function NotebookScreen(): ReactElement {
+  const { t } = useTranslation('writingHub');
+  // Keys only: the ink itself is read by the rows that are on screen.
+  const writtenGlyphs = useSave().getKeys('glyphInk');
+  const writtenCount = useSaveSelector(save => save.getKeys('glyphInk').size);
+  const header = (
+    <TopBar leading="back" title={t('notebook.title')}>
+      {writtenCount > 0 && (
+        <Typography variant="note" color="muted">
+          {t('glyphCount', { count: writtenCount })}
+        </Typography>
+      )}
+    </TopBar>
+  );
+  if (writtenCount === 0) {
+    return (
+      <Screen header={header} footer={<ContinueButton />}>
+        <EmptyState
+          icon={BookOpenText}
+          title={t('notebook.emptyTitle')}
+          message={t('notebook.emptyMessage')}
+        />
+      </Screen>
+    );
+  }
+  return (
+    <Screen layout="fixed" header={header}>
+      <FlatList
+        data={listGlyphCharacters().filter(glyph => writtenGlyphs.has(glyph))}
+        keyExtractor={glyph => glyph}
+        renderItem={({ item }) => <NotebookRow glyph={item} />}
+        initialNumToRender={INITIAL_ROW_COUNT}
+        windowSize={RENDER_WINDOW_SIZE}
+        contentContainerClassName="px-5 pb-5"
+      />
+    </Screen>
+  );
+}

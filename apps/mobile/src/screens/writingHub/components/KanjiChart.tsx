@@ -1,0 +1,45 @@
+/** The jōyō kanji of one JLPT level or one school grade. */
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { Chip } from '../../../components/Chip';
+import { describeKanjiGroup } from '../../../components/glyph/describeKanjiGroup';
+import { GlyphGrid } from '../../../components/glyph/GlyphGrid';
+import { KANJI_GROUPS, listGroupKanji } from '../../../game/writing/charts';
+import { PracticeCell } from './PracticeCell';
+import { WrittenCount } from './WrittenCount';
+
+export function KanjiChart(): ReactElement {
+  const { t } = useTranslation('writingHub');
+  const [selectedGroup, setSelectedGroup] = useState(KANJI_GROUPS[0]);
+  const sections = useMemo(
+    () => [{ title: describeKanjiGroup(t, selectedGroup), cells: listGroupKanji(selectedGroup) }],
+    [selectedGroup, t],
+  );
+  return (
+    <>
+      <View role="radiogroup" aria-label={t('kanji.groups')}>
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          contentContainerClassName="gap-1 px-5 pb-1 pt-3"
+        >
+          {KANJI_GROUPS.map(group => (
+            <Chip
+              key={group}
+              label={typeof group === 'string' ? group : describeKanjiGroup(t, group)}
+              isSelected={group === selectedGroup}
+              onPress={() => setSelectedGroup(group)}
+            />
+          ))}
+        </ScrollView>
+      </View>
+      <GlyphGrid
+        key={selectedGroup}
+        sections={sections}
+        Cell={PracticeCell}
+        SectionDetail={WrittenCount}
+      />
+    </>
+  );
+}

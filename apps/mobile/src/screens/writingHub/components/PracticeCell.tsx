@@ -1,0 +1,44 @@
+/** A character of a chart, with its sound or meaning and the stars that it has earned. */
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import { GlyphCell } from '../../../components/glyph/GlyphCell';
+import { describeGlyph } from '../../../components/writing/describeGlyph';
+import { findGlyphCaption } from '../../../game/writing/charts';
+import { useRecord } from '../../../hooks/useSave';
+import { usePalette } from '../../../theme/usePalette';
+
+const STAR_SIZE = 12;
+/** One star in relative commands, from its top point. */
+const STAR_OUTLINE = 'l1.6 3.2 3.5.5-2.5 2.5.6 3.5-3.2-1.7-3.2 1.7.6-3.5-2.5-2.5 3.5-.5z';
+
+/** One path for all of a cell's stars. StarRating's three icons are too heavy for a long grid. */
+function EarnedStars({ count }: { count: number }): ReactElement {
+  const palette = usePalette();
+  const stars = Array.from(
+    { length: count },
+    (_, index) => `M${(index + 0.5) * STAR_SIZE} 1${STAR_OUTLINE}`,
+  );
+  return (
+    <Svg width={count * STAR_SIZE} height={STAR_SIZE}>
+      <Path
+        d={stars.join('')}
+        fill={palette.reward}
+        stroke={palette['reward-ink']}
+        strokeWidth={0.5}
+      />
+    </Svg>
+  );
+}
+
+export function PracticeCell({ glyph }: { glyph: string }): ReactElement {
+  const { t } = useTranslation('writing');
+  const starCount = useRecord('glyphProgress', glyph)?.stars ?? 0;
+  const description = `${describeGlyph(t, glyph).title}, ${t('stars', { count: starCount })}`;
+  return (
+    <GlyphCell glyph={glyph} description={description} caption={findGlyphCaption(glyph)}>
+      <View className="h-3">{starCount > 0 && <EarnedStars count={starCount} />}</View>
+    </GlyphCell>
+  );
+}
