@@ -1,7 +1,7 @@
 /** The preview's clock: real time plus an offset that survives a reload. */
 import type { Clock } from '../../src/services/clock';
 
-const OFFSET_KEY = 'dev.clockOffsetMs';
+export const OFFSET_KEY = 'dev.clockOffsetMs';
 
 function getOffsetMs(): number {
   return Number(localStorage.getItem(OFFSET_KEY));

@@ -84,6 +84,7 @@ export const FONTS = {
 export const MAX_FONT_SCALE = 1.6;
 
 export const TEXT_STYLES = {
+  score: { fontFamily: FONTS.bold, fontSize: 64, lineHeight: 72, letterSpacing: -1.5 },
   headline: { fontFamily: FONTS.bold, fontSize: 30, lineHeight: 36, letterSpacing: -0.6 },
   title: { fontFamily: FONTS.bold, fontSize: 22, lineHeight: 28, letterSpacing: -0.4 },
   subtitle: { fontFamily: FONTS.semibold, fontSize: 17, lineHeight: 23, letterSpacing: -0.2 },
@@ -102,6 +103,7 @@ export const JAPANESE_FONT_SIZES = {
   large: 36,
   huge: 56,
   giant: 88,
+  poster: 168,
 };
 
 export const JAPANESE_LINE_HEIGHT_RATIO = 1.35;

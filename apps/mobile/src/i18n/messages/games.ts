@@ -1,3 +1,141 @@
 import { defineMessages } from '../defineMessages';
 
-export const games = defineMessages({ en: {}, es: {}, fr: {} });
+export const games = defineMessages({
+  en: {
+    kana: {
+      summary: 'Quick-fire sounds against the clock.',
+      rule: 'Tap the sound of each kana. You have {{seconds}} seconds.',
+    },
+    kanji: {
+      summary: 'Pair the tiles and clear the board.',
+      rule: 'Tap a kanji and its meaning to pair them. You have {{seconds}} seconds.',
+    },
+    scoringRule:
+      'A right answer scores {{points}} points, and a streak adds up to {{maxBonus}} more. A miss ends the streak.',
+    newItems: 'New to you: take a look first',
+    poolNote: 'Characters join the game as you collect them. Playing never changes your reviews.',
+    play: 'Play',
+    playGame: 'Play {{name}}',
+    leaderboardOf: '{{name}} leaderboard',
+    best: 'Best: {{score}}',
+    notPlayed: 'No score yet',
+    start: 'Start',
+    timeLeft: 'Time left',
+    secondsLeft_one: '{{count}} second left',
+    secondsLeft_other: '{{count}} seconds left',
+    scoreLabel: 'Score: {{score}}',
+    streak: '{{streak}} in a row',
+    tile: {
+      selected: '{{label}}, selected',
+      matched: '{{label}}, paired',
+      mismatched: '{{label}}, wrong pair',
+    },
+    pause: {
+      title: 'Paused',
+      message: 'The clock has stopped. If you quit, this round won’t count.',
+      resume: 'Resume',
+      quit: 'Quit round',
+    },
+    results: {
+      timeUp: 'Time’s up!',
+      newBest: 'New personal best!',
+      personalBest: 'Personal best: {{score}}',
+      correct: 'Right',
+      wrong: 'Missed',
+      longestStreak: 'Best streak',
+      playAgain: 'Play again',
+    },
+  },
+  es: {
+    kana: {
+      summary: 'Sonidos a toda prisa, contra el reloj.',
+      rule: 'Toca el sonido de cada kana. Tienes {{seconds}} segundos.',
+    },
+    kanji: {
+      summary: 'Empareja las fichas y vacía el tablero.',
+      rule: 'Toca un kanji y su significado para emparejarlos. Tienes {{seconds}} segundos.',
+    },
+    scoringRule:
+      'Un acierto vale {{points}} puntos y una racha suma hasta {{maxBonus}} más. Un fallo corta la racha.',
+    newItems: 'Nuevos para ti: échales un vistazo',
+    poolNote:
+      'Los caracteres entran en el juego a medida que los coleccionas. Jugar no cambia tus repasos.',
+    play: 'Jugar',
+    playGame: 'Jugar a {{name}}',
+    leaderboardOf: 'Clasificación de {{name}}',
+    best: 'Récord: {{score}}',
+    notPlayed: 'Sin récord',
+    start: 'Empezar',
+    timeLeft: 'Tiempo restante',
+    secondsLeft_one: 'Queda {{count}} segundo',
+    secondsLeft_other: 'Quedan {{count}} segundos',
+    scoreLabel: 'Puntuación: {{score}}',
+    streak: '{{streak}} seguidos',
+    tile: {
+      selected: '{{label}}, ficha elegida',
+      matched: '{{label}}, ficha emparejada',
+      mismatched: '{{label}}, pareja incorrecta',
+    },
+    pause: {
+      title: 'En pausa',
+      message: 'El reloj está parado. Si sales, esta ronda no contará.',
+      resume: 'Reanudar',
+      quit: 'Salir de la ronda',
+    },
+    results: {
+      timeUp: '¡Se acabó el tiempo!',
+      newBest: '¡Nuevo récord personal!',
+      personalBest: 'Récord personal: {{score}}',
+      correct: 'Aciertos',
+      wrong: 'Fallos',
+      longestStreak: 'Mejor racha',
+      playAgain: 'Otra vez',
+    },
+  },
+  fr: {
+    kana: {
+      summary: 'Des sons en rafale, contre la montre.',
+      rule: 'Touchez le son de chaque kana. Vous avez {{seconds}} secondes.',
+    },
+    kanji: {
+      summary: 'Associez les tuiles et videz le plateau.',
+      rule: 'Touchez un kanji et son sens pour les associer. Vous avez {{seconds}} secondes.',
+    },
+    scoringRule:
+      'Une bonne réponse vaut {{points}} points, et une série en ajoute jusqu’à {{maxBonus}}. Une erreur met fin à la série.',
+    newItems: 'Nouveaux pour vous : regardez-les d’abord',
+    poolNote:
+      'Les caractères rejoignent le jeu à mesure que vous les collectez. Jouer ne change pas vos révisions.',
+    play: 'Jouer',
+    playGame: 'Jouer à {{name}}',
+    leaderboardOf: 'Classement de {{name}}',
+    best: 'Record : {{score}}',
+    notPlayed: 'Aucun score',
+    start: 'Commencer',
+    timeLeft: 'Temps restant',
+    secondsLeft_one: 'Il reste {{count}} seconde',
+    secondsLeft_other: 'Il reste {{count}} secondes',
+    scoreLabel: 'Score : {{score}}',
+    streak: '{{streak}} d’affilée',
+    tile: {
+      selected: '{{label}}, tuile choisie',
+      matched: '{{label}}, tuile associée',
+      mismatched: '{{label}}, mauvaise paire',
+    },
+    pause: {
+      title: 'En pause',
+      message: 'Le chrono est arrêté. Si vous quittez, cette manche ne comptera pas.',
+      resume: 'Reprendre',
+      quit: 'Quitter la manche',
+    },
+    results: {
+      timeUp: 'Temps écoulé !',
+      newBest: 'Nouveau record !',
+      personalBest: 'Record personnel : {{score}}',
+      correct: 'Réussites',
+      wrong: 'Erreurs',
+      longestStreak: 'Meilleure série',
+      playAgain: 'Rejouer',
+    },
+  },
+});

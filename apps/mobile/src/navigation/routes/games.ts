@@ -1,4 +1,11 @@
-/** Routes of the games screens. */
-export const GAMES_SCREENS = {};
+/** The Minigames tab, and the route of a game. */
+import Gamepad2 from 'lucide-react-native/icons/gamepad-2';
+import { GamesScreen } from '../../screens/games/GamesScreen';
+import { MinigameScreen } from '../../screens/games/MinigameScreen';
+import { createTabOptions } from '../tabOptions';
 
-export const GAMES_TABS = {};
+export const GAMES_SCREENS = { Minigame: MinigameScreen };
+
+export const GAMES_TABS = {
+  Games: { screen: GamesScreen, options: createTabOptions('games', Gamepad2) },
+};

@@ -1,0 +1,53 @@
+/** Kanji Match: two columns of tiles. A cleared board is replaced by a new one. */
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import {
+  dealBoard,
+  getTileState,
+  isBoardCleared,
+  tapTile,
+  TILE_SIDES,
+  type Tile,
+} from '../../../game/minigames/kanjiMatch';
+import { useTimeout } from '../../../hooks/useTimeout';
+import type { BoardProps } from './boardProps';
+import { MatchTile } from './MatchTile';
+
+const DEAL_DELAY_MS = 200;
+
+export function KanjiMatchBoard({ pool, context: { random }, onAnswer }: BoardProps): ReactElement {
+  const [board, setBoard] = useState(() => dealBoard(pool, random));
+
+  useTimeout(
+    () => setBoard(dealBoard(pool, random, board)),
+    isBoardCleared(board) ? DEAL_DELAY_MS : null,
+  );
+
+  function handlePress(tile: Tile): void {
+    const result = tapTile(board, tile);
+    setBoard(result.board);
+    if (result.isCorrect !== null) {
+      onAnswer(result.isCorrect);
+    }
+  }
+
+  return (
+    <View className="flex-1 flex-row gap-4">
+      {TILE_SIDES.map(side => (
+        <View key={side} className={`gap-2.5 ${side === 'kanji' ? 'w-1/3' : 'flex-1'}`}>
+          {board.columns[side].map(item => {
+            const tile = { side, item };
+            return (
+              <MatchTile
+                key={item.id}
+                tile={tile}
+                state={getTileState(board, tile)}
+                onPress={() => handlePress(tile)}
+              />
+            );
+          })}
+        </View>
+      ))}
+    </View>
+  );
+}
