@@ -28,9 +28,11 @@ import {
   finishLesson,
   getCityFacts,
   readCityProgress,
-  recordBossResult,
+  recordBossAttempt,
+  recordBossWin,
   repaintSign,
 } from '../src/store/story';
+import type { WrittenGlyphs } from '../src/store/tables/story';
 
 const getCityBosses = createCityTable('bosses');
 
@@ -44,11 +46,19 @@ export type StopPoint =
   /** The conversation is the pending arrival, or is what a tap on its host starts. */
   | { conversationId: string };
 
+/** How conversations and duels are got through. */
+export interface StoryPlayer {
+  playConversation(save: SaveStore, conversationId: string): void;
+  winFight(save: SaveStore, city: City): void;
+}
+
 export interface PlayOptions {
   /** By default, every city is cleared. */
   until?: StopPoint;
   /** Also plays small talk, objects and hidden quests, in an order drawn from this seed. */
   seed?: number;
+  /** By default, only the result of each conversation and duel is stored. */
+  player?: StoryPlayer;
 }
 
 interface StoryAction {
@@ -68,15 +78,23 @@ export function completeConversation(save: SaveStore, conversationId: string): v
   finishConversation(save, conversationId);
 }
 
-function paintSignFromModel(save: SaveStore, signId: string): void {
-  const inks = getSign(signId).glyphs.map(glyph => ({
-    glyph,
-    ink: encodeHandwriting(getModelInk(glyph)),
-  }));
-  repaintSign(save, signId, inks);
+const RESULT_ONLY_PLAYER: StoryPlayer = {
+  playConversation: completeConversation,
+  winFight: (save, city) => {
+    recordBossAttempt(save, city.id);
+    recordBossWin(save, city.id);
+  },
+};
+
+export function createModelInks(glyphs: readonly string[]): WrittenGlyphs {
+  return glyphs.map(glyph => ({ glyph, ink: encodeHandwriting(getModelInk(glyph)) }));
 }
 
-function listDistrictActions(save: SaveStore, district: District): StoryAction[] {
+function listDistrictActions(
+  save: SaveStore,
+  district: District,
+  player: StoryPlayer,
+): StoryAction[] {
   const { cityId, characterIds, signId } = district;
   const facts = getCityFacts(save, cityId);
   const actions: StoryAction[] = [];
@@ -84,7 +102,7 @@ function listDistrictActions(save: SaveStore, district: District): StoryAction[]
     const offer = findConversationOffer(character, facts);
     if (offer?.marker) {
       const id = offer.conversationId;
-      actions.push({ id, run: () => completeConversation(save, id) });
+      actions.push({ id, run: () => player.playConversation(save, id) });
     }
   }
   for (const object of listVisibleObjects(district, facts)) {
@@ -93,7 +111,10 @@ function listDistrictActions(save: SaveStore, district: District): StoryAction[]
     }
   }
   if (signId !== null && getSignState(getSign(signId), facts) === 'paintable') {
-    actions.push({ id: signId, run: () => paintSignFromModel(save, signId) });
+    actions.push({
+      id: signId,
+      run: () => repaintSign(save, signId, createModelInks(getSign(signId).glyphs)),
+    });
   }
   return actions;
 }
@@ -109,7 +130,13 @@ function getStopCityId(until: StopPoint): string {
 }
 
 /** Plays up to the castle gate, or to `until`, which is in `city`. Throws if it cannot get there. */
-function exploreCity(save: SaveStore, city: City, until?: StopPoint, random?: RandomSource): void {
+function exploreCity(
+  save: SaveStore,
+  city: City,
+  player: StoryPlayer,
+  until?: StopPoint,
+  random?: RandomSource,
+): void {
   const stopConversationId = until && 'conversationId' in until ? until.conversationId : null;
   const stopCondition =
     until && 'questId' in until ? { questId: until.questId, stepCount: until.stepIndex } : null;
@@ -119,12 +146,12 @@ function exploreCity(save: SaveStore, city: City, until?: StopPoint, random?: Ra
     if (city.arrivalConversationId === stopConversationId) {
       return;
     }
-    completeConversation(save, city.arrivalConversationId);
+    player.playConversation(save, city.arrivalConversationId);
   }
   for (;;) {
     const facts = getCityFacts(save, city.id);
     const actions = listOpenDistricts(city, facts).flatMap(district =>
-      listDistrictActions(save, district),
+      listDistrictActions(save, district, player),
     );
     const next = getNextStep(city, facts, false);
     const isAtGate = next.kind === 'boss' && (!random || actions.length === 0);
@@ -146,28 +173,30 @@ function exploreCity(save: SaveStore, city: City, until?: StopPoint, random?: Ra
   }
 }
 
-function defeatBoss(save: SaveStore, city: City): void {
-  for (const boss of getCityBosses(city.id).values()) {
-    completeConversation(save, boss.challengeConversationId);
-    completeConversation(save, boss.victoryConversationId);
-  }
-  recordBossResult(save, city.id, true);
+function defeatBoss(save: SaveStore, city: City, player: StoryPlayer): void {
+  const bosses = [...getCityBosses(city.id).values()];
+  bosses.forEach(boss => player.playConversation(save, boss.challengeConversationId));
+  player.winFight(save, city);
+  bosses.forEach(boss => player.playConversation(save, boss.victoryConversationId));
 }
 
 /** Continues from wherever `save` is. Without a seed it does only what the quest panel asks for. */
-export function playStory(save: SaveStore, { until, seed }: PlayOptions = {}): void {
+export function playStory(
+  save: SaveStore,
+  { until, seed, player = RESULT_ONLY_PLAYER }: PlayOptions = {},
+): void {
   const random = seed === undefined ? undefined : createSeededRandom(seed);
   save.runTransaction(() => {
     for (const city of listCities()) {
       if (until && getStopCityId(until) === city.id) {
         if (!('cityId' in until)) {
-          exploreCity(save, city, until, random);
+          exploreCity(save, city, player, until, random);
         }
         return;
       }
       if (readCityProgress(save, city.id).state !== 'cleared') {
-        exploreCity(save, city, undefined, random);
-        defeatBoss(save, city);
+        exploreCity(save, city, player, undefined, random);
+        defeatBoss(save, city, player);
       }
     }
   });

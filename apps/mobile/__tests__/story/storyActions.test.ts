@@ -10,7 +10,8 @@ import {
   finishLesson,
   getConversationPosition,
   readCityProgress,
-  recordBossResult,
+  recordBossAttempt,
+  recordBossWin,
   recordEnding,
   repaintSign,
   saveConversationPosition,
@@ -72,7 +73,12 @@ test('painting a sign again replaces its ink', () => {
 describe('a boss result', () => {
   function playFights(...results: boolean[]) {
     const { save } = playUntil({ gateCityId: FIRST_CITY.id });
-    results.forEach(isWon => recordBossResult(save, FIRST_CITY.id, isWon));
+    for (const isWon of results) {
+      recordBossAttempt(save, FIRST_CITY.id);
+      if (isWon) {
+        recordBossWin(save, FIRST_CITY.id);
+      }
+    }
     return [FIRST_CITY, SECOND_CITY].map(city => readCityProgress(save, city.id));
   }
 

@@ -113,16 +113,16 @@ export function enterDistrict(save: SaveStore, district: District): void {
   updateCityProgress(save, district.cityId, { districtId: district.id });
 }
 
-/** Call once for each fight that ends or is left. A lost rematch keeps the seal. */
-export function recordBossResult(save: SaveStore, cityId: string, isWon: boolean): void {
+/** Call once for each fight. A lost rematch keeps the seal. */
+export function recordBossAttempt(save: SaveStore, cityId: string): void {
   const bossAttempts = readCityProgress(save, cityId).bossAttempts + 1;
-  if (!isWon) {
-    updateCityProgress(save, cityId, { bossAttempts });
-    return;
-  }
+  updateCityProgress(save, cityId, { bossAttempts });
+}
+
+export function recordBossWin(save: SaveStore, cityId: string): void {
   const nextCity = findNextCity(cityId);
   save.runTransaction(() => {
-    updateCityProgress(save, cityId, { bossAttempts, state: 'cleared', sealEarned: true });
+    updateCityProgress(save, cityId, { state: 'cleared', sealEarned: true });
     if (nextCity && readCityProgress(save, nextCity.id).state !== 'cleared') {
       updateCityProgress(save, nextCity.id, { state: 'open' });
     }

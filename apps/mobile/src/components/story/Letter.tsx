@@ -2,17 +2,25 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { getLetter } from '../../data/story';
+import { JapaneseSentence } from '../japanese/JapaneseSentence';
 import { LetterSentence } from './LetterSentence';
 
-export function Letter(): ReactElement {
+/** `isUnaided` shows the bare Japanese: no readings, English, clips or tooltips. */
+export function Letter({ isUnaided = false }: { isUnaided?: boolean }): ReactElement {
   return (
     <View
       testID="letter"
       className="rounded-input border border-paper-line bg-paper px-4 pb-6 pt-2"
     >
-      {getLetter().sentences.map((sentence, index) => (
-        <LetterSentence key={index} sentence={sentence} />
-      ))}
+      {getLetter().sentences.map((sentence, index) =>
+        isUnaided ? (
+          <View key={index} className="border-b border-paper-line py-3">
+            <JapaneseSentence sentence={sentence} size="small" aids="none" />
+          </View>
+        ) : (
+          <LetterSentence key={index} sentence={sentence} />
+        ),
+      )}
     </View>
   );
 }

@@ -1,2 +1,4 @@
-/** Routes of the boss screens. */
-export const BOSS_SCREENS = {};
+/** The route of the Boss Fight. */
+import { BossFightScreen } from '../../screens/boss/BossFightScreen';
+
+export const BOSS_SCREENS = { BossFight: BossFightScreen };

@@ -1,2 +1,4 @@
-/** Routes of the ending screens. */
-export const ENDING_SCREENS = {};
+/** The route of the ending. */
+import { EndingScreen } from '../../screens/ending/EndingScreen';
+
+export const ENDING_SCREENS = { Ending: EndingScreen };

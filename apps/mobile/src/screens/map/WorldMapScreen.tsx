@@ -9,9 +9,11 @@ import { OverlayBar } from '../../components/story/OverlayBar';
 import type { City } from '../../data/types';
 import { getCurrentCity } from '../../game/story/cities';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
-import { useTable } from '../../hooks/useSave';
+import { useSaveSelector, useTable } from '../../hooks/useSave';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
+import { findUnheardStoryCity } from '../../store/boss';
 import { CityCard } from './components/CityCard';
+import { FinaleBanner } from './components/FinaleBanner';
 import { JapanMap } from './components/JapanMap';
 import { MapShortcut } from './components/MapShortcut';
 
@@ -21,13 +23,19 @@ export function WorldMapScreen(): ReactElement {
   const insets = useSafeAreaInsets();
   const [size, handleLayout] = useLayoutSize();
   const currentCity = getCurrentCity(useTable('cities'));
+  const unheardStoryCity = useSaveSelector(findUnheardStoryCity);
   const [browsedCity, setBrowsedCity] = useState<City | null>(null);
   const selectedCity = browsedCity ?? currentCity;
 
   function enterCity(city: City): void {
     // With no city browsed, the map follows the journey if this visit opens the next one.
     setBrowsedCity(city === currentCity ? null : city);
-    navigation.navigate('City', { cityId: city.id });
+    if (unheardStoryCity?.id === city.unlockAfterCityId) {
+      // The arrival follows on from the previous Master's story.
+      navigation.navigate('BossFight', { cityId: unheardStoryCity.id });
+    } else {
+      navigation.navigate('City', { cityId: city.id });
+    }
   }
 
   return (
@@ -54,7 +62,10 @@ export function WorldMapScreen(): ReactElement {
         />
       </OverlayBar>
       <OverlayBar edge="bottom">
-        <CityCard city={selectedCity} onSelect={setBrowsedCity} onEnter={enterCity} />
+        <View className="flex-1 gap-2">
+          <FinaleBanner />
+          <CityCard city={selectedCity} onSelect={setBrowsedCity} onEnter={enterCity} />
+        </View>
       </OverlayBar>
     </View>
   );

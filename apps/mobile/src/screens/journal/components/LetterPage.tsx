@@ -8,6 +8,7 @@ import { Typography } from '../../../components/Typography';
 import { getLetter } from '../../../data/story';
 import { countLetterWords } from '../../../game/story/letter';
 import { useTable } from '../../../hooks/useSave';
+import { EndingButton } from './EndingButton';
 
 export function LetterPage(): ReactElement {
   const { t } = useTranslation('journal');
@@ -22,6 +23,7 @@ export function LetterPage(): ReactElement {
           {t(readableCount === totalCount ? 'letter.complete' : 'letter.help')}
         </Typography>
       </View>
+      <EndingButton />
       <Letter />
     </>
   );

@@ -48,7 +48,7 @@ export function CityCard({ city, onSelect, onEnter }: CityCardProps): ReactEleme
 
   return (
     <View
-      className={`flex-1 rounded-card bg-raised ${isCompact ? 'gap-1.5 p-3' : 'gap-3 p-4'}`}
+      className={`rounded-card bg-raised ${isCompact ? 'gap-1.5 p-3' : 'gap-3 p-4'}`}
       style={{ boxShadow: SHADOWS.floating }}
     >
       <View className="flex-row items-center gap-1.5">

@@ -1,0 +1,26 @@
+/** How far the player is in the ending. */
+import { getLetter, listCities } from '../data/story';
+import { listMissingItemIds } from '../game/story/letter';
+import { findUnheardStoryCity } from './boss';
+import { collectItems } from './collection';
+import type { SaveStore } from './save/SaveStore';
+import { findEndingRecord, readCityProgress } from './story';
+
+/** `pending` lasts from the last Master's story until the reply is written. */
+export function getEndingStatus(save: SaveStore): 'locked' | 'pending' | 'finished' {
+  const hasAllSeals = listCities().every(city => readCityProgress(save, city.id).sealEarned);
+  if (!hasAllSeals || findUnheardStoryCity(save)) {
+    return 'locked';
+  }
+  return findEndingRecord(save) ? 'finished' : 'pending';
+}
+
+/** Collects the letter's words that the player met and skipped, so that none of it is faint. */
+export function collectLetterItems(save: SaveStore): void {
+  const items = save.getTable('items');
+  const tokens = getLetter().sentences.flatMap(sentence => sentence.tokens);
+  collectItems(
+    save,
+    tokens.flatMap(token => listMissingItemIds(token, items)),
+  );
+}
