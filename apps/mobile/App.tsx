@@ -1,7 +1,6 @@
 /** The providers and the root navigator. Each entry point hands in its own services. */
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState, type ReactElement } from 'react';
-import { ErrorBoundary } from 'react-error-boundary';
 import { I18nextProvider } from 'react-i18next';
 import { StatusBar, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -16,7 +15,7 @@ import { BackgroundTasks } from './src/navigation/BackgroundTasks';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { SaveGate } from './src/navigation/SaveGate';
 import { SyncQuestionHost } from './src/screens/account/SyncQuestionHost';
-import { CrashScreen } from './src/screens/recovery/CrashScreen';
+import { CrashBoundary } from './src/screens/recovery/CrashBoundary';
 import type { Services } from './src/services';
 import { ThemeScope } from './src/theme/ThemeScope';
 
@@ -36,20 +35,20 @@ export function App({ services }: { services: Services }): ReactElement {
           <I18nextProvider i18n={i18n}>
             <ThemeScope>
               <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
-              <ErrorBoundary
-                FallbackComponent={CrashScreen}
-                onError={error => services.crashReporter.reportError(error, 'render')}
-              >
+              <CrashBoundary>
                 <QueryClientProvider client={queryClient}>
                   <SaveGate>
-                    <AudioProvider>
-                      <BackgroundTasks />
-                      <RootNavigator />
-                      <SyncQuestionHost />
-                    </AudioProvider>
+                    {/* A screen's crash must not reopen the save while a sync is writing to it. */}
+                    <CrashBoundary>
+                      <AudioProvider>
+                        <BackgroundTasks />
+                        <RootNavigator />
+                        <SyncQuestionHost />
+                      </AudioProvider>
+                    </CrashBoundary>
                   </SaveGate>
                 </QueryClientProvider>
-              </ErrorBoundary>
+              </CrashBoundary>
               <ToastHost />
             </ThemeScope>
           </I18nextProvider>

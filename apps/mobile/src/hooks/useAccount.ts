@@ -1,6 +1,7 @@
 /** Reads the session and the state of sync from a component. */
 import { createContext } from 'react';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import type { AccountStores } from '../store/account/actions';
 import type { StoredSession } from '../store/account/SessionStore';
 import type { SyncState } from '../store/sync/SyncController';
@@ -18,5 +19,8 @@ export function useSession(): StoredSession | null {
 }
 
 export function useSyncState(): SyncState {
-  return useStore(useAccount().sync.state);
+  return useStore(
+    useAccount().sync.state,
+    useShallow(state => state),
+  );
 }

@@ -7,7 +7,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { useAccount } from '../../hooks/useAccount';
+import { useAccount, useSession } from '../../hooks/useAccount';
 import { useServices } from '../../hooks/useServices';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { signOut } from '../../store/account/actions';
@@ -21,7 +21,8 @@ export function AccountRows(): ReactElement {
   const navigation = useStackNavigation();
   const { backend } = useServices();
   const account = useAccount();
-  const { session, hasExpired } = useStore(account.sessions.state);
+  const session = useSession();
+  const hasExpired = useStore(account.sessions.state, state => state.hasExpired);
 
   if (!backend) {
     return (

@@ -1,7 +1,7 @@
 /** Leaves the sign-in forms once a session has started. */
 import { useAccount } from '../../hooks/useAccount';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
-import { findProfile } from '../../store/profile';
+import { hasProfile } from '../../store/profile';
 
 const FORM_ROUTE_NAMES = ['SignIn', 'Register', 'ForgotPassword', 'ResetPassword'];
 
@@ -17,7 +17,7 @@ export function useFinishSignIn(): () => void {
     const keptRoutes = routes.filter(route => !FORM_ROUTE_NAMES.includes(route.name));
     navigation.pop(routes.length - keptRoutes.length);
     // Account shows the restore, which ends by switching the navigator to the game.
-    if (!findProfile(save)) {
+    if (!hasProfile(save)) {
       navigation.navigate('Account');
     }
   };

@@ -2,16 +2,15 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { Game, Leaderboard } from '../../../../server/src/contract/leaderboard';
 import { useAccount, useSession } from '../../hooks/useAccount';
-import { useSaveSelector } from '../../hooks/useSave';
-import { findQueuedScore } from '../../store/scores';
+import { useRecord } from '../../hooks/useSave';
 
 export function useLeaderboard(game: Game): UseQueryResult<Leaderboard> {
   const { sessions } = useAccount();
   const userId = useSession()?.userId;
-  // Part of the key, so that the board is fetched again once a queued score is posted.
-  const queuedScoreId = useSaveSelector(save => findQueuedScore(save, game)?.id);
+  // Part of the key, so that the board is fetched again once the best score is posted.
+  const isBestPosted = useRecord('scores', game)?.posted;
   return useQuery({
-    queryKey: ['leaderboard', game, userId, queuedScoreId],
+    queryKey: ['leaderboard', game, userId, isBestPosted],
     queryFn: () =>
       userId === undefined
         ? sessions.getBackend().getLeaderboard(game)

@@ -81,8 +81,8 @@ export const CREDITS: readonly Credit[] = [
   {
     usage: 'icons',
     name: 'Lucide',
-    owner: '© Lucide Icons and Contributors',
-    license: 'ISC',
+    owner: '© Lucide Icons and Contributors, © Cole Bemis (Feather)',
+    license: 'ISC, MIT',
     url: 'https://lucide.dev',
   },
   {

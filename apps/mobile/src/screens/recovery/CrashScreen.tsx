@@ -1,4 +1,4 @@
-/** The error boundary's fallback. Its button opens the save again and returns to the map. */
+/** The error boundary's fallback. Its button returns to the map. */
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import type { FallbackProps } from 'react-error-boundary';

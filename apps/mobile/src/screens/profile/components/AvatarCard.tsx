@@ -27,7 +27,7 @@ export function AvatarCard(): ReactElement {
       <View className="flex-1">
         <Typography variant={isCompact ? 'subtitle' : 'title'}>{displayName}</Typography>
         <Typography variant="note" color="muted">
-          {t('travellingSince', { date: moment(createdAt).format('MMMM YYYY') })}
+          {t('travellingSince', { date: moment(createdAt).format('MMM YYYY') })}
         </Typography>
       </View>
       <IconButton

@@ -1,11 +1,8 @@
-/** A setting that is on or off. */
+/** A setting that is on or off. The whole row is the touch target. */
 import type { ReactElement } from 'react';
-import { Switch } from 'react-native';
+import { View } from 'react-native';
 import { Row } from '../../../components/Row';
-import { usePalette } from '../../../theme/usePalette';
-
-/** Extends the system's switch to a 44-point target. */
-const HIT_SLOP = 12;
+import { Touchable } from '../../../components/Touchable';
 
 interface SwitchRowProps {
   title: string;
@@ -15,21 +12,18 @@ interface SwitchRowProps {
 }
 
 export function SwitchRow({ title, detail, isOn, onChange }: SwitchRowProps): ReactElement {
-  const palette = usePalette();
+  const track = isOn ? 'items-end bg-accent' : 'items-start bg-outline';
   return (
-    <Row
-      title={title}
-      detail={detail}
-      trailing={
-        <Switch
-          aria-label={title}
-          hitSlop={HIT_SLOP}
-          trackColor={{ false: palette.outline, true: palette.accent }}
-          thumbColor={palette.page}
-          value={isOn}
-          onValueChange={onChange}
-        />
-      }
-    />
+    <Touchable role="switch" aria-checked={isOn} feedback="dim" onPress={() => onChange(!isOn)}>
+      <Row
+        title={title}
+        detail={detail}
+        trailing={
+          <View className={`w-12 rounded-full p-1 ${track}`}>
+            <View className="h-5 w-5 rounded-full bg-page" />
+          </View>
+        }
+      />
+    </Touchable>
   );
 }
