@@ -8,6 +8,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { useAudio } from '../../hooks/useAudio';
+import { useTimeout } from '../../hooks/useTimeout';
 import { MOTION } from '../../theme/tokens';
 import { Seal } from './Seal';
 
@@ -23,9 +24,8 @@ export function StampedSeal(props: ComponentProps<typeof Seal>): ReactElement {
 
   useEffect(() => {
     progress.set(withTiming(1, { duration: MOTION.mediumMs, easing: Easing.in(Easing.quad) }));
-    const timer = setTimeout(() => audio.playSound('seal'), MOTION.mediumMs);
-    return () => clearTimeout(timer);
-  }, [audio, progress]);
+  }, [progress]);
+  useTimeout(() => audio.playSound('seal'), MOTION.mediumMs);
 
   return (
     <Animated.View style={style}>

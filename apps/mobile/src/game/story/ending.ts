@@ -21,13 +21,16 @@ function getSpokenKana({ tokens }: DialogueLine): string {
   return tokens.map(token => (token.kind === 'punctuation' ? '' : token.reading)).join('');
 }
 
-/** The line of the ceremony that consists of the seals' readings. */
+/** The ceremony's last line that consists of the seals' readings. An earlier one spells them out. */
 export function getSealMessage(): DialogueLine {
   const reading = listBosses()
     .map(boss => boss.seal.reading)
     .join('');
   const { id, lineIds } = getConversation(getEnding().ceremonyConversationId);
-  const message = lineIds.map(getLine).find(line => getSpokenKana(line) === reading);
+  const message = lineIds
+    .map(getLine)
+    .filter(line => getSpokenKana(line) === reading)
+    .at(-1);
   if (!message) {
     throw new RangeError(`Conversation "${id}" has no line with the reading "${reading}"`);
   }

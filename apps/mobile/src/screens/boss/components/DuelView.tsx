@@ -20,9 +20,9 @@ import type { Question, QuestionResponse } from '../../../game/questions/types';
 import { useIsForeground } from '../../../hooks/useIsForeground';
 import { useProfile } from '../../../hooks/useSave';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
+import { useStopwatch } from '../../../hooks/useStopwatch';
 import type { ClipOutcome } from '../../../store/audio';
 import type { FightActions } from '../useFight';
-import { useStopwatch } from '../useStopwatch';
 import { LeaveSheet } from './LeaveSheet';
 import { MasterLayout } from './MasterLayout';
 import { QuestionTimer } from './QuestionTimer';
@@ -56,7 +56,7 @@ export function DuelView({ boss, fight, actions, onFinish }: DuelViewProps): Rea
   const score = getScore(fight);
   const isAwaitingClip = question.prompt.clip !== undefined && heardQuestion !== question;
   const isPaused = isAwaitingClip || !isForeground || leaveAction !== null;
-  const getElapsedMs = useStopwatch(question, !isPaused);
+  const getElapsedMs = useStopwatch(!isPaused, question);
 
   usePreventRemove(score.outcome === null, ({ data }) => setLeaveAction(data.action));
 
