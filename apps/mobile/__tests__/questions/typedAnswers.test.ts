@@ -6,6 +6,7 @@ import type { QuestionType } from '../../src/game/questions/questionTypes';
 import {
   compareTexts,
   convertTypedText,
+  findClosestReading,
   findTypedReading,
 } from '../../src/game/questions/typedAnswers';
 import { createContext, KANA_IDS } from './fixtures';
@@ -103,6 +104,10 @@ test.each([
     parts.filter(part => part.isDifferent).map(part => part.text),
   );
   expect(marks).toEqual([actualMarks, expectedMarks]);
+});
+
+test('a miss is compared with the accepted reading that it came closest to', () => {
+  expect(findClosestReading('うも', ['かい', 'うみ'])).toBe('うみ');
 });
 
 test('the compared parts of any typed text spell that text', () => {

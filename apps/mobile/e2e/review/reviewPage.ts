@@ -8,7 +8,7 @@ import { DAY_MS, formatTimestamp } from '../../src/lib/time';
 import type { SaveStore } from '../../src/store/save/SaveStore';
 import { openAppWithSave, readSave } from '../support/save';
 
-export const ONLY_VERB_ID = 'word:食べる';
+const ONLY_VERB_ID = 'word:食べる';
 
 export interface DueCard {
   type: QuestionType;

@@ -10,7 +10,7 @@ const MIN_BAR_HEIGHT = 3;
 const MAX_WIDE_BAR_COUNT = 12;
 
 export interface Bar {
-  /** Null when there is no data. */
+  /** Null when there is no data, which leaves a gap. */
   value: number | null;
   /** Above the bar. */
   valueLabel?: string;
@@ -29,7 +29,7 @@ interface BarChartProps {
 }
 
 function getBarColor({ value, isHighlighted }: Bar): string {
-  if (!value) {
+  if (value === 0) {
     return 'bg-line';
   }
   return isHighlighted ? 'bg-accent' : 'bg-outline';
@@ -50,10 +50,13 @@ export function BarChart({
             {bar.valueLabel !== undefined && (
               <Typography variant="badge">{bar.valueLabel}</Typography>
             )}
-            <View
-              className={`w-full max-w-7 rounded-t ${getBarColor(bar)}`}
-              style={{ height: Math.max(MIN_BAR_HEIGHT, ((bar.value ?? 0) / maxValue) * height) }}
-            />
+            {bar.value !== null && (
+              <View
+                testID="chart-bar"
+                className={`w-full max-w-7 rounded-t ${getBarColor(bar)}`}
+                style={{ height: Math.max(MIN_BAR_HEIGHT, (bar.value / maxValue) * height) }}
+              />
+            )}
           </View>
         ))}
       </View>

@@ -14,7 +14,11 @@ import { WordPicture } from '../WordPicture';
 import { QuestionText } from './QuestionText';
 
 const HORIZONTAL_PADDING = 48;
-const PICTURE_SIZES = { dense: 96, regular: 152 };
+const PICTURE_SIZES = { compact: 96, regular: 152 };
+const MAX_TEXT_SIZES = {
+  regular: { open: 'giant', crowded: 'huge' },
+  compact: { open: 'huge', crowded: 'large' },
+} as const;
 const TEXT_SIZES: JapaneseSize[] = ['giant', 'huge', 'large', 'medium'];
 
 /** The largest size, up to `maxSize`, at which the text fits in one row. */
@@ -45,7 +49,7 @@ interface QuestionPromptProps {
 }
 
 export function QuestionPrompt({ question, isAnswered }: QuestionPromptProps): ReactElement {
-  const { japanese, gap, sound, picture, clip } = question.prompt;
+  const { japanese, gap, sound, readings, picture, clip } = question.prompt;
   const instruction = useInstruction(question);
   const english = useEnglishText({ en: question.prompt.english ?? '' });
   const { width, fontScale } = useWindowDimensions();
@@ -53,7 +57,8 @@ export function QuestionPrompt({ question, isAnswered }: QuestionPromptProps): R
   const textWidth = (Math.min(width, SIZES.content) - HORIZONTAL_PADDING) / fontScale;
   // The keyboard or the paper takes about half of the screen.
   const isCrowded = question.format === 'typing' || question.format === 'writing';
-  const maxTextSize = TEXT_SIZES[Number(isCompact) + Number(isCrowded)];
+  const maxTextSize =
+    MAX_TEXT_SIZES[isCompact ? 'compact' : 'regular'][isCrowded ? 'crowded' : 'open'];
   const isEnglishMain = !japanese && !gap && !sound;
   const gapText =
     isAnswered && question.format === 'choice'
@@ -76,7 +81,10 @@ export function QuestionPrompt({ question, isAnswered }: QuestionPromptProps): R
       )}
       {picture && (
         <View accessible role="img" aria-label={picture.description} className="py-1">
-          <WordPicture name={picture.name} size={PICTURE_SIZES[isCompact ? 'dense' : 'regular']} />
+          <WordPicture
+            name={picture.name}
+            size={PICTURE_SIZES[isCompact ? 'compact' : 'regular']}
+          />
         </View>
       )}
       {japanese && (
@@ -98,6 +106,7 @@ export function QuestionPrompt({ question, isAnswered }: QuestionPromptProps): R
           {english}
         </Typography>
       )}
+      {readings !== undefined && <Typography color="muted">{readings}</Typography>}
     </View>
   );
 }

@@ -1,21 +1,25 @@
 /** The right answer with all of its reading aids, its English and its sound. */
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { getTokenText } from '../../game/dialogue/spelling';
 import type { Solution } from '../../game/questions/solution';
 import { JapaneseSentence } from '../japanese/JapaneseSentence';
 import { useEnglishText } from '../japanese/useEnglishText';
 import { SpeakerButton } from '../SpeakerButton';
 import { Typography } from '../Typography';
 
+const MAX_MEDIUM_TEXT_LENGTH = 6;
+
 export function SolutionRow({ solution }: { solution: Solution }): ReactElement {
   const english = useEnglishText(solution);
   const isSentence = solution.tokens.length > 1;
+  const textLength = solution.tokens.map(getTokenText).join('').length;
   return (
     <View testID="solution" className="flex-row items-center gap-2">
       <View className="flex-1 flex-row flex-wrap items-center gap-x-3">
         <JapaneseSentence
           sentence={solution}
-          size={isSentence ? 'small' : 'medium'}
+          size={isSentence || textLength > MAX_MEDIUM_TEXT_LENGTH ? 'small' : 'medium'}
           aids={isSentence ? 'profile' : 'all'}
         />
         {/* The prompt of a sentence already shows its English. */}

@@ -23,6 +23,13 @@ export function listKanjiReadings(kanji: Pick<KanjiItem, 'onReadings' | 'kunRead
     .flatMap(reading => [reading.replace('.', ''), reading.split('.')[0]]);
 }
 
+/** The first on and kun readings in romaji: "kai · umi". */
+export function getReadingsLabel({ onReadings, kunReadings }: KanjiItem): string {
+  return [...onReadings.slice(0, 1), ...kunReadings.slice(0, 1)]
+    .map(reading => toRomaji(reading.replace(/[.-]/g, '')))
+    .join(' · ');
+}
+
 /** Empty unless `text` is one jōyō kanji. */
 export function listDictionaryReadings(text: string): string[] {
   const reference = findKanjiReference(text);

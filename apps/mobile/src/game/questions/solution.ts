@@ -8,6 +8,7 @@ import { toRomaji } from '../language';
 import type { ItemProgress } from '../review/schedule';
 import { createPlainText } from './knowledge';
 import { getMeaningLabel } from './meanings';
+import { getReadingsLabel } from './readingQuestions';
 import type { Question, QuestionChoice } from './types';
 
 type ProgressTable = ReadonlyMap<string, ItemProgress>;
@@ -29,8 +30,9 @@ export function describeItem(item: Item, progress: ProgressTable): Solution {
     item.kind === 'word' ? getDisplayedSegments(item, progress) : createPlainText(item.jp).segments;
   // A kanji's clip is of a whole word, whose sound may not be the reading shown here.
   const audio = item.kind === 'kanji' ? null : item.audio;
+  const romaji = item.kind === 'kanji' ? getReadingsLabel(item) : item.romaji;
   const en = item.kind === 'kana' ? '' : item.meanings.join('; ');
-  return { ...createPhrase(segments, item.romaji), en, audio };
+  return { ...createPhrase(segments, romaji), en, audio };
 }
 
 export function getSolution(question: Question, progress: ProgressTable): Solution {
@@ -56,7 +58,8 @@ export function getSolution(question: Question, progress: ProgressTable): Soluti
   }
   if (item.kind === 'kanji' && item.wordIds.length > 0) {
     const word = getItem(item.wordIds[0]);
-    return { ...solution, en: `${solution.en} · ${word.jp} (${word.romaji})`, audio: item.audio };
+    const en = word.jp === item.jp ? solution.en : `${solution.en} · ${word.jp} (${word.romaji})`;
+    return { ...solution, en, audio: item.audio };
   }
   return solution;
 }

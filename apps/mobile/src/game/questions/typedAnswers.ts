@@ -116,6 +116,16 @@ export function findTypedReading(
   );
 }
 
+/** The reading that takes the fewest edits to reach from `kana`; the earliest among equals. */
+export function findClosestReading(kana: string, readings: readonly string[]): string {
+  const countEdits = (reading: string): number =>
+    diffText(kana, reading).reduce(
+      (sum, [operation, text]) => sum + (operation === diffText.EQUAL ? 0 : text.length),
+      0,
+    );
+  return [...readings].sort((first, second) => countEdits(first) - countEdits(second))[0];
+}
+
 export interface TextPart {
   text: string;
   isDifferent: boolean;

@@ -38,6 +38,8 @@ export interface Prompt {
   /** A sound in romaji, to be spelled or written. */
   sound?: string;
   english?: string;
+  /** A kanji's readings in romaji, which tell it from others with the same `english`. */
+  readings?: string;
   picture?: { name: string; description: string };
   /** Set only on listening questions. */
   clip?: string;

@@ -2,6 +2,7 @@
 import { getGlyph } from '../../data/glyphs';
 import type { KanaItem, KanjiItem } from '../../data/types';
 import { getMeaningLabel } from './meanings';
+import { getReadingsLabel } from './readingQuestions';
 import type { Prompt, QuestionContext, WritingBody } from './types';
 
 /** These share their romaji with じ and ず, so the prompt adds the row that they belong to. */
@@ -15,7 +16,7 @@ const SOUND_LABELS: Record<string, string> = {
 function createWritingPrompt(item: KanaItem | KanjiItem): Prompt {
   return item.kind === 'kana'
     ? { sound: SOUND_LABELS[item.jp] ?? item.romaji }
-    : { sound: item.romaji, english: getMeaningLabel(item) };
+    : { english: getMeaningLabel(item), readings: getReadingsLabel(item) };
 }
 
 export function buildWriting(item: KanaItem | KanjiItem): WritingBody {

@@ -4,8 +4,8 @@ import { DAY_MS } from '../../lib/time';
 import { BASIC_TYPES } from '../questions/buildQuestion';
 import type { QuestionType } from '../questions/questionTypes';
 import type { ItemMistakes } from './mistakes';
-import { getRecentAccuracy, isDue, isWeak, type ItemProgress } from './schedule';
-import { listWeakest } from './statistics';
+import { getRecentAccuracy, isWeak, type ItemProgress } from './schedule';
+import { countDue, listDue, listWeakest } from './statistics';
 
 export const MAX_SESSION_SIZE = 20;
 /** Weak items leave this many cards to items that are overdue by `STARVATION_LIMIT_MS`. */
@@ -44,17 +44,21 @@ function createCard(itemId: string, preferredTypes: QuestionType[] = []): Review
   return { itemId, preferredTypes, isRetry: false };
 }
 
+function compareDueTimes(first: ItemProgress, second: ItemProgress): number {
+  if (first.dueAt === second.dueAt) {
+    return 0;
+  }
+  return String(first.dueAt) < String(second.dueAt) ? -1 : 1;
+}
+
 /** Weak items first, then the longest overdue. */
 export function selectDueCards(collection: readonly ItemProgress[], now: number): ReviewCard[] {
-  const dueItems = collection
-    .filter(progress => isDue(progress, now))
-    .map(progress => ({ progress, dueTime: Date.parse(String(progress.dueAt)) }))
-    .sort((first, second) => first.dueTime - second.dueTime)
-    .map(({ progress }) => progress);
+  const dueItems = listDue(collection, now).sort(compareDueTimes);
   const otherItems = dueItems.filter(progress => !isWeak(progress));
-  const reservedCount = otherItems
-    .slice(0, RESERVED_CARD_COUNT)
-    .filter(progress => isDue(progress, now - STARVATION_LIMIT_MS)).length;
+  const reservedCount = countDue(
+    otherItems.slice(0, RESERVED_CARD_COUNT),
+    now - STARVATION_LIMIT_MS,
+  );
   const weakItems = dueItems.filter(isWeak).slice(0, MAX_SESSION_SIZE - reservedCount);
   return [...weakItems, ...otherItems]
     .slice(0, MAX_SESSION_SIZE)

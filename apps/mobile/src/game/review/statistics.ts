@@ -1,8 +1,8 @@
 /** Figures about the collection and the history of answers. */
 import moment from 'moment';
 import { hasItem } from '../../data/items';
-import { addDays, formatLocalDate, formatTimestamp } from '../../lib/time';
-import { BOX_INTERVALS_MS, getRecentAccuracy, isDue, isWeak, type ItemProgress } from './schedule';
+import { addDays, DAY_MS, formatLocalDate, formatTimestamp } from '../../lib/time';
+import { BOX_INTERVALS_MS, getRecentAccuracy, isWeak, type ItemProgress } from './schedule';
 
 const FORECAST_DAY_COUNT = 7;
 
@@ -23,8 +23,14 @@ export function listCollected(items: ReadonlyMap<string, ItemProgress>): ItemPro
   return [...items.values()].filter(progress => progress.collected && hasItem(progress.itemId));
 }
 
+/** Compares timestamps as text, which is several times faster than parsing each one. */
+export function listDue(collection: readonly ItemProgress[], now: number): ItemProgress[] {
+  const timestamp = formatTimestamp(now);
+  return collection.filter(({ dueAt }) => dueAt !== null && dueAt <= timestamp);
+}
+
 export function countDue(collection: readonly ItemProgress[], now: number): number {
-  return collection.filter(progress => isDue(progress, now)).length;
+  return listDue(collection, now).length;
 }
 
 /** The earliest due time, as a timestamp. */
@@ -71,8 +77,14 @@ export function getStreak(answerDates: ReadonlySet<string>, now: number): number
   const lastDate = [addDays(today, 1), today, addDays(today, -1)].find(date =>
     answerDates.has(date),
   );
+  if (lastDate === undefined) {
+    return 0;
+  }
+  // A date parses as midnight UTC. `addDays` is too slow to call for each day of a long streak.
+  const getDateBefore = (offset: number): string =>
+    formatTimestamp(Date.parse(lastDate) - offset * DAY_MS).slice(0, lastDate.length);
   let dayCount = 0;
-  while (lastDate !== undefined && answerDates.has(addDays(lastDate, -dayCount))) {
+  while (answerDates.has(getDateBefore(dayCount))) {
     dayCount++;
   }
   return dayCount;

@@ -11,7 +11,11 @@ import type { TilePuzzle } from '../../../data/types';
 import { getTokenText } from '../../../game/dialogue/spelling';
 import { findPickedChoice } from '../../../game/questions/grading';
 import { describeChoice, findConfusionTip } from '../../../game/questions/solution';
-import { compareTexts, convertTypedText } from '../../../game/questions/typedAnswers';
+import {
+  compareTexts,
+  convertTypedText,
+  findClosestReading,
+} from '../../../game/questions/typedAnswers';
 import type { Question, QuestionChoice, QuestionResponse } from '../../../game/questions/types';
 import { useTable } from '../../../hooks/useSave';
 import { TextDifference } from './TextDifference';
@@ -95,9 +99,10 @@ function renderAnswers({ question, response }: AnswerComparisonProps): ReactElem
   }
   if (question.format === 'typing' && response.format === 'typing') {
     const isRomaji = question.script === 'romaji';
+    const typedText = convertTypedText(response.text, question.script);
     const { actualParts, expectedParts } = compareTexts(
-      convertTypedText(response.text, question.script),
-      isRomaji ? question.item.romaji : question.acceptedReadings[0],
+      typedText,
+      isRomaji ? question.item.romaji : findClosestReading(typedText, question.acceptedReadings),
     );
     return [actualParts, expectedParts].map(parts => (
       <TextDifference parts={parts} isRomaji={isRomaji} />

@@ -5,6 +5,7 @@ import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
+import Animated, { ZoomIn } from 'react-native-reanimated';
 import { Button } from '../../../components/Button';
 import { Icon } from '../../../components/Icon';
 import { SolutionRow } from '../../../components/questions/SolutionRow';
@@ -22,8 +23,11 @@ import {
   undoTypo,
   type Outcome,
 } from '../../../store/reviewSession';
+import { MOTION } from '../../../theme/tokens';
 import { useFeedbackAudio } from '../useFeedbackAudio';
 import type { SessionControl } from '../useReviewSession';
+
+const ICON_ENTRANCE = ZoomIn.duration(MOTION.shortMs);
 
 const VERDICTS = {
   correct: { icon: CircleCheck, color: 'accent', surface: 'bg-accent-tint' },
@@ -114,7 +118,9 @@ export function FeedbackPanel({
       <View testID="feedback" className={`gap-1 rounded-card px-3.5 py-2.5 ${surface}`}>
         <View className="flex-row flex-wrap items-center justify-between gap-x-2">
           <View className="flex-row items-center gap-1.5">
-            <Icon source={icon} color={color} />
+            <Animated.View entering={ICON_ENTRANCE}>
+              <Icon source={icon} color={color} />
+            </Animated.View>
             <Typography variant="subtitle" color={color}>
               {title}
             </Typography>

@@ -14,8 +14,7 @@ const TONES = { demoted: 'error', missed: 'neutral', promoted: 'accent', kept: '
 export function ResultRow({ result }: { result: CardResult }): ReactElement {
   const { t } = useTranslation('review');
   const { itemId, previousBox, box } = result;
-  const item = getItem(itemId);
-  const description = describeItem(item, useTable('items'));
+  const description = describeItem(getItem(itemId), useTable('items'));
   const label =
     box === previousBox
       ? t('box', { box })
@@ -23,7 +22,7 @@ export function ResultRow({ result }: { result: CardResult }): ReactElement {
   return (
     <Row
       title={<JapaneseSentence sentence={description} size="small" aids="none" />}
-      detail={[item.romaji, description.en].filter(Boolean).join(' · ')}
+      detail={[description.tokens[0].romaji, description.en].filter(Boolean).join(' · ')}
       trailing={<Badge label={label} tone={TONES[getResultGroup(result)]} />}
     />
   );
