@@ -6,7 +6,7 @@ import type { LessonStep } from '../../src/game/lesson/steps';
 import { answerCorrectly } from './questions';
 import { writeGlyph } from './writing';
 
-export interface ShownStep {
+interface ShownStep {
   kind: LessonStep['kind'];
   /** Empty for a step that is not about one item. */
   itemId: string;
@@ -16,7 +16,7 @@ export function locateLessonStep(page: Page, kind: LessonStep['kind'], itemId = 
   return page.getByTestId(['lesson-step', kind, itemId].filter(Boolean).join('|'));
 }
 
-export async function readLessonStep(page: Page): Promise<ShownStep> {
+async function readLessonStep(page: Page): Promise<ShownStep> {
   const testId = String(await page.getByTestId(/^lesson-step\|/).getAttribute('data-testid'));
   const [, kind, itemId = ''] = testId.split('|');
   return { kind: kind as LessonStep['kind'], itemId };

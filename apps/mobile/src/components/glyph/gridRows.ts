@@ -14,7 +14,7 @@ export interface GridRow {
   offset: number;
 }
 
-export interface GridMetrics {
+interface GridMetrics {
   columnCount: number;
   headingHeight: number;
   cellHeight: number;

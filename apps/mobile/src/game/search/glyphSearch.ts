@@ -8,7 +8,7 @@ import { createSearchEntry, searchEntries, type SearchEntry, type SearchKeys } f
 const entryCache = new Map<string, SearchEntry<string>>();
 
 /** KANJIDIC's た.べる is found as たべる and as た. A hyphen marks an affix. */
-function expandKanjiReading(reading: string): string[] {
+export function expandKanjiReading(reading: string): string[] {
   const [stem, okurigana = ''] = reading.replace(/-/g, '').split('.');
   return okurigana === '' ? [stem] : [stem + okurigana, stem];
 }

@@ -16,7 +16,7 @@ export type GlyphScript = (typeof GLYPH_SCRIPTS)[number];
 export type KanaScript = KanaItem['script'];
 export type KanjiGroup = KanjiJlptLevel | KanjiReference['grade'];
 
-export interface KanaSection {
+interface KanaSection {
   name: 'basic' | 'voiced' | 'small' | 'marks' | 'rare';
   /** Rows of `KANA_COLUMN_COUNT` cells, one after another. Null is a gap in the chart. */
   cells: (string | null)[];

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Mnemonic } from '../../components/glyph/Mnemonic';
+import { ReadingSection } from '../../components/glyph/ReadingSection';
 import { WordRow } from '../../components/glyph/WordRow';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
@@ -23,7 +24,6 @@ import { ComponentSection } from './components/ComponentSection';
 import { GlyphHeader } from './components/GlyphHeader';
 import { LookAlikeSection } from './components/LookAlikeSection';
 import { ProgressSection } from './components/ProgressSection';
-import { ReadingSection } from './components/ReadingSection';
 
 const PAPER_SIZES = { compact: 176, regular: 240 };
 

@@ -2,11 +2,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { JapaneseLabel } from '../../../components/JapaneseLabel';
-import { Section } from '../../../components/Section';
-import { Typography } from '../../../components/Typography';
-import type { KanjiReference } from '../../../data/kanjiReference';
-import { toRomaji } from '../../../game/language';
+import { JapaneseLabel } from '../JapaneseLabel';
+import { Section } from '../Section';
+import { Typography } from '../Typography';
+import type { KanjiReference } from '../../data/kanjiReference';
+import { toRomaji } from '../../game/language';
 
 /** KANJIDIC puts a dot before the okurigana and a hyphen on an affix. た.べる is shown as た(べる). */
 function Reading({ reading }: { reading: string }): ReactElement {
