@@ -34,6 +34,10 @@ function getTextSize(
 
 function useInstruction({ type, item, prompt }: Question): string {
   const { t } = useTranslation(['questions', 'japanese']);
+  // Asked only for "the negative", a player could rightly give the polite one.
+  if (prompt.form === 'negative' || prompt.form === 'past-negative') {
+    return t('instructions.grammar-conjugation', { form: t(`plainForms.${prompt.form}`) });
+  }
   if (prompt.form) {
     return t('instructions.grammar-conjugation', { form: t(`japanese:forms.${prompt.form}`) });
   }

@@ -75,6 +75,7 @@ export function QuestionView({
   const hasResponded = useRef(false);
   const [viewport, handleLayout] = useLayoutSize();
   const isMotionReduced = useReducedMotion();
+  const isSkipped = response?.format === 'none';
   useClipAutoplay(question.prompt.clip, onClipEnd);
 
   function respondOnce(newResponse: QuestionResponse): void {
@@ -100,7 +101,7 @@ export function QuestionView({
           <WritingQuestion
             glyph={question.glyph}
             missingStrokeIndex={question.missingStrokeIndex}
-            isRevealed={response?.format === 'none'}
+            isRevealed={isSkipped}
             onAnswer={isClean => respondOnce({ format: 'writing', isClean })}
           />
         </View>
@@ -115,10 +116,10 @@ export function QuestionView({
         {question.format === 'choice' && (
           <ChoiceGrid question={question} response={response} onRespond={respondOnce} />
         )}
-        {question.format === 'typing' && (
+        {question.format === 'typing' && !isSkipped && (
           <TypingAnswer question={question} result={result} onRespond={respondOnce} />
         )}
-        {question.format === 'tiles' && (
+        {question.format === 'tiles' && !isSkipped && (
           <TilesAnswer question={question} result={result} onRespond={respondOnce} />
         )}
       </View>

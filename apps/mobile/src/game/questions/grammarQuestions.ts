@@ -8,7 +8,6 @@ import {
   createChoiceBody,
   createJapaneseChoice,
   createMeaningChoice,
-  hasAmbiguousMeaning,
   pickDistractors,
 } from './choices';
 import {
@@ -18,6 +17,7 @@ import {
   listItemsOfKind,
   shouldShowRomaji,
 } from './knowledge';
+import { extractKeywords, hasAnyKeyword, hasOverlappingMeaning } from './meanings';
 import type { ChoiceBody, QuestionContext, TilesBody } from './types';
 
 /** The particles that are not pronounced as they are spelled. */
@@ -81,6 +81,14 @@ function hasSharedHeadword(first: GrammarItem, second: GrammarItem): boolean {
   return listParts(first).some(part => listParts(second).includes(part));
 }
 
+/** Bracketed notes count, because "don't (plain)" is also "the plain form". */
+function isMentionedBy(grammar: GrammarItem, other: GrammarItem): boolean {
+  return (
+    hasOverlappingMeaning(grammar, other) ||
+    hasAnyKeyword(grammar, other.meanings.flatMap(extractKeywords))
+  );
+}
+
 export function buildGrammarMeaning(grammar: GrammarItem, context: QuestionContext): ChoiceBody {
   const distractors = pickDistractors(
     grammar,
@@ -88,7 +96,9 @@ export function buildGrammarMeaning(grammar: GrammarItem, context: QuestionConte
     {
       getSimilarity: other => (other.cityId === grammar.cityId ? 0.4 : 0),
       isAmbiguous: (first, second) =>
-        hasSharedHeadword(first, second) || hasAmbiguousMeaning(first, second),
+        hasSharedHeadword(first, second) ||
+        isMentionedBy(first, second) ||
+        isMentionedBy(second, first),
     },
     context,
   );

@@ -25,6 +25,7 @@ export const questions = defineMessages({
       'grammar-conjugation': 'Type this form: {{form}}',
       'missing-stroke': 'Complete the {{script}}',
     },
+    plainForms: { negative: 'plain negative', 'past-negative': 'plain past negative' },
     typeFromMeaning: 'Type it in Japanese',
     typing: {
       label: 'Your answer',
@@ -55,6 +56,7 @@ export const questions = defineMessages({
       'grammar-conjugation': 'Escribe esta forma: {{form}}',
       'missing-stroke': 'Completa el {{script}}',
     },
+    plainForms: { negative: 'negativa informal', 'past-negative': 'pasado negativo informal' },
     typeFromMeaning: 'Escríbelo en japonés',
     typing: {
       label: 'Tu respuesta',
@@ -85,6 +87,7 @@ export const questions = defineMessages({
       'grammar-conjugation': 'Tapez cette forme\u00a0: {{form}}',
       'missing-stroke': 'Complétez ce {{script}}',
     },
+    plainForms: { negative: 'négative neutre', 'past-negative': 'passé négatif neutre' },
     typeFromMeaning: 'Tapez-le en japonais',
     typing: {
       label: 'Votre réponse',
