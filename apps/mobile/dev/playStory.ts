@@ -3,6 +3,7 @@ import { createCityTable } from '../src/data/contentTables';
 import {
   getCharacter,
   getConversation,
+  getEnding,
   getLine,
   getQuest,
   getSign,
@@ -30,6 +31,7 @@ import {
   readCityProgress,
   recordBossAttempt,
   recordBossWin,
+  recordEnding,
   repaintSign,
 } from '../src/store/story';
 import type { WrittenGlyphs } from '../src/store/tables/story';
@@ -200,4 +202,11 @@ export function playStory(
       }
     }
   });
+}
+
+/** Finishes the ceremony and writes the first reply. Call it after every city is cleared. */
+export function completeEnding(save: SaveStore): void {
+  const { ceremonyConversationId, replies } = getEnding();
+  completeConversation(save, ceremonyConversationId);
+  recordEnding(save, 0, createModelInks(replies[0].glyphs));
 }

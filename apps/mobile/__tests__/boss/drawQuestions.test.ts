@@ -19,9 +19,7 @@ function findKind(type: QuestionType) {
   )?.[0];
 }
 
-const WRITTEN_CITIES = listCities().filter(city => city.districtIds.length > 0);
-
-describe.each(WRITTEN_CITIES)('the boss of $name', city => {
+describe.each(listCities())('the boss of $name', city => {
   const boss = getBoss(city.bossId);
   const { save } = createTestSave();
   playStory(save, { until: { gateCityId: city.id } });

@@ -42,7 +42,7 @@ export const ending = defineMessages({
       },
       finished: {
         title: 'Grand Master {{name}}',
-        detail: 'The road stays open for secrets, review and practice.',
+        detail: 'The road stays open. Keep exploring.',
       },
     },
     journal: { pending: 'Read it to the Masters', finished: 'See the ending again' },
@@ -88,7 +88,7 @@ export const ending = defineMessages({
       },
       finished: {
         title: '{{name}}, Gran Maestro',
-        detail: 'El camino sigue abierto: secretos, repaso y práctica.',
+        detail: 'El camino sigue abierto. Explóralo.',
       },
     },
     journal: { pending: 'Leérsela a los Maestros', finished: 'Volver a ver el final' },
@@ -134,7 +134,7 @@ export const ending = defineMessages({
       },
       finished: {
         title: '{{name}}, Grand Maître',
-        detail: 'La route reste ouverte : secrets, révisions, écriture.',
+        detail: 'La route reste ouverte. Explorez-la.',
       },
     },
     journal: { pending: 'La lire aux Maîtres', finished: 'Revoir la fin' },

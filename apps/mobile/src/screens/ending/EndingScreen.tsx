@@ -1,4 +1,4 @@
-/** The ending: the letter and the ceremony, the seals, the reply, the title and the road back. */
+/** The ending: the letter and the ceremony, the reply, the seals, the title and the road back. */
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { getEnding } from '../../data/story';
@@ -11,14 +11,14 @@ import { RoadStep } from './components/RoadStep';
 import { SealsStep } from './components/SealsStep';
 import { TitleStep } from './components/TitleStep';
 
-/** `reply` shows the title once the reply is written. */
-type Step = 'letter' | 'seals' | 'reply' | 'road';
+/** `reply` shows the seals once the reply is written. */
+type Step = 'letter' | 'reply' | 'title' | 'road';
 
 function getResumeStep(save: SaveStore): Step {
   if (findEndingRecord(save)) {
-    return 'reply';
+    return 'title';
   }
-  return isConversationFinished(save, getEnding().ceremonyConversationId) ? 'seals' : 'letter';
+  return isConversationFinished(save, getEnding().ceremonyConversationId) ? 'reply' : 'letter';
 }
 
 export function EndingScreen({ route }: StaticScreenProps<{ isReplay: boolean }>): ReactElement {
@@ -28,18 +28,17 @@ export function EndingScreen({ route }: StaticScreenProps<{ isReplay: boolean }>
     route.params.isReplay ? 'letter' : getResumeStep(save),
   );
 
-  switch (step) {
-    case 'letter':
-      return <LetterStep onFinish={() => setStep('seals')} />;
-    case 'seals':
-      return <SealsStep onFinish={() => setStep('reply')} />;
-    case 'reply':
-      return record ? (
-        <TitleStep inks={record.inks} onFinish={() => setStep('road')} />
-      ) : (
-        <ReplyStep />
-      );
-    case 'road':
-      return <RoadStep />;
+  if (step === 'letter') {
+    return <LetterStep onFinish={() => setStep('reply')} />;
   }
+  if (!record) {
+    return <ReplyStep />;
+  }
+  if (step === 'reply') {
+    return <SealsStep onFinish={() => setStep('title')} />;
+  }
+  if (step === 'title') {
+    return <TitleStep inks={record.inks} onFinish={() => setStep('road')} />;
+  }
+  return <RoadStep />;
 }

@@ -12,6 +12,7 @@ import { getDefeatRemark } from '../../../game/boss/remarks';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
 import { MasterLayout } from './MasterLayout';
 import { MissedRow } from './MissedRow';
+import { Remark } from './Remark';
 
 interface DefeatViewProps {
   boss: Boss;
@@ -24,6 +25,7 @@ export function DefeatView({ boss, fight, onRetry }: DefeatViewProps): ReactElem
   const { bossAttempts } = useCityProgress(getCity(boss.cityId));
   const navigation = useStackNavigation();
   const missedQuestions = listMissedQuestions(fight);
+  const remark = getDefeatRemark(boss, bossAttempts);
 
   function openPractice(): void {
     const cards = missedQuestions.map(({ item, type }) => ({
@@ -46,12 +48,7 @@ export function DefeatView({ boss, fight, onRetry }: DefeatViewProps): ReactElem
     </View>
   );
   return (
-    <MasterLayout
-      boss={boss}
-      expression="neutral"
-      remark={getDefeatRemark(boss, bossAttempts)}
-      footer={footer}
-    >
+    <MasterLayout boss={boss} expression={remark.expression} footer={footer}>
       <View>
         <Typography role="heading" variant="title">
           {t('defeat.title')}
@@ -67,6 +64,9 @@ export function DefeatView({ boss, fight, onRetry }: DefeatViewProps): ReactElem
         {missedQuestions.map(question => (
           <MissedRow key={question.item.id} question={question} />
         ))}
+      </View>
+      <View className="rounded-card bg-inset">
+        <Remark line={remark} />
       </View>
     </MasterLayout>
   );

@@ -12,6 +12,7 @@ import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { IconButton } from '../../../components/IconButton';
 import { Meter } from '../../../components/Meter';
+import { DoubleTapGuard } from '../../../components/questions/DoubleTapGuard';
 import { FloatingButton } from '../../../components/story/FloatingButton';
 import { OverlayBar } from '../../../components/story/OverlayBar';
 import { Typography } from '../../../components/Typography';
@@ -33,7 +34,7 @@ function SignCaption({ sign }: { sign: Sign }): ReactElement {
         {`${getCity(district.cityId).name} · ${district.name}`}
       </Typography>
       <Typography role="heading" variant="subtitle">
-        {`${sign.text.jp} ${sign.text.en}`}
+        {`${sign.text.jp} · ${sign.text.en}`}
       </Typography>
     </View>
   );
@@ -60,7 +61,7 @@ export function RoadStep(): ReactElement {
   }, [isFinished, isForeground, isPlaying, position]);
 
   return (
-    <View className="flex-1 overflow-hidden bg-page" onLayout={handleLayout}>
+    <View testID="road" className="flex-1 overflow-hidden bg-page" onLayout={handleLayout}>
       {size && (
         <RoadScenes signs={signs} signIndex={Math.min(position, signs.length - 1)} size={size} />
       )}
@@ -80,7 +81,9 @@ export function RoadStep(): ReactElement {
             <Typography color="muted">
               {t('road.closingMessage', { total: signs.length })}
             </Typography>
-            <Button label={t('road.leave')} onPress={() => navigation.popToTop()} />
+            <DoubleTapGuard>
+              <Button label={t('road.leave')} onPress={() => navigation.popToTop()} />
+            </DoubleTapGuard>
           </Card>
         ) : (
           <Card className="flex-1 gap-2">
