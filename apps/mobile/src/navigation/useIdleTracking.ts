@@ -13,6 +13,7 @@ const IDLE_ROUTE_NAMES: ReadonlySet<string> = new Set<keyof ReactNavigation.Root
   'ForgotPassword',
   'ResetPassword',
   'Leaderboard',
+  'Progress',
   'Credits',
 ]);
 

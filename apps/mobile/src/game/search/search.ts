@@ -66,6 +66,15 @@ function listPatternsByRank(query: SearchQuery): Pattern[][] {
   ];
 }
 
+/** Every pattern contains one of these texts, so most entries are rejected without being ranked. */
+function containsQuery(entry: SearchEntry<unknown>, query: SearchQuery): boolean {
+  return (
+    entry.spellings.includes(query.spelling) ||
+    entry.meanings.includes(query.meaning) ||
+    query.readingPrefixes.some(prefix => entry.readings.includes(prefix))
+  );
+}
+
 /** Best matches first, and in the order of `entries` within a rank. Blank input matches nothing. */
 export function searchEntries<Value>(
   entries: readonly SearchEntry<Value>[],
@@ -77,7 +86,7 @@ export function searchEntries<Value>(
   }
   const patternsByRank = listPatternsByRank(query);
   const valuesByRank = patternsByRank.map((): Value[] => []);
-  for (const entry of entries) {
+  for (const entry of entries.filter(candidate => containsQuery(candidate, query))) {
     const rank = patternsByRank.findIndex(patterns =>
       patterns.some(({ field, text }) => entry[field].includes(text)),
     );

@@ -1,4 +1,5 @@
 /** The Profile tab: the avatar, the settings and the account. */
+import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Info from 'lucide-react-native/icons/info';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactElement } from 'react';
@@ -15,12 +16,18 @@ import { AvatarCard } from './components/AvatarCard';
 import { Settings } from './components/Settings';
 
 export function ProfileScreen(): ReactElement {
-  const { t } = useTranslation(['profile', 'account', 'common']);
+  const { t } = useTranslation(['profile', 'account', 'common', 'progress']);
   const navigation = useStackNavigation();
   return (
     <Screen header={<TopBar title={t('common:tabs.profile')} />}>
       <View className="gap-1">
         <AvatarCard />
+        <Row
+          leading={<Icon source={ChartColumn} />}
+          title={t('progress:title')}
+          detail={t('progress:summary')}
+          onPress={() => navigation.navigate('Progress')}
+        />
       </View>
       <Section title={t('account:title')}>
         <AccountRows />

@@ -8,16 +8,17 @@ import { JapaneseLabel } from '../../../components/JapaneseLabel';
 import { Typography } from '../../../components/Typography';
 import { WordPicture } from '../../../components/WordPicture';
 import { getItem } from '../../../data/items';
+import { useIsCompact } from '../../../hooks/useIsCompact';
 import { SHADOWS } from '../../../theme/tokens';
 
 const SAMPLE_KANA = { glyph: 'あ', sound: 'a', choices: ['o', 'a', 'me', 'nu'] };
 const SAMPLE_KANJI_ID = 'kanji:山';
-const SAMPLE_PICTURE_SIZE = 48;
+const SAMPLE_PICTURE_SIZE = 44;
 
 function SampleTile({ rotate, children }: { rotate: string; children: ReactNode }): ReactElement {
   return (
     <View
-      className="h-24 w-24 items-center justify-center rounded-card border border-paper-line bg-paper"
+      className="h-20 w-20 items-center justify-center rounded-card border border-paper-line bg-paper"
       style={{ boxShadow: SHADOWS.floating, transform: [{ rotate }] }}
     >
       {children}
@@ -40,11 +41,11 @@ function KanaSample(): ReactElement {
   return (
     <>
       <SampleGlyph glyph={glyph} />
-      <View className="ml-3 w-28 flex-row flex-wrap gap-1.5">
+      <View className="ml-2 w-24 flex-row flex-wrap gap-1.5">
         {choices.map(choice => (
           <View
             key={choice}
-            className={`h-10 grow basis-2/5 items-center justify-center rounded-input ${choice === sound ? 'bg-reward' : 'bg-raised'}`}
+            className={`h-9 grow basis-2/5 items-center justify-center rounded-input ${choice === sound ? 'bg-reward' : 'bg-raised'}`}
           >
             <Typography
               variant="subtitle"
@@ -77,10 +78,11 @@ function KanjiSample(): ReactElement {
 }
 
 export function GamePreview({ game }: { game: Game }): ReactElement {
+  const isCompact = useIsCompact();
   return (
     <View
       aria-hidden
-      className={`flex-row items-center justify-center gap-2 rounded-button py-7 ${game === 'kana' ? 'bg-reward-tint' : 'bg-accent-tint'}`}
+      className={`flex-row items-center justify-center gap-2 rounded-button ${isCompact ? 'py-4' : 'py-10'} ${game === 'kana' ? 'bg-reward-tint' : 'bg-accent-tint'}`}
     >
       {game === 'kana' ? <KanaSample /> : <KanjiSample />}
     </View>

@@ -34,7 +34,10 @@ export function KanjiMatchBoard({ pool, context: { random }, onAnswer }: BoardPr
   return (
     <View className="flex-1 flex-row gap-4">
       {TILE_SIDES.map(side => (
-        <View key={side} className={`gap-2.5 ${side === 'kanji' ? 'w-1/3' : 'flex-1'}`}>
+        <View
+          key={side}
+          className={`justify-center gap-2.5 ${side === 'kanji' ? 'w-1/3' : 'flex-1'}`}
+        >
           {board.columns[side].map(item => {
             const tile = { side, item };
             return (

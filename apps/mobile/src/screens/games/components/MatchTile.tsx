@@ -45,7 +45,7 @@ export function MatchTile({ tile: { side, item }, state, onPress }: MatchTilePro
       testID={`${side}-tile`}
       aria-label={state === 'open' ? label : t(`tile.${state}`, { label })}
       disabled={state === 'matched'}
-      className={`flex-1 flex-row items-center justify-center gap-3 rounded-button border-2 px-3 ${SURFACES[state]}`}
+      className={`max-h-28 flex-1 flex-row items-center justify-center gap-3 rounded-button border-2 px-3 ${SURFACES[state]}`}
       onPress={() => onPress()}
     >
       {side === 'kanji' ? (
@@ -60,7 +60,7 @@ export function MatchTile({ tile: { side, item }, state, onPress }: MatchTilePro
               size={PICTURE_SIZES[isCompact ? 'compact' : 'regular']}
             />
           )}
-          <Typography variant="strong" numberOfLines={3} adjustsFontSizeToFit className="flex-1">
+          <Typography variant="subtitle" numberOfLines={3} adjustsFontSizeToFit className="flex-1">
             {label}
           </Typography>
         </>

@@ -1,0 +1,81 @@
+/** The virtualised list of the entries that match the search and the filter. */
+import SearchX from 'lucide-react-native/icons/search-x';
+import { memo, useEffect, useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, FlatList, type ListRenderItemInfo } from 'react-native';
+import { Badge } from '../../../components/Badge';
+import { Button } from '../../../components/Button';
+import { EntryRow } from '../../../components/dictionary/EntryRow';
+import { EmptyState } from '../../../components/EmptyState';
+import type { Item } from '../../../data/types';
+import type { EntryFilter } from '../../../game/dictionary/entries';
+import { MAX_BOX } from '../../../game/review/schedule';
+import { useRecord } from '../../../hooks/useSave';
+import { usePalette } from '../../../theme/usePalette';
+
+/** In screen heights. A keystroke renders every row of the window, so the window is small. */
+const WINDOW_SIZE = 5;
+
+const DictionaryRow = memo(function DictionaryRowView({ item }: { item: Item }): ReactElement {
+  const { t } = useTranslation('review');
+  const box = useRecord('items', item.id)?.box ?? 0;
+  return (
+    <EntryRow
+      item={item}
+      trailing={<Badge label={t('box', { box })} tone={box === MAX_BOX ? 'reward' : 'neutral'} />}
+    />
+  );
+});
+
+function renderRow({ item }: ListRenderItemInfo<Item>): ReactElement {
+  return <DictionaryRow item={item} />;
+}
+
+interface EntryListProps {
+  /** Null while the search is not ready. */
+  items: Item[] | null;
+  input: string;
+  filter: EntryFilter;
+  onChangeFilter(filter: EntryFilter): void;
+}
+
+function EntryListView({ items, input, filter, onChangeFilter }: EntryListProps): ReactElement {
+  const { t } = useTranslation('dictionary');
+  const palette = usePalette();
+  const listRef = useRef<FlatList<Item>>(null);
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [input, filter]);
+
+  if (items === null) {
+    return (
+      <ActivityIndicator aria-label={t('search.loading')} color={palette.muted} className="pt-8" />
+    );
+  }
+  return (
+    <FlatList
+      ref={listRef}
+      testID="dictionary-list"
+      data={items}
+      renderItem={renderRow}
+      windowSize={WINDOW_SIZE}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerClassName="grow px-5 pb-5"
+      ListEmptyComponent={
+        <EmptyState icon={SearchX} title={t('noMatch.title')} message={t('noMatch.message')}>
+          {filter !== 'all' && (
+            <Button
+              variant="secondary"
+              label={t('noMatch.clearFilter')}
+              onPress={() => onChangeFilter('all')}
+            />
+          )}
+        </EmptyState>
+      }
+    />
+  );
+}
+
+export const EntryList = memo(EntryListView);
