@@ -80,6 +80,12 @@ describe('activities', () => {
     });
   });
 
+  test('an alternative order of a tile answer is a sentence of its own', () => {
+    expect(compileActivity('tiles: 犬、猫 | A', 'also: 猫、犬', 'hint: No.')).toMatchObject({
+      alternatives: [{ jp: expect.stringMatching(/^(猫|ねこ)/), en: 'A' }],
+    });
+  });
+
   test('identical tiles are interchangeable', () => {
     expect(compileActivity('tiles: 犬、猫、犬 | A', 'hint: No.')).toMatchObject({
       puzzle: {

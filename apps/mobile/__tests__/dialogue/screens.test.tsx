@@ -103,6 +103,19 @@ test('the tooltip of a conjugated word names its forms in order', () => {
   expect(screen.getByText('This form: “can”, polite')).toBeOnTheScreen();
 });
 
+test.each([
+  ['Play the dictionary form', getItem('word:食べる').audio],
+  ['Play the whole sentence', FIRST_LINE.line.audio],
+])('"%s" in the tooltip of a conjugated word plays that clip', (name, expectedPath) => {
+  const token = buildToken('食べます', 'たべます', { itemId: 'word:食べる', forms: ['polite'] });
+  const { playedPaths } = renderInStack(
+    createTestSave().save,
+    <WordTooltip token={token} sentenceAudio={FIRST_LINE.line.audio} onClose={jest.fn()} />,
+  );
+  pressButton(name);
+  expect(playedPaths).toEqual([expectedPath]);
+});
+
 test('a reopened Grammar Card shows its table and examples at once', () => {
   const { id, conjugation, exampleIds } = getItem(GRAMMAR_LINE.value);
   renderInStack(createTestSave().save).openRoute('GrammarCard', { itemId: id });

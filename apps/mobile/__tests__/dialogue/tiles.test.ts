@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import type { TilePuzzle } from '../../src/data/types';
-import { isAcceptedOrder, shuffleTiles } from '../../src/game/dialogue/tiles';
+import { getBuiltSentence, isAcceptedOrder, shuffleTiles } from '../../src/game/dialogue/tiles';
 import { createSeededRandom } from '../../src/lib/random';
 import { buildToken } from './fixtures';
 import { TILE_LINE } from './storyLines';
@@ -34,6 +34,25 @@ test.each([
 test('identical tiles are interchangeable', () => {
   const puzzle = buildPuzzle(['わたし', 'の', 'ねこ', 'の', 'なまえ'], [[0, 1, 2, 3, 4]]);
   expect(isAcceptedOrder(puzzle, [0, 3, 2, 1, 4])).toBe(true);
+});
+
+describe('the built sentence', () => {
+  const tokens = [
+    buildToken('きょう'),
+    buildToken('、', '、', { kind: 'punctuation' }),
+    buildToken('わたしは'),
+    buildToken('いきます'),
+  ];
+  const alternative = { ...PUZZLE.sentence, tokens };
+  const activity = { ...TILE_LINE.value, puzzle: PUZZLE, alternatives: [alternative] };
+
+  test('is the alternative that the order spells', () => {
+    expect(getBuiltSentence(activity, [1, 0, 2])).toBe(alternative);
+  });
+
+  test("is the puzzle's own sentence for the first order", () => {
+    expect(getBuiltSentence(activity, [0, 1, 2])).toBe(PUZZLE.sentence);
+  });
 });
 
 const anyBank = fc.nat().map(seed => shuffleTiles(PUZZLE, createSeededRandom(seed)));

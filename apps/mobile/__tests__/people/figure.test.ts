@@ -90,7 +90,7 @@ test.each([
 test('a kimono is not mirrored when its wearer faces left', () => {
   const look: Look = { ...BASE_LOOK, outfit: 'kimono' };
   const drawFacing = (direction: number) =>
-    new Set(drawBody(getAppearance(look), look, 'stand', direction));
+    new Set(drawBody(getAppearance(look), look, 'stand', direction).back);
   expect(drawFacing(-1)).toEqual(drawFacing(1));
 });
 

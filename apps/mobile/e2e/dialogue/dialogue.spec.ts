@@ -7,36 +7,23 @@ import {
   LISTENING_LINE,
   TILE_LINE,
   WRITE_LINE,
-  type StoryLine,
 } from '../../__tests__/dialogue/storyLines';
-import { playStory } from '../../dev/playStory';
 import { getExample, getItem } from '../../src/data/items';
-import { getConversation } from '../../src/data/story';
 import { getTokenText } from '../../src/game/dialogue/spelling';
-import { isConversationFinished, saveConversationPosition } from '../../src/store/story';
+import { isConversationFinished } from '../../src/store/story';
 import {
   advanceDialogue,
   getStep,
+  openLine,
   pickChoice,
   playConversation,
   submitTiles,
   tapInDialogue,
 } from '../support/dialogue';
-import { openAppWithSave, readSave } from '../support/save';
-import { enterCity, followQuestPanel } from '../support/story';
+import { readSave } from '../support/save';
+import { enterCity } from '../support/story';
 import { expect, test } from '../support/test';
 import { writeWord } from '../support/writing';
-
-async function openLine(page: Page, { conversationId, lineIndex }: StoryLine) {
-  await openAppWithSave(page, save => {
-    playStory(save, { until: { conversationId } });
-    saveConversationPosition(save, conversationId, lineIndex);
-  });
-  await enterCity(page, 'tokyo');
-  if (getConversation(conversationId).kind === 'quest') {
-    await followQuestPanel(page, 'tokyo');
-  }
-}
 
 function getButton(page: Page, name: string) {
   return page.getByRole('button', { name, exact: true });

@@ -1,14 +1,35 @@
 /** Plays conversations through the Dialogue screen, taking the answers from the story data. */
 import { expect, type Locator, type Page } from '@playwright/test';
+import { listAnswerTaps } from '../../__tests__/setPieces/storyRounds';
+import { playStory } from '../../dev/playStory';
 import { getItem } from '../../src/data/items';
 import { getConversation, getLine } from '../../src/data/story';
 import type { Choice, DialogueLine } from '../../src/data/types';
 import { hasQuestion } from '../../src/game/dialogue/flow';
 import type { Step } from '../../src/game/dialogue/flowTypes';
+import { saveConversationPosition } from '../../src/store/story';
 import { playLesson } from './lesson';
+import { openAppWithSave } from './save';
+import { enterCity, followQuestPanel } from './story';
 import { writeWord } from './writing';
 
 const GUARD_SELECTOR = '[data-testid="double-tap-guard"]';
+
+/** Opens the app on one line of an arrival or a quest conversation. */
+export async function openLine(
+  page: Page,
+  { conversationId, lineIndex }: { conversationId: string; lineIndex: number },
+): Promise<void> {
+  const { cityId, kind } = getConversation(conversationId);
+  await openAppWithSave(page, save => {
+    playStory(save, { until: { conversationId } });
+    saveConversationPosition(save, conversationId, lineIndex);
+  });
+  await enterCity(page, cityId);
+  if (kind === 'quest') {
+    await followQuestPanel(page, cityId);
+  }
+}
 
 export function getStep(page: Page, lineIndex: number, kind: Step['kind']): Locator {
   return page.getByTestId(`line-${lineIndex}-${kind}`).filter({ visible: true });
@@ -22,6 +43,12 @@ export async function tapInDialogue(target: Locator): Promise<void> {
   await target.tap();
 }
 
+export async function tapAllInDialogue(page: Page, testIds: readonly string[]): Promise<void> {
+  for (const testId of testIds) {
+    await tapInDialogue(page.getByTestId(testId));
+  }
+}
+
 export function advanceDialogue(page: Page): Promise<void> {
   return tapInDialogue(page.getByTestId('advance-dialogue'));
 }
@@ -33,9 +60,10 @@ export function pickChoice(page: Page, { text }: Choice): Promise<void> {
 }
 
 export async function submitTiles(page: Page, order: readonly number[]): Promise<void> {
-  for (const tileIndex of order) {
-    await tapInDialogue(page.getByTestId(`tile-${tileIndex}`));
-  }
+  await tapAllInDialogue(
+    page,
+    order.map(tileIndex => `tile-${tileIndex}`),
+  );
   await page.getByRole('button', { name: 'Check' }).tap();
 }
 
@@ -50,6 +78,8 @@ async function answerQuestion(page: Page, { id, choices, activity }: DialogueLin
     case 'write':
       await writeWord(page, activity.glyphs.join(''));
       return page.getByTestId('submit-writing').tap();
+    case 'set-piece':
+      return tapAllInDialogue(page, listAnswerTaps(activity.round, 'correct'));
     default:
       throw new Error(
         `answerQuestion: line "${id}" has unsupported activity kind "${activity?.kind}"`,
@@ -106,6 +136,6 @@ async function playLine(page: Page, line: DialogueLine, lineIndex: number): Prom
 export async function playConversation(page: Page, conversationId: string): Promise<void> {
   await expect(page.getByTestId(`dialogue-${conversationId}`)).toBeAttached();
   for (const [lineIndex, lineId] of getConversation(conversationId).lineIds.entries()) {
-    await playLine(page, getLine(lineId), lineIndex, playLesson);
+    await playLine(page, getLine(lineId), lineIndex);
   }
 }

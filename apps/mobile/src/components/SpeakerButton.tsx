@@ -9,17 +9,24 @@ import { IconButton } from './IconButton';
 
 interface SpeakerButtonProps {
   path: string;
+  /** Tells a screen reader what the clip is, where there are several. */
+  label?: string;
   isSlow?: boolean;
   isLarge?: boolean;
 }
 
-export function SpeakerButton({ path, isSlow = false, isLarge }: SpeakerButtonProps): ReactElement {
+export function SpeakerButton({
+  path,
+  label: clipLabel,
+  isSlow = false,
+  isLarge,
+}: SpeakerButtonProps): ReactElement {
   const { t } = useTranslation();
   const audio = useAudio();
   const status = useClipStatus(path);
   const playable = isSlow
     ? { icon: Snail, label: t('audio.playSlowly') }
-    : { icon: Volume2, label: t('audio.play') };
+    : { icon: Volume2, label: clipLabel ?? t('audio.play') };
   const { icon, label } =
     status === 'failed' ? { icon: VolumeOff, label: t('audio.failed') } : playable;
   return (

@@ -2,10 +2,11 @@
 import type { Activity } from '../../../src/data/types';
 import { PLAYER_VOICE } from '../../voice/voices';
 import { checkAnswerTaught, readDisplayText } from '../checks/taughtChecks';
-import { findChild, parseOption } from '../outline/nodes';
+import { findChild, listChildren, parseOption } from '../outline/nodes';
 import { reportError, type OutlineNode } from '../outline/parseOutline';
 import { compileTiles } from '../sentences/compileTiles';
 import { listGlyphs, renderSentence, type SentenceContext } from '../sentences/renderSentence';
+import { resolveSentence } from '../sentences/resolveSentence';
 import { compileLesson, resolvePracticeText } from './compileLesson';
 import { ROUND_COMPILERS } from './compileSetPiece';
 import type { ConversationContext } from './storyContext';
@@ -36,7 +37,11 @@ function compileTileAnswer(node: OutlineNode, hint: string, context: SentenceCon
   const distractorIds = tokens.flatMap(token => token.itemId ?? []);
   const itemIds = [...new Set([...puzzle.sentence.itemIds, ...distractorIds])];
   checkAnswerTaught(node, { itemIds, tokens }, context.taughtIds);
-  return { kind: 'tiles', puzzle, hint };
+  const alternatives = listChildren(node, 'also').map(child => {
+    const resolvedTokens = resolveSentence(child, child.fields[0], context.city.vocabulary);
+    return renderSentence(child.source, resolvedTokens, puzzle.sentence.en, context);
+  });
+  return { kind: 'tiles', puzzle, alternatives, hint };
 }
 
 export function compileActivity(node: OutlineNode, context: ConversationContext): Activity {

@@ -23,7 +23,7 @@ const PICTURE_GAP = 12;
 
 interface WordTooltipProps {
   token: Token;
-  /** Played for a token that has no clip of its own, such as a particle. */
+  /** Offered on a row of its own for a token that has no clip of its own, such as a particle. */
   sentenceAudio?: string;
   onClose(): void;
 }
@@ -33,7 +33,7 @@ export function WordTooltip({ token, sentenceAudio, onClose }: WordTooltipProps)
   const navigation = useStackNavigation();
   const { category, meaning, item, dictionaryWord, audio, grammarPoints } = getTokenDetails(token);
   const size = useFittedSize('large', getTokenText(token).length, PICTURE_SIZE + PICTURE_GAP);
-  const clipPath = audio ?? sentenceAudio;
+  const hasSentenceRow = audio === null && sentenceAudio !== undefined;
 
   function openGrammarCard(itemId: string): void {
     onClose();
@@ -57,9 +57,9 @@ export function WordTooltip({ token, sentenceAudio, onClose }: WordTooltipProps)
             </Typography>
           )}
         </View>
-        {clipPath !== undefined && <SpeakerButton path={clipPath} />}
+        {audio !== null && <SpeakerButton path={audio} />}
       </View>
-      {(dictionaryWord !== null || grammarPoints.length > 0) && (
+      {(dictionaryWord !== null || hasSentenceRow || grammarPoints.length > 0) && (
         <View className="border-t border-line">
           {dictionaryWord && (
             <Row
@@ -68,8 +68,16 @@ export function WordTooltip({ token, sentenceAudio, onClose }: WordTooltipProps)
                 token.kind === 'number' ? dictionaryWord.meanings.join('; ') : t('dictionaryForm')
               }
               trailing={
-                dictionaryWord.audio !== null && <SpeakerButton path={dictionaryWord.audio} />
+                dictionaryWord.audio !== null && (
+                  <SpeakerButton path={dictionaryWord.audio} label={t('playDictionaryForm')} />
+                )
               }
+            />
+          )}
+          {hasSentenceRow && (
+            <Row
+              title={t('wholeSentence')}
+              trailing={<SpeakerButton path={sentenceAudio} label={t('playWholeSentence')} />}
             />
           )}
           {grammarPoints.map(point => (

@@ -1,6 +1,7 @@
 /** A whole person, with the feet at the bottom centre. The parent supplies the accessible label. */
 import { memo, type ReactElement } from 'react';
 import type { Expression, Look } from '../../data/types/look';
+import type { BodyPart } from '../../data/types/setPieces';
 import { drawFigure, FIGURE_ASPECT_RATIO, type Facing } from './drawing/figure';
 import type { Pose } from './drawing/legs';
 import { DrawingView } from './DrawingView';
@@ -13,6 +14,8 @@ interface PersonFigureProps {
   expression?: Expression;
   facing?: Facing;
   pose?: Pose;
+  /** The leading hand holds this part, or is raised if it is the part. */
+  indicatedPart?: BodyPart;
 }
 
 function PersonFigureView({
@@ -21,9 +24,10 @@ function PersonFigureView({
   expression,
   facing,
   pose,
+  indicatedPart,
 }: PersonFigureProps): ReactElement {
-  const drawing = getCachedDrawing(['figure', look, expression, facing, pose], () =>
-    drawFigure(look, expression, facing, pose),
+  const drawing = getCachedDrawing(['figure', look, expression, facing, pose, indicatedPart], () =>
+    drawFigure(look, expression, facing, pose, indicatedPart),
   );
   return <DrawingView drawing={drawing} width={height * FIGURE_ASPECT_RATIO} height={height} />;
 }

@@ -26,7 +26,8 @@ export interface Choice {
 /** What the player does after a line, other than picking a choice. */
 export type Activity =
   | { kind: 'lesson'; lessonId: string }
-  | { kind: 'tiles'; puzzle: TilePuzzle; hint: string }
+  /** `alternatives` are the sentences that the puzzle's other accepted orders spell. */
+  | { kind: 'tiles'; puzzle: TilePuzzle; alternatives: Sentence[]; hint: string }
   | { kind: 'write'; answer: Sentence; glyphs: string[] }
   | { kind: 'set-piece'; round: SetPieceRound; hint: string }
   | { kind: 'receive'; keepsake: 'brush' | 'letter' | 'seal-book' };

@@ -1,7 +1,9 @@
 /** Rules of a tile puzzle. An order is a list of indexes into `puzzle.tiles`. */
-import type { TilePuzzle, Token } from '../../data/types';
+import type { Activity, Sentence, TilePuzzle, Token } from '../../data/types';
 import { shuffleArray, type RandomSource } from '../../lib/random';
 import { getTokenText } from './spelling';
+
+export type TileActivity = Extract<Activity, { kind: 'tiles' }>;
 
 /** Bounds the search, because every order of some puzzles is accepted. */
 const MAX_SHUFFLE_COUNT = 30;
@@ -18,6 +20,18 @@ export function isAcceptedOrder(puzzle: TilePuzzle, order: readonly number[]): b
       acceptedOrder.length === order.length &&
       acceptedOrder.every((tileIndex, position) => texts[tileIndex] === texts[order[position]]),
   );
+}
+
+/** The sentence that an accepted `order` spells, with its own punctuation and clip. */
+export function getBuiltSentence(
+  { puzzle, alternatives }: TileActivity,
+  order: readonly number[],
+): Sentence {
+  const builtText = getTileText(order.flatMap(tileIndex => puzzle.tiles[tileIndex]));
+  const alternative = alternatives.find(
+    ({ tokens }) => getTileText(tokens.filter(token => token.kind !== 'punctuation')) === builtText,
+  );
+  return alternative ?? puzzle.sentence;
 }
 
 /** Orders the bank so that its first tiles do not spell an answer. */

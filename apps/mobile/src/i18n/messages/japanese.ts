@@ -8,6 +8,9 @@ export const japanese = defineMessages({
     collect: 'Collect',
     collected: 'Collected',
     dictionaryForm: 'Dictionary form',
+    playDictionaryForm: 'Play the dictionary form',
+    wholeSentence: 'Hear it in the sentence',
+    playWholeSentence: 'Play the whole sentence',
     formOfWord: 'This form: {{forms}}',
     openGrammarCard: 'Open the grammar card',
     tiles: {
@@ -75,6 +78,9 @@ export const japanese = defineMessages({
     collect: 'Coleccionar',
     collected: 'Coleccionado',
     dictionaryForm: 'Forma de diccionario',
+    playDictionaryForm: 'Escuchar la forma de diccionario',
+    wholeSentence: 'Escúchalo en la frase',
+    playWholeSentence: 'Escuchar la frase entera',
     formOfWord: 'Esta forma: {{forms}}',
     openGrammarCard: 'Abrir la ficha de gramática',
     tiles: {
@@ -142,6 +148,9 @@ export const japanese = defineMessages({
     collect: 'Collecter',
     collected: 'Collecté',
     dictionaryForm: 'Forme du dictionnaire',
+    playDictionaryForm: 'Écouter la forme du dictionnaire',
+    wholeSentence: 'L’entendre dans la phrase',
+    playWholeSentence: 'Écouter toute la phrase',
     formOfWord: 'Cette forme : {{forms}}',
     openGrammarCard: 'Ouvrir la fiche de grammaire',
     tiles: {

@@ -1,5 +1,6 @@
 /** Assembles everything below the head and stretches it from the template to a build. */
 import type { Look } from '../../../data/types/look';
+import type { BodyPart } from '../../../data/types/setPieces';
 import { listHeldItems } from './accessories/held';
 import { drawBackpackBag, drawWornAccessories } from './accessories/worn';
 import type { Appearance } from './appearance';
@@ -25,14 +26,16 @@ function drawArms(
   sleeve: Sleeve,
   pose: Pose,
   direction: number,
+  indicatedPart?: BodyPart,
 ): Arm[] {
   const { build, skin } = appearance;
   const heldItems = listHeldItems(look);
   const stance = getStance(look, build, sleeve, heldItems.length > 0);
   return [direction, -direction].map((side, index) => {
-    const item = heldItems.at(index);
+    const indicatingGesture = index === 0 ? indicatedPart : undefined;
+    const item = indicatingGesture ? undefined : heldItems.at(index);
     const freeGesture = pose === 'stand' ? stance[index] : 'hanging';
-    const arm = drawArm(skin, sleeve, item?.gesture ?? freeGesture);
+    const arm = drawArm(skin, sleeve, indicatingGesture ?? item?.gesture ?? freeGesture);
     const swingDegrees = item ? 0 : ARM_SWING_DEGREES[pose];
     const fitLayer = (shapes: Shape[]): Shape[] =>
       fitToShoulders(rotateShapes(shapes, swingDegrees, SHOULDER_X, SHOULDER_Y), build, side);
@@ -44,16 +47,20 @@ function drawArms(
   });
 }
 
-/** `direction` is 1 to face right and -1 to face left. It never mirrors the clothes. */
+/**
+ * `direction` is 1 to face right and -1 to face left. It never mirrors the clothes.
+ * `front` is the forearm that shows `indicatedPart`, and goes over the head.
+ */
 export function drawBody(
   appearance: Appearance,
   look: Look,
   pose: Pose,
   direction: number,
-): Shape[] {
+  indicatedPart?: BodyPart,
+): { back: Shape[]; front: Shape[] } {
   const { build, skin } = appearance;
   const { torso, sleeve, legwear, footwear } = drawOutfit(appearance, look.outfit);
-  const arms = drawArms(appearance, look, sleeve, pose, direction);
+  const arms = drawArms(appearance, look, sleeve, pose, direction, indicatedPart);
   const back = [
     ...drawBackpackBag(appearance, look),
     ...(build.age === 'elder' ? [fillPath(sleeve.tone.base, STOOPED_BACK)] : []),
@@ -63,11 +70,12 @@ export function drawBody(
     ...torso,
     ...drawWornAccessories(appearance, look),
   ];
-  return [
+  const shapes = [
     ...fitToShoulders(back, build, direction),
     ...arms.flatMap(arm => arm.back),
     ...transformShapes(trunk, (x, y) => [x * getWidthScale(build, y), getFigureY(build, y)]),
     ...arms.flatMap(arm => arm.forearm),
     ...arms.flatMap(arm => arm.hand),
   ];
+  return { back: shapes, front: indicatedPart ? [...arms[0].forearm, ...arms[0].hand] : [] };
 }

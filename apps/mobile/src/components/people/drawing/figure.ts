@@ -1,5 +1,6 @@
 /** Assembles the parts of a look into the drawing of a whole figure or of a portrait. */
 import type { Expression, Look } from '../../../data/types/look';
+import type { BodyPart } from '../../../data/types/setPieces';
 import { getAppearance } from './appearance';
 import { drawBody } from './body';
 import { getBuild, getFigureY, getHeadY, getProgress, HIP_Y, type Build } from './builds';
@@ -15,7 +16,7 @@ export interface Drawing {
   paths: SvgPath[];
 }
 
-const FIGURE_BOUNDS: Bounds = { left: -60, top: -3, right: 60, bottom: 237 };
+export const FIGURE_BOUNDS: Bounds = { left: -60, top: -3, right: 60, bottom: 237 };
 export const FIGURE_ASPECT_RATIO =
   (FIGURE_BOUNDS.right - FIGURE_BOUNDS.left) / (FIGURE_BOUNDS.bottom - FIGURE_BOUNDS.top);
 
@@ -26,11 +27,17 @@ const WALK_LEAN_DISTANCE = 3;
 const HEAD_TILT_DEGREES_PER_LEAN = 0.5;
 
 /** Returns how far the head is ahead of the hips. */
-function getLean(build: Build, pose: Pose): number {
+export function getLean(build: Build, pose: Pose): number {
   return (build.age === 'elder' ? STOOP_DISTANCE : 0) + (pose === 'stand' ? 0 : WALK_LEAN_DISTANCE);
 }
 
-function drawShapes(look: Look, expression: Expression, facing: Facing, pose: Pose): Shape[] {
+function drawShapes(
+  look: Look,
+  expression: Expression,
+  facing: Facing,
+  pose: Pose,
+  indicatedPart?: BodyPart,
+): Shape[] {
   const appearance = getAppearance(look);
   const { build } = appearance;
   const direction = facing === 'right' ? 1 : -1;
@@ -43,11 +50,15 @@ function drawShapes(look: Look, expression: Expression, facing: Facing, pose: Po
       direction * (x * build.headScale + lean),
       headY + y * build.headScale,
     ]);
-  const body = transformShapes(drawBody(appearance, look, pose, direction), (x, y) => [
-    x + direction * lean * getProgress(y, hipY, headY),
-    y,
-  ]);
-  return [...moveToNeck(head.back), ...body, ...moveToNeck(head.front)];
+  const body = drawBody(appearance, look, pose, direction, indicatedPart);
+  const applyLean = (shapes: Shape[]): Shape[] =>
+    transformShapes(shapes, (x, y) => [x + direction * lean * getProgress(y, hipY, headY), y]);
+  return [
+    ...moveToNeck(head.back),
+    ...applyLean(body.back),
+    ...moveToNeck(head.front),
+    ...applyLean(body.front),
+  ];
 }
 
 function createDrawing(shapes: Shape[], bounds: Bounds): Drawing {
@@ -63,8 +74,9 @@ export function drawFigure(
   expression: Expression = 'neutral',
   facing: Facing = 'right',
   pose: Pose = 'stand',
+  indicatedPart?: BodyPart,
 ): Drawing {
-  return createDrawing(drawShapes(look, expression, facing, pose), FIGURE_BOUNDS);
+  return createDrawing(drawShapes(look, expression, facing, pose, indicatedPart), FIGURE_BOUNDS);
 }
 
 export function drawPortrait(look: Look, expression: Expression): Drawing {

@@ -1,5 +1,6 @@
-/** A short aside to the player: a hint, a tip or a confirmation. */
+/** A short aside to the player: a hint, a tip or the result of an answer. */
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleX from 'lucide-react-native/icons/circle-x';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import Pointer from 'lucide-react-native/icons/pointer';
 import { useEffect, type ReactElement } from 'react';
@@ -11,6 +12,7 @@ const APPEARANCES = {
   hint: { icon: Lightbulb, surface: 'bg-reward-tint', color: 'reward-ink', variant: 'body' },
   tip: { icon: Pointer, surface: 'bg-inset', color: 'muted', variant: 'label' },
   correct: { icon: CircleCheck, surface: 'bg-accent-tint', color: 'accent', variant: 'strong' },
+  wrong: { icon: CircleX, surface: 'bg-error-tint', color: 'error', variant: 'label' },
 } as const;
 
 export function Note({

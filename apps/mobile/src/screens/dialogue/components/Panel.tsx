@@ -34,7 +34,16 @@ export function Panel({
       ) : (
         <View className="flex-1">{children}</View>
       )}
-      {footer ? <View className="gap-2 px-5 pb-3 pt-1">{footer}</View> : null}
+      {footer ? (
+        // A tall footer, such as four cards in large text, scrolls instead of covering the content.
+        <ScrollView
+          alwaysBounceVertical={false}
+          className="max-h-[73%] shrink-0 grow-0"
+          contentContainerClassName="gap-2 px-5 pb-3 pt-1"
+        >
+          {footer}
+        </ScrollView>
+      ) : null}
     </>
   );
 }

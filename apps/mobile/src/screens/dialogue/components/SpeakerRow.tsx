@@ -7,22 +7,23 @@ import { Typography } from '../../../components/Typography';
 import type { Utterance } from '../../../game/dialogue/utterances';
 import { useSpeaker } from '../hooks/useSpeaker';
 
-export function SpeakerRow({
-  utterance,
-  leading,
-}: {
-  utterance: Utterance;
+interface SpeakerRowProps {
+  utterance: Pick<Utterance, 'speakerId' | 'sentence'>;
+  /** Shown above the speaker's name, which then replaces their job. */
+  heading?: string;
   leading?: ReactNode;
-}): ReactElement {
+}
+
+export function SpeakerRow({ utterance, heading, leading }: SpeakerRowProps): ReactElement {
   const { t } = useTranslation('dialogue');
   const { name, job } = useSpeaker(utterance.speakerId);
   return (
     <View className="flex-row items-center gap-2">
       {leading}
       <View accessible className="flex-1">
-        <Typography variant="subtitle">{name}</Typography>
+        <Typography variant="subtitle">{heading ?? name}</Typography>
         <Typography variant="note" color="muted">
-          {job ?? t('you')}
+          {heading === undefined ? (job ?? t('you')) : name}
         </Typography>
       </View>
       <SpeakerButton path={utterance.sentence.audio} />

@@ -26,7 +26,12 @@ function getSentenceSize({ jp }: Sentence, isCompact: boolean, isQuestion: boole
   return !isCompact && jp.length <= MAX_LARGE_LENGTH ? 'large' : 'medium';
 }
 
-export function Speech({ flow: { state, revealText } }: { flow: ConversationFlow }): ReactElement {
+interface SpeechProps {
+  flow: ConversationFlow;
+  heading?: string;
+}
+
+export function Speech({ flow: { state, revealText }, heading }: SpeechProps): ReactElement {
   const { t } = useTranslation('dialogue');
   const items = useTable('items');
   const isCompact = useIsCompact();
@@ -45,7 +50,7 @@ export function Speech({ flow: { state, revealText } }: { flow: ConversationFlow
 
   return (
     <View testID="speech" className="gap-2">
-      <SpeakerRow utterance={utterance} />
+      <SpeakerRow utterance={utterance} heading={heading} />
       {isListening && state.isTextHidden ? (
         <HiddenText clipPath={sentence.audio} onReveal={revealText} />
       ) : (

@@ -12,7 +12,7 @@ export function QuestionPanel({ flow }: { flow: ConversationFlow }): ReactElemen
   }
   switch (activity?.kind) {
     case 'tiles':
-      return <TileQuestion flow={flow} puzzle={activity.puzzle} hint={activity.hint} />;
+      return <TileQuestion flow={flow} activity={activity} />;
     case 'write':
       return <WrittenQuestion flow={flow} answer={activity.answer} />;
     default:

@@ -3,18 +3,17 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { TileBoard } from '../../../components/japanese/TileBoard';
-import type { TilePuzzle } from '../../../data/types';
-import { isAcceptedOrder } from '../../../game/dialogue/tiles';
+import { getBuiltSentence, isAcceptedOrder, type TileActivity } from '../../../game/dialogue/tiles';
 import type { ConversationFlow } from '../hooks/useConversationFlow';
 import { QuestionLayout } from './QuestionLayout';
 
 interface TileQuestionProps {
   flow: ConversationFlow;
-  puzzle: TilePuzzle;
-  hint: string;
+  activity: TileActivity;
 }
 
-export function TileQuestion({ flow, puzzle, hint }: TileQuestionProps): ReactElement {
+export function TileQuestion({ flow, activity }: TileQuestionProps): ReactElement {
+  const { puzzle, hint } = activity;
   const { t } = useTranslation(['dialogue', 'common']);
   const [order, setOrder] = useState<number[]>([]);
   const [result, setResult] = useState<'correct' | 'wrong'>();
@@ -22,7 +21,9 @@ export function TileQuestion({ flow, puzzle, hint }: TileQuestionProps): ReactEl
   function checkOrder(): void {
     const isCorrect = isAcceptedOrder(puzzle, order);
     setResult(isCorrect ? 'correct' : 'wrong');
-    flow.submitAnswer(isCorrect ? { isCorrect, sentence: puzzle.sentence } : { isCorrect, hint });
+    flow.submitAnswer(
+      isCorrect ? { isCorrect, sentence: getBuiltSentence(activity, order) } : { isCorrect, hint },
+    );
   }
 
   const footer =

@@ -19,6 +19,15 @@ const JOINTS = {
   clasped: { elbow: [27, 123], wrist: [8, 141] },
   hip: { elbow: [39, 116], wrist: [25, 133] },
   behind: { elbow: [30.6, 120], wrist: [12, 142] },
+  // Each of these indicates the body part that it is named after.
+  head: { elbow: [44, 72], wrist: [27, 44] },
+  eye: { elbow: [32, 104], wrist: [17, 74] },
+  ear: { elbow: [42, 98], wrist: [28, 71] },
+  tooth: { elbow: [30, 112], wrist: [19, 83] },
+  throat: { elbow: [31, 118], wrist: [12, 97] },
+  stomach: { elbow: [34, 121], wrist: [14, 132] },
+  hand: { elbow: [31, 121], wrist: [42, 100] },
+  leg: { elbow: [29, 125], wrist: [19, 156] },
 } satisfies Record<string, { elbow: Joint; wrist: Joint }>;
 
 export type BentGesture = keyof typeof JOINTS;

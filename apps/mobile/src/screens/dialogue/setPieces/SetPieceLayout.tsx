@@ -1,0 +1,77 @@
+/** A set piece's stage, above a sheet with the spoken line, the controls and each attempt's result. */
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '../../../components/Button';
+import { ExampleRow } from '../../../components/japanese/ExampleRow';
+import { useEnglishText } from '../../../components/japanese/useEnglishText';
+import { AdvanceButton } from '../components/AdvanceButton';
+import { DialogueFrame } from '../components/DialogueFrame';
+import { DoubleTapGuard } from '../components/DoubleTapGuard';
+import { Note } from '../components/Note';
+import { Panel } from '../components/Panel';
+import { Speech } from '../components/Speech';
+import { Canvas } from './canvas/Canvas';
+import type { RoundController } from './useRound';
+
+interface SetPieceLayoutProps {
+  controller: RoundController<unknown>;
+  /** Used when the line has no prompt of its own. */
+  defaultPrompt: string;
+  /** Describes what the stage shows, once the outcome is no longer pending. */
+  outcomeText: string;
+  /** Shown at the bottom of the sheet while the player is choosing. */
+  controls?: ReactNode;
+  onRetry?(): void;
+  /** The contents of the canvas. */
+  children: ReactNode;
+}
+
+export function SetPieceLayout({
+  controller: { flow, hint, attempt, outcome, clearAttempt },
+  defaultPrompt,
+  outcomeText,
+  controls,
+  onRetry,
+  children,
+}: SetPieceLayoutProps): ReactElement {
+  const { t } = useTranslation();
+  const { line, answers } = flow.state;
+  const prompt = useEnglishText({ en: line.prompt ?? defaultPrompt });
+  const hasVerdict = attempt?.phase === 'verdict';
+
+  function retryRound(): void {
+    clearAttempt();
+    onRetry?.();
+  }
+
+  const verdictButton =
+    outcome === 'correct' ? (
+      <AdvanceButton flow={flow} />
+    ) : (
+      <>
+        <Note kind="hint" text={hint} />
+        <Button label={t('retry')} onPress={retryRound} />
+      </>
+    );
+  const speech = <Speech flow={flow} heading={prompt} />;
+  return (
+    <DialogueFrame state={flow.state} stage={<Canvas>{children}</Canvas>}>
+      {attempt ? (
+        <Panel key="attempt" footer={hasVerdict && verdictButton}>
+          <View testID="attempt" className="gap-2">
+            {attempt.sentence && <ExampleRow sentence={attempt.sentence} />}
+            {outcome !== 'pending' && <Note kind={outcome} text={outcomeText} />}
+          </View>
+          {speech}
+        </Panel>
+      ) : (
+        <Panel key="choice" footer={controls}>
+          {speech}
+          {answers.length > 0 && <Note kind="hint" text={hint} />}
+        </Panel>
+      )}
+      <DoubleTapGuard key={attempt ? 'attempt-guard' : 'choice-guard'} />
+    </DialogueFrame>
+  );
+}
