@@ -44,8 +44,8 @@ import { drawSunflowerRow, drawThunderhead } from './parts/summer';
 const WIDTH = 2400;
 const KEEP_X = 240;
 const GATE = { x: 2170, scale: 0.94 };
-const SKY = { topColor: '#8A6CAC', middleColor: '#F79A5E', horizonColor: '#FFD870' };
-const SUNSET_LIGHT = '#FFE9D0';
+const SKY = { topColor: '#54489C', middleColor: '#F58A50', horizonColor: '#FFD870' };
+const SUNSET_LIGHT = '#FFF0DC';
 const TABLE_XS = { chopsticks: 880, noodles: 1076, plate: 1194 };
 const TABLE_Y = 640;
 const TABLE_TOP_Y = TABLE_Y - 56;
@@ -109,6 +109,7 @@ function drawStreet(): Markup {
       drawGround({ left: 0, right: WIDTH, surface: 'gravel' }),
       drawInnerWard(),
       drawTree({ x: 1930, species: 'zelkova', foliage: 'summer', scale: 1.25 }),
+      drawPine({ x: 2390, y: 380, scale: 0.9, flip: true }),
       drawCastleGate({ ...GATE, roofColor: COPPER_ROOF, ornamentColor: COLORS.gold }),
       drawHonmaruPalace({ x: 1690 }),
       drawSteps({ left: 1876, right: 1984, y: 612, stepCount: 4 }),

@@ -21,15 +21,15 @@ import {
   type Markup,
 } from '../../kit';
 import { drawArcadeEntrance, drawArcadeRoof, drawClog, drawRoofShrine } from './parts/arcade';
+import { drawCoffeeHouse, drawRevolvingLamp } from './parts/coffeeHouse';
 import {
   drawBoiledEgg,
   drawCafeTable,
   drawCoffeeCup,
-  drawCoffeeHouse,
+  drawEggCarton,
   drawNewspaper,
-  drawRevolvingLamp,
   drawThickToast,
-} from './parts/coffeeHouse';
+} from './parts/morningService';
 import { drawMorningGlories, drawSunflowerRow, drawThunderhead } from './parts/summer';
 
 const WIDTH = 2400;
@@ -68,7 +68,7 @@ function drawShikemichi(): Markup {
       right: 2180,
       upperFloor: 'blank',
       noren: { color: COLORS.orange, text: 'たまご' },
-      goods: ['basket', 'rooster'],
+      goods: [drawEggCarton],
     }),
     drawRoofShrine({ x: 2065, y: 382 }),
     drawModernShop({

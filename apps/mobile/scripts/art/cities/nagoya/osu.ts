@@ -108,7 +108,7 @@ function drawTempleYard(): Markup {
   return [
     [10, 610].map(x => drawTree({ x, species: 'ginkgo', foliage: 'summer', scale: 1.05 })),
     drawKannonHall({ x: HALL_X }),
-    [20, 70, 120, 440, 490, 540, 590].map((x, index) =>
+    [10, 64, 118, 440, 494, 548].map((x, index) =>
       drawBanner({
         x,
         y: 594,

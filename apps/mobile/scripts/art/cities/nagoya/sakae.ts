@@ -24,7 +24,7 @@ import {
   type DistrictArt,
   type Markup,
 } from '../../kit';
-import { drawCafeTable } from './parts/coffeeHouse';
+import { drawCafeTable } from './parts/morningService';
 import {
   drawJuiceGlass,
   drawMenuBoard,

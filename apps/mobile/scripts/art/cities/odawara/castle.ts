@@ -100,7 +100,12 @@ function drawStreet(): Markup {
     drawCastleHill(),
     drawIrisMoat(),
     applyLight(DUSK_LIGHT, drawWetPaving(WIDTH, '#B9B4B8', '#E6DDF2'), drawHydrangeaBed(WIDTH)),
-    applyLight('#D6D2EE', drawCastleGate(GATE)),
+    applyLight(
+      '#D6D2EE',
+      drawPine({ x: 2370, y: 390, scale: 0.8 }),
+      drawCastleGate(GATE),
+      drawHydrangeaRow({ left: 2290, right: WIDTH + 20, y: 592, scale: 0.8 }),
+    ),
     drawLanternRack({ left: 640, right: 980, y: 594, rowCount: 3 }),
     drawStall({
       left: 1040,

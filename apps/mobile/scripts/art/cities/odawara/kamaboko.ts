@@ -78,7 +78,7 @@ function drawShops(): Markup {
     }),
     drawStorehouse({ left: 1330, right: 1500 }),
     drawFishCakeShop({ x: SHOP_X }),
-    drawSignboard(SIGN, '#EBCF9C'),
+    drawSignboard(SIGN, '#F3DDB0', COLORS.interior),
     drawStationeryShop({ x: 1765 }),
     drawLanternWorkshop({ left: 1930, right: 2350 }),
   ];

@@ -61,6 +61,9 @@ function drawStreet(): Markup {
     drawTree({ x: 1080, species: 'zelkova', foliage: 'spring', scale: 1.22 }),
     drawPine({ x: 1700, scale: 1.35, flip: true }),
     drawStationHall({ x: HALL_X }),
+    [-176, 176].map(offset =>
+      drawHydrangea({ x: HALL_X + offset, y: 594, scale: 0.8, color: '#7C82DA' }),
+    ),
     drawHydrangeaRow({ left: 630, right: 1000, y: 584, scale: 0.8 }),
     drawHydrangeaRow({ left: 1190, right: 1730, y: 548, scale: 0.8 }),
     drawHydrangeaRow({ left: 1170, right: 1740, y: 588 }),

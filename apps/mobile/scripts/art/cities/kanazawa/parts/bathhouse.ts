@@ -1,4 +1,4 @@
-/** Nagamachi's two sources of warmth: the bathhouse and the sweet-potato cart. */
+/** Nagamachi's bathhouse and sweet-potato cart. */
 import {
   applyOpacity,
   COLORS,

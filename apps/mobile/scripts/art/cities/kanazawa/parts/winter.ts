@@ -26,7 +26,7 @@ import {
 } from '../../../kit';
 
 export const SNOW_COLOR = '#F8FAFD';
-export const SNOW_SHADOW_COLOR = '#CFDAEC';
+const SNOW_SHADOW_COLOR = '#CFDAEC';
 /** Kanazawa's glazed black tiles, under snow. */
 export const SNOWY_ROOF = { roofColor: '#383B48', hasSnow: true };
 const CAMELLIA_CENTERS = [

@@ -7,7 +7,6 @@ import {
   drawCurvedRoof,
   drawEllipse,
   drawGable,
-  drawGlow,
   drawLattice,
   drawPath,
   drawPine,
@@ -55,7 +54,6 @@ const KEEP_TIERS: KeepTier[] = [
 export function drawGoldenShachihoko(placement: Placement): Markup {
   return placeAt(
     placement,
-    drawGlow(0, -48, 84, '#FFE48A'),
     drawPath(
       'M8 -66Q-18 -72 -22 -96q16 0 24 10q0 -14 10 -20q8 12 5 24q8 -6 16 -4q-2 16 -15 22zM24 -56l12 2l-5 8l10 6l-9 6l7 10l-12 2z',
       '#E8A422',

@@ -6,6 +6,7 @@ import {
   drawCircle,
   drawCrest,
   drawEllipse,
+  drawGlow,
   drawLettering,
   drawPath,
   drawPlanks,
@@ -69,7 +70,12 @@ export function drawRestaurant(placement: Placement): Markup {
     ),
     drawRect(102, -176, 196, 150, COLORS.darkWood),
     drawRect(108, -170, 184, 138, VELVET_COLOR),
-    placeAt({ x: 200, y: -170 }, mirrorHorizontally(drawPath('M92 0H40q8 56 52 76z', TRIM_COLOR))),
+    placeAt(
+      { x: 200, y: -170 },
+      drawGlow(0, 26, 50),
+      drawPath('M-1 0h2v14q14 2 16 16h-34q2 -14 16 -16z', COLORS.lamplight),
+      mirrorHorizontally(drawPath('M92 0H40q8 56 52 76z', TRIM_COLOR)),
+    ),
     drawAwning({ x: -316, y: -212, width: 632, height: 40 }, COLORS.red),
     drawRect(-310, 0, 620, 10, SHADOW),
   );

@@ -6,6 +6,7 @@ import {
   drawCircle,
   drawCrest,
   drawGable,
+  drawGlow,
   drawGroundShadow,
   drawLattice,
   drawLettering,
@@ -76,7 +77,8 @@ function drawPaintedLantern(x: number, y: number, index: number): Markup {
   ];
   return placeAt(
     { x, y, scale: 0.85 },
-    drawPaperLantern({ x: 0, y: 0, shape: 'cylinder', color: '#FFE6AC', isLit: true }),
+    drawPaperLantern({ x: 0, y: 0, shape: 'cylinder', color: '#FFE6AC' }),
+    drawGlow(0, 33, 32, '#FFF3C4'),
     motifs[index % motifs.length],
   );
 }
@@ -85,7 +87,7 @@ function drawPaintedLantern(x: number, y: number, index: number): Markup {
 export function drawLanternRack({ rowCount, ...span }: Span & { rowCount: number }): Markup {
   const top = -70 - rowCount * 60;
   return placeAcross(span, width => [
-    drawPlanks({ x: 0, y: top, width, height: rowCount * 60 }, '#3A2E40'),
+    drawPlanks({ x: 0, y: top, width, height: rowCount * 60 }, '#2A2440'),
     [0, width].map(x => drawRect(x - 3, top - 8, 6, 8 - top, COLORS.darkWood)),
     repeatTimes(rowCount, row => [
       drawRect(-10, top + row * 60 - 3, width + 20, 5, COLORS.wood),

@@ -46,6 +46,9 @@ function drawFishCakeShopfront(): Markup {
       { x: -170, y: -170, width: 340, height: 48 },
       { color: COLORS.indigo, text: '小田原名物' },
     ),
+    mirrorHorizontally(
+      drawPaperLantern({ x: 194, y: -172, shape: 'cylinder', color: COLORS.paper }),
+    ),
     drawSteps({ left: -226, right: 226, y: 4, stepCount: 1 }),
   ];
 }
