@@ -32,6 +32,7 @@ const GENERAL_TAGS = [
   'people',
   'body',
   'clothes',
+  'feelings',
 ];
 /** A shorter sound turns up in English words by chance. */
 const MIN_REVEALING_SOUND_LENGTH = 3;

@@ -8,11 +8,13 @@ import { getItem } from '../../../data/items';
 import { describeItem } from '../../../game/questions/solution';
 import { getResultGroup, type CardResult } from '../../../game/review/sessionCards';
 import { useTable } from '../../../hooks/useSave';
+import { useStackNavigation } from '../../../hooks/useStackNavigation';
 
 const TONES = { demoted: 'error', missed: 'neutral', promoted: 'accent', kept: 'neutral' } as const;
 
 export function ResultRow({ result }: { result: CardResult }): ReactElement {
   const { t } = useTranslation('review');
+  const navigation = useStackNavigation();
   const { itemId, previousBox, box } = result;
   const description = describeItem(getItem(itemId), useTable('items'));
   const label =
@@ -24,6 +26,7 @@ export function ResultRow({ result }: { result: CardResult }): ReactElement {
       title={<JapaneseSentence sentence={description} size="small" aids="none" />}
       detail={[description.tokens[0].romaji, description.en].filter(Boolean).join(' · ')}
       trailing={<Badge label={label} tone={TONES[getResultGroup(result)]} />}
+      onPress={() => navigation.navigate('Entry', { itemId })}
     />
   );
 }
