@@ -7,14 +7,16 @@ import {
   drawCastleTower,
   drawClouds,
   drawGround,
-  drawHedge,
+  drawLeafMass,
   drawMachiya,
   drawPath,
   drawPine,
   drawPlasterWall,
   drawRect,
   drawRock,
+  drawShrub,
   drawSignboard,
+  drawSteps,
   drawStoneWall,
   drawStroke,
   drawSun,
@@ -26,6 +28,7 @@ import {
   type DistrictArt,
   type Markup,
 } from '../../kit';
+import { drawIrisRow } from '../odawara/parts/rainySeason';
 import { drawClockFace, drawPendulumClock } from './parts/clocks';
 import {
   drawAzaleaBed,
@@ -47,14 +50,15 @@ const TURRET_X = 740;
 const MOAT = { x: 290, y: 516, width: 720, height: 66 };
 const SIGN = { x: 60, y: 292, width: 84, height: 76, inkColor: COLORS.ink };
 const GOLDEN_LIGHT = '#FFF1D6';
-const CLOCK_HOUR = 4;
+/** In the story, no two clocks in the shop agree. */
+const WINDOW_CLOCK_HOURS = [12, 3, 7];
 
 function drawFar(): Markup {
   const span = { left: 0, right: getFarWidth(WIDTH) };
   return [
     drawSun({ x: 250, y: 190 }),
     drawClouds({ ...span, y: 140, shape: 'band', color: '#FFF0CC' }),
-    drawBasinHills({ ...span, y: 630 }, '#F3D9AC'),
+    drawBasinHills({ ...span, y: 690 }, '#F3D9AC'),
   ];
 }
 
@@ -63,9 +67,9 @@ function drawClockShop(): Markup {
     drawMachiya({ left: 0, right: 300, upperFloor: 'blank', noren: { color: COLORS.pine } }),
     drawRect(114, 428, 176, 112, COLORS.ochre),
     repeatBetween(118, 286, 56, (x, index) =>
-      drawPendulumClock({ x, y: 432 + (index % 2) * 8 }, CLOCK_HOUR),
+      drawPendulumClock({ x, y: 432 + (index % 2) * 8 }, WINDOW_CLOCK_HOURS[index]),
     ),
-    drawClockFace({ x: 220, y: 330, scale: 1.25 }, CLOCK_HOUR, COLORS.darkWood),
+    drawClockFace({ x: 220, y: 330, scale: 1.25 }, 4, COLORS.darkWood),
   ];
 }
 
@@ -92,6 +96,7 @@ function drawMoat(): Markup {
 function drawPalace(): Markup {
   return [
     [1080, 1510].map(x => drawGreenMaple({ x, y: 540, scale: 1.1, flip: x > GATE.x })),
+    drawLinedWall({ left: 1630, right: WIDTH, height: 150 }),
     applyHaze('#F3D9AC', 0.24, drawPalaceHall({ x: 2050, y: 500, scale: 0.92 })),
     drawPalaceHall({ x: 2220, scale: 0.98 }),
     drawPalaceHall({ x: 1840, y: 584, scale: 1.12 }),
@@ -113,9 +118,19 @@ function drawStreet(): Markup {
         [0, 300],
         [1000, 1400],
       ].map(([left, width]) => drawPath(`M${left} 580h${width}l110 34H${left + 110}z`, SHADOW)),
-      drawHedge({ left: 320, right: 1000, y: 598, foliage: 'spring' }),
+      drawSteps({ left: 290, right: 1010, y: 588, stepCount: 1 }),
+      drawIrisRow({ left: 520, right: 860, y: 582 }),
+      drawShrub({ x: 985, y: 596, flowerColor: '#E0609C' }),
       drawStroke('M296 372q60 -6 86 -24t70 -10', COLORS.darkWood, 5),
-      drawGreenMaple({ x: 240, y: 480, scale: 1.05 }),
+      drawGreenMaple({ x: 220, y: 480, scale: 1.05 }),
+      drawLeafMass(
+        [
+          { x: 318, y: 356, radius: 34 },
+          { x: 362, y: 362, radius: 20 },
+          { x: 460, y: 344, radius: 13 },
+        ],
+        'spring',
+      ),
       drawClockShop(),
       drawAzaleaBed(WIDTH),
       drawPalace(),

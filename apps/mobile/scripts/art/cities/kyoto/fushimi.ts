@@ -2,7 +2,6 @@
 import {
   COLORS,
   createSpots,
-  drawBambooGrove,
   drawBanner,
   drawClouds,
   drawEllipse,
@@ -74,7 +73,7 @@ function drawShrine(): Markup {
       eaveColor: SHRINE_RED,
     }),
     drawStoneWall({ left: -20, right: 730, height: 38, stoneSize: 19 }),
-    drawTowerGate({ x: GATE_X, y: 544, roofColor: BARK_ROOF }),
+    drawTowerGate({ x: GATE_X, y: 544, roofColor: BARK_ROOF, roofShape: 'hipped' }),
     drawSteps({ left: GATE_X - 130, right: GATE_X + 130, y: 588, stepCount: 5 }),
     drawTempleHall({
       x: HALL_X,
@@ -99,7 +98,7 @@ function drawShrine(): Markup {
 
 function drawShops(): Markup {
   return [
-    drawBambooGrove({ left: 2040, right: WIDTH, height: 470 }),
+    drawGreenMaple({ x: 2290, y: 440, scale: 1.15, flip: true }),
     drawMachiya({
       left: 1850,
       right: 2090,
@@ -109,7 +108,7 @@ function drawShops(): Markup {
       doorSide: 'right',
     }),
     drawMachiya({
-      left: 2096,
+      left: 2090,
       right: WIDTH,
       upperFloor: 'blank',
       noren: { color: COLORS.indigo, text: 'きつね' },
@@ -122,17 +121,18 @@ function drawShops(): Markup {
 
 function drawStreet(): Markup {
   return [
-    drawWoodedMountain({ x: 1520 }),
-    drawToriiTrail({ x: STAIRWAY_X, y: 432, flip: true }),
+    drawWoodedMountain({ x: 1620 }),
+    drawToriiTrail({ x: STAIRWAY_X, y: 432 }),
     drawGround({ left: 0, right: WIDTH, surface: 'paving', color: '#D6CDBB' }),
     scatterItems({ x: 0, y: 604, width: WIDTH, height: 110 }, 110, (x, y, random) =>
       drawEllipse(x, y, 14 + random() * 30, 5, random() < 0.5 ? '#FFF8D860' : '#3D765620'),
     ),
     drawShrine(),
-    drawGreenMaple({ x: 1900, y: 520, scale: 1.1 }),
+    drawGreenMaple({ x: 2010, y: 520, scale: 1.1 }),
     drawToriiTunnel({ x: 1340, y: 584 }),
     drawVotiveRack({ x: 1135, y: 592, scale: 0.95 }),
-    [1535, 1780].map(x => drawStoneLantern({ x, y: 594 })),
+    drawShrub({ x: 1545, y: 590, flowerColor: '#E0609C' }),
+    drawStoneLantern({ x: 1775, y: 590, scale: 1.15 }),
     drawShops(),
     drawAzaleaBed(WIDTH),
   ];
@@ -144,8 +144,8 @@ export function drawDistrict(): DistrictArt {
     sky: SKIES.morning,
     far: drawFar(),
     street: drawStreet(),
-    startX: GATE_X + 10,
-    spots: createSpots([220, 660, 770, 1010, 1200, 1410, 1490, 1800, 1875, 1950, 2050, 2230]),
+    startX: GATE_X + 24,
+    spots: createSpots([220, 660, 770, 1010, 1230, 1440, 1530, 1785, 1860, 1930, 2050, 2230]),
     sign: SIGN,
     sprites: {
       'stone-fox': { markup: drawStoneFox({ x: FOX_X, y: 483, flip: true }) },

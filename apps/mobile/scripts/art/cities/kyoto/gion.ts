@@ -37,9 +37,9 @@ const SIGN = { x: 2192, y: 294, width: 146, height: 72, inkColor: '#7A2E2A' };
 function drawFar(): Markup {
   const span = { left: 0, right: getFarWidth(WIDTH) };
   return [
-    drawClouds({ ...span, y: 130, color: '#FFF8E8' }),
-    drawBasinHills(span, '#D6E2D2'),
-    drawBirdFlock({ x: 150, y: 170 }),
+    drawClouds({ ...span, y: 96, color: '#FFF8E8' }),
+    drawBasinHills({ ...span, y: 510 }, '#D6E2D2'),
+    drawBirdFlock({ x: 250, y: 140 }),
   ];
 }
 
@@ -62,14 +62,14 @@ function drawTeaHouses(): Markup {
       noren: { color: COLORS.red },
     }),
     drawGionHouse({
-      left: 1404,
+      left: 1392,
       right: 1660,
       wallColor: COLORS.ochre,
       noren: { color: COLORS.purple, text: '旅館' },
     }),
     drawGionHouse({
       left: 1890,
-      right: 2126,
+      right: 2138,
       woodColor: '#6B4A3A',
       noren: { color: COLORS.paper, text: '京料理', textColor: COLORS.ink },
     }),
@@ -79,9 +79,10 @@ function drawTeaHouses(): Markup {
       upperFloor: 'blank',
       wallColor: '#D9DDBC',
       noren: { color: COLORS.teal, text: '地図' },
-      goods: [drawGridMap],
+
       doorSide: 'right',
     }),
+    drawGridMap({ x: 2213, y: 536 }),
     drawSignboard(SIGN),
     drawPostbox({ x: 1640, y: 606 }),
   ];

@@ -7,7 +7,6 @@ import {
   drawGround,
   drawLilyPads,
   drawMachiya,
-  drawParkBench,
   drawPlaque,
   drawSkyline,
   drawSteps,
@@ -21,6 +20,7 @@ import {
   type Markup,
 } from '../../kit';
 import {
+  drawBusBay,
   drawCityBus,
   drawEasel,
   drawKyotoTower,
@@ -55,7 +55,7 @@ function drawFar(): Markup {
     drawClouds({ ...span, y: 130, shape: 'band' }),
     drawBasinHills(span, '#D5E1EA'),
     drawClouds({ ...span, left: -80, y: 310, shape: 'band', color: MIST }),
-    drawKyotoTower({ x: 720, y: 430 }),
+    drawKyotoTower({ x: 716, y: 460, scale: 1.1 }),
     drawSkyline({ left: 560, right: span.right, height: 190, color: '#B9CBD2' }),
   ];
 }
@@ -80,7 +80,7 @@ function drawPrecinct(): Markup {
     wall,
     drawLilyPads({ ...MOAT, y: 550, height: 24 }, 22),
     drawHeron({ x: 398, y: 570, flip: true }),
-    drawGreenMaple({ x: 1340, y: 560, scale: 1.1 }),
+
     drawLinedWall({ left: 860, right: 1760, height: 104 }),
   ];
 }
@@ -90,11 +90,12 @@ function drawStreet(): Markup {
     drawPrecinct(),
     drawGround({ left: 0, right: WIDTH, surface: 'paving', color: '#CBC9C2' }),
     drawSteps({ left: 0, right: 660, y: 586, stepCount: 1 }),
+    drawBusBay({ left: 1330, right: WIDTH, y: 606 }),
     drawSouthGate({ x: 1085, y: 584, scale: 1.1 }),
     drawBellTower({ x: BELL_X, y: 588, scale: 0.92 }),
     drawGreenMaple({ x: 1720, y: 586, scale: 1.2, flip: true }),
     drawWisteriaTrellis({ left: 1350, right: 1640, y: 592 }),
-    drawParkBench({ x: 1440, y: 594 }),
+
     drawPlaque('東寺前', {
       x: 1495,
       y: 378,
@@ -108,10 +109,9 @@ function drawStreet(): Markup {
       upperFloor: 'slits',
       noren: { color: COLORS.purple, text: '古道具' },
       goods: ['amphora', 'teapot', 'japanese-dolls'],
-      doorSide: 'right',
     }),
-    drawMachiya({ left: 2100, right: 2410, wallColor: COLORS.ochre, woodColor: '#7A5842' }),
-    drawEasel({ x: 1802, y: 630 }),
+    drawMachiya({ left: 2082, right: 2410, wallColor: COLORS.ochre, woodColor: '#7A5842' }),
+    drawEasel({ x: 1795, y: 604, scale: 0.86 }),
     drawAzaleaBed(WIDTH),
   ];
 }
@@ -119,7 +119,7 @@ function drawStreet(): Markup {
 export function drawDistrict(): DistrictArt {
   return {
     width: WIDTH,
-    sky: { topColor: '#A5C6E0', middleColor: '#E6ECE8', horizonColor: '#FFF1D8' },
+    sky: { topColor: '#8FB9DC', middleColor: '#D5E4E8', horizonColor: '#FFF1D8' },
     far: drawFar(),
     street: drawStreet(),
     startX: PAGODA_X,

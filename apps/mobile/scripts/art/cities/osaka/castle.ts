@@ -17,7 +17,6 @@ import {
   drawStars,
   drawStoneWall,
   drawStroke,
-  drawTeaBench,
   drawTree,
   getFarWidth,
   getGateRect,
@@ -27,7 +26,12 @@ import {
 } from '../../kit';
 import { drawFoxFace } from '../kyoto/parts/shrineProps';
 import { drawOsakaKeep, drawSakuraGate } from './parts/castleKeep';
-import { drawCarvedStone, drawFestivalMask } from './parts/festivalProps';
+import {
+  drawCarvedStone,
+  drawDrumTower,
+  drawFestivalMask,
+  drawWillowFirework,
+} from './parts/festivalProps';
 import { drawBulbRow, drawLightPool, NEON } from './parts/nightStreet';
 
 const WIDTH = 2400;
@@ -65,7 +69,7 @@ function drawFar(): Markup {
         [1450, 130],
         [1700, 170],
       ].map(([x, y], index) =>
-        drawFirework({
+        drawWillowFirework({
           x,
           y,
           scale: 0.85 - (index % 3) * 0.15,
@@ -117,13 +121,13 @@ function drawFestival(): Markup {
         colors: [COLORS.vermilion, COLORS.paper],
       }),
     ]),
-    [135, 385, 640, 890, KEEP_X, 1570, GATE.x].map(x => drawLightPool(x)),
+    [135, 385, 640, 890, KEEP_X, 1545, GATE.x].map(x => drawLightPool(x)),
     STALLS.map(stall => [
       drawStall({ ...stall, y: 594 }),
       drawGlow((stall.left + stall.right) / 2, 490, 100),
       drawBulbRow({ ...stall, y: 458 }),
     ]),
-    drawTeaBench({ x: 1570, y: 604 }),
+    drawDrumTower({ x: 1545, y: 610, scale: 0.95 }),
     drawBanner({ x: 1760, y: 598, color: COLORS.purple, text: '天神祭', scale: 1.15 }),
     [-112, 112].map(offset =>
       drawPaperLantern({

@@ -26,6 +26,7 @@ import {
   drawGiantDumplings,
   drawGiantOctopus,
   drawGiantSpatulas,
+  drawGrillSteam,
   drawOkonomiyaki,
   drawSakeBarrel,
   drawSakeBottle,
@@ -54,7 +55,7 @@ function drawFoodShops(): Markup {
       height: 400,
       wallColor: '#2C4A8C',
       color: COLORS.red,
-      text: '八個五百円',
+      text: '名物やきたて',
     }),
     drawNightShop({
       left: 1480,
@@ -71,7 +72,7 @@ function drawFoodShops(): Markup {
       wallColor: '#1F7A7C',
       color: COLORS.orange,
       text: 'ぎょうざ',
-      goods: ['dumpling', 'steaming-bowl'],
+      goods: [(): Markup => drawGiantDumplings({ x: 0, y: -10, scale: 0.13 }), 'steaming-bowl'],
     }),
     drawNightShop({
       left: 2110,
@@ -84,6 +85,7 @@ function drawFoodShops(): Markup {
         color => (): Markup => drawSakeBottle(color),
       ),
     }),
+    [1196, 1366, 1564, 1748].map(x => drawGrillSteam({ x, y: 516 })),
     drawGiantOctopus({ x: 1280, y: 272 }),
     drawSignboard(SIGN, COLORS.paper, COLORS.gold),
     drawGiantSpatulas({ x: 1640, y: 248 }),
@@ -100,7 +102,7 @@ function drawFoodShops(): Markup {
 function drawStreet(): Markup {
   return [
     drawNeonCanal(BRIDGE_X),
-    drawSleepingCat({ x: BRIDGE_X + 160, y: 513, scale: 0.7 }),
+
     drawGround({ left: 0, right: WIDTH, surface: 'paving', color: '#7A6C9C' }),
     repeatBetween(0, 1080, 270, (x, index) =>
       drawLightPool(x, index % 2 ? NEON.cyan : NEON.magenta),
@@ -122,7 +124,10 @@ export function drawDistrict(): DistrictArt {
     sign: SIGN,
     sprites: {
       guitar: {
-        markup: drawAcousticGuitar({ x: BRIDGE_X + 122, y: 510, rotation: -42, scale: 0.8 }),
+        markup: [
+          drawAcousticGuitar({ x: BRIDGE_X + 156, y: 490, rotation: -88, scale: 0.85 }),
+          drawSleepingCat({ x: BRIDGE_X + 126, y: 473, scale: 0.7 }),
+        ],
       },
       'takoyaki-pan': { markup: drawTakoyakiPan({ x: 1280, y: 530 }) },
       okonomiyaki: { markup: drawOkonomiyaki({ x: 1655, y: 528 }) },

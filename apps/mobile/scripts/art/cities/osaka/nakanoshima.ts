@@ -8,6 +8,7 @@ import {
   drawClouds,
   drawGround,
   drawHedge,
+  drawLeafMass,
   drawMachiya,
   drawOfficeBlock,
   drawPath,
@@ -28,9 +29,8 @@ import {
   type Markup,
 } from '../../kit';
 import { drawBrickWall } from '../nagoya/parts/coffeeHouse';
-import { drawStoneBridge } from '../tokyo/parts/castleProps';
 import { drawBulbRow, drawNeonSign, drawWaterfront, NEON } from './parts/nightStreet';
-import { drawBridgeLion, drawPublicHall } from './parts/publicHall';
+import { drawBridgeLion, drawNaniwaBridge, drawPublicHall } from './parts/publicHall';
 import {
   drawBookSpines,
   drawFestivalBoat,
@@ -71,9 +71,9 @@ function drawFar(): Markup {
 }
 
 function drawRiver(): Markup {
-  const bridge = drawStoneBridge({ x: 1890, y: 494, scale: 1.15 });
+  const bridge = drawNaniwaBridge({ left: 1620, right: 2170, y: 486 });
   return [
-    drawTreeLine({ left: 300, right: 2200, y: 484, height: 70, color: '#7E8A7E' }),
+    drawTreeLine({ left: 300, right: 1200, y: 484, height: 70, color: '#7E8A7E' }),
     drawWater({ x: 0, y: 480, width: WIDTH, height: 102 }, { ...RIVER, reflection: bridge }),
     bridge,
   ];
@@ -99,11 +99,15 @@ function drawCinema(): Markup {
 function drawStreet(): Markup {
   return [
     applyLight(SUNSET_LIGHT, drawRiver()),
-    drawFestivalBoat({ x: 1920, y: 556 }),
+    drawFestivalBoat({ x: 1940, y: 558, scale: 0.92 }),
     applyLight(
       SUNSET_LIGHT,
       drawGround({ left: 0, right: WIDTH, surface: 'paving', color: '#D3B5AC' }),
-      drawRailing({ left: 380, right: 2130, y: 584, height: 30 }),
+      drawRailing({ left: 1640, right: 2130, y: 584, height: 22 }),
+      drawLeafMass(
+        [370, 430, 500].map(y => ({ x: 1684, y, radius: 70 })),
+        'summer',
+      ),
       drawTree({ x: 830, species: 'zelkova', foliage: 'summer', scale: 1.15 }),
       drawOfficeBlock({
         left: -10,
@@ -145,7 +149,7 @@ export function drawDistrict(): DistrictArt {
     far: drawFar(),
     street: drawStreet(),
     startX: HALL_X,
-    spots: createSpots([70, 200, 310, 415, 560, 700, 1060, 1500, 1600, 1785, 2075, 2335]),
+    spots: createSpots([70, 200, 310, 415, 560, 700, 1060, 1500, 1600, 1785, 2100, 2335]),
     sign: SIGN,
     sprites: {
       calendar: { markup: drawWallCalendar({ x: 332, y: 352 }), pivot: 'top' },

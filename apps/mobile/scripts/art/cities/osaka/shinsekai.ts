@@ -6,12 +6,14 @@ import {
   drawCircle,
   drawClouds,
   drawFence,
+  drawGlow,
   drawGradient,
   drawGround,
   drawLanternString,
   drawPlanks,
   drawPlaque,
   drawRect,
+  drawShoji,
   drawSignboard,
   drawSkyline,
   drawStars,
@@ -30,8 +32,9 @@ import {
   drawLuckyCatPaw,
   drawPufferfishLantern,
   drawShogiPiece,
+  drawShogiTable,
 } from './parts/luckyCharms';
-import { drawLightPool, drawNeonSign, drawNightShop, NEON } from './parts/nightStreet';
+import { drawLightPool, drawNeonSign, drawRetroShop, NEON } from './parts/nightStreet';
 import { drawComedyHall, drawOldRadio, drawStandMicrophone } from './parts/stageProps';
 import { drawSkewers } from './parts/streetFood';
 import { drawTowerStreet } from './parts/tsutenkaku';
@@ -39,8 +42,8 @@ import { drawTowerStreet } from './parts/tsutenkaku';
 const WIDTH = 2400;
 const TOWER_X = 900;
 const HALL_X = 1690;
-const CAT = { x: 140, y: 574 };
-const DARUMA = { x: 316, y: 574 };
+const CAT = { x: 140, y: 604 };
+const DARUMA = { x: 316, y: 604 };
 const SIGN = { x: HALL_X - 84, y: 264, width: 168, height: 76, inkColor: '#A82A24' };
 
 function drawFar(): Markup {
@@ -54,7 +57,7 @@ function drawFar(): Markup {
 
 function drawShops(): Markup {
   return [
-    drawNightShop({
+    drawRetroShop({
       left: 0,
       right: 410,
       height: 370,
@@ -69,11 +72,11 @@ function drawShops(): Markup {
       color: COLORS.gold,
       frameColor: COLORS.red,
     }),
-    drawRect(76, 446, 322, 130, COLORS.indigo),
-    drawRect(70, 572, 334, 30, COLORS.red, 3),
+    drawRect(76, 448, 322, 158, COLORS.indigo),
+    drawRect(70, 602, 334, 16, COLORS.red, 3),
     drawLuckyCat(CAT),
     drawDaruma(DARUMA),
-    drawNightShop({
+    drawRetroShop({
       left: 410,
       right: 696,
       height: 450,
@@ -92,7 +95,7 @@ function drawShops(): Markup {
       color: NEON.yellow,
       frameColor: COLORS.ink,
     }),
-    drawNightShop({
+    drawRetroShop({
       left: 1104,
       right: 1410,
       height: 400,
@@ -107,11 +110,9 @@ function drawShops(): Markup {
         scale: [0.85, 0.85, 1.2][index],
       }),
     ),
-    drawRect(1218, 450, 76, 76, COLORS.paleWood),
-    repeatTimes(10, index =>
-      drawStroke(`M${1220 + index * 8} 452v72M1220 ${452 + index * 8}h72`, COLORS.darkWood, 0.8),
-    ),
-    drawNightShop({
+    drawShoji({ x: 1118, y: 448, width: 278, height: 78 }, COLORS.wood, COLORS.lamplight),
+    drawShogiTable({ x: 1255, y: 630 }),
+    drawRetroShop({
       left: 2070,
       right: WIDTH,
       height: 430,
@@ -142,14 +143,15 @@ function drawStreet(): Markup {
       }),
     ),
     drawShops(),
-    drawStroke('M696 176h84v40', COLORS.ink, 3),
-    drawPufferfishLantern({ x: 782, y: 236, scale: 0.85 }),
+    drawStroke('M696 196h90v30', COLORS.ink, 3),
+    drawPufferfishLantern({ x: 788, y: 250, scale: 0.8 }),
     drawLightPool(HALL_X),
     drawComedyHall({ x: HALL_X }),
     drawSignboard(SIGN, COLORS.white, COLORS.red),
     drawBanner({ x: 1428, y: 590, color: COLORS.teal, text: 'お笑い', scale: 1.3 }),
     drawBanner({ x: 2030, y: 590, color: '#D8488C', text: '新世界', scale: 1.3 }),
-    drawPlanks({ x: 1934, y: 562, width: 70, height: 42 }, COLORS.wood),
+    drawGlow(1969, 536, 70),
+    drawPlanks({ x: 1934, y: 562, width: 70, height: 42 }, COLORS.paleWood),
     drawGradient({ x: 0, y: 670, width: WIDTH, height: 130 }, ['#2A204A00', '#2A204AC0']),
     repeatBetween(0, WIDTH, 400, x =>
       drawLanternString({

@@ -10,11 +10,14 @@ import {
   drawPlaque,
   drawRect,
   drawStroke,
+  placeAcross,
   placeAt,
+  repeatBetween,
   shadeColor,
   SHADOW,
   type Markup,
   type Placement,
+  type Span,
 } from '../../../kit';
 import { drawClockFace } from './clocks';
 import { drawTojiPagoda } from './tojiTemple';
@@ -91,7 +94,7 @@ export function drawTimetable(placement: Placement): Markup {
       placeAt(
         { x: 0, y: row * 23 - 146 },
         drawLettering(hour, { x: -27, y: 0, size: 17 }),
-        [...'1540'].map((digit, index) =>
+        [...'1030'].map((digit, index) =>
           drawLettering(digit, { x: [-7, 1, 18, 26][index], y: 0, size: 13 }),
         ),
         drawRect(-37, 11, 74, 1, BUS_GREEN),
@@ -123,4 +126,16 @@ export function drawKyotoTower(placement: Placement): Markup {
     drawRect(-19, -217, 38, 5, COLORS.glass),
     [-227, -250].map((y, index) => drawEllipse(0, y, 16 - index * 8, 4, '#E98A6E')),
   );
+}
+
+/** An asphalt lay-by, 120 deep, whose kerb is at `y`. */
+export function drawBusBay(span: Span): Markup {
+  return placeAcross(span, width => {
+    const kerb = `M-90 120Q-20 0 70 0H${width}`;
+    return [
+      drawPath(`${kerb}V120z`, '#A3A5AA'),
+      drawStroke(kerb, COLORS.concrete, 6),
+      repeatBetween(0, width, 110, x => drawRect(x - 30, 62, 60, 5, COLORS.plaster)),
+    ];
+  });
 }

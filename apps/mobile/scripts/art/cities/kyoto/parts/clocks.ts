@@ -1,4 +1,4 @@
-/** Clocks. Kyoto's story runs from eight to four, and each clock shows its district's hour. */
+/** Clocks that show a whole hour. */
 import {
   COLORS,
   drawCircle,

@@ -11,14 +11,17 @@ import {
   drawRect,
   drawStroke,
   drawTiledRoof,
+  drawTorii,
   mirrorHorizontally,
   placeAt,
+  repeatBetween,
   repeatTimes,
   shadeColor,
   SHADOW,
   type Markup,
   type Placement,
 } from '../../../kit';
+import { drawTojiPagoda } from './tojiTemple';
 
 /** A kōban with its red lamp and gold badge, 190 wide and 290 high. */
 export function drawPoliceBox(placement: Placement): Markup {
@@ -122,12 +125,17 @@ export function drawFoldingFan(placement: Placement): Markup {
   );
 }
 
-/** A sheet that shows the city's grid and river, as `Goods`. */
-export function drawGridMap(): Markup {
-  return [
-    drawRect(-14, -32, 28, 32, COLORS.white),
-    drawRect(-7, -28, 8, 9, COLORS.leaf),
-    drawStroke('M-12 -26h24M-12 -19h24M-12 -12h24M-12 -5h24M-7 -30v28M1 -30v28', COLORS.wood, 1),
-    drawStroke('M7 -30q4 14 0 28', COLORS.blue, 2.4),
-  ];
+/** A wall map of the city's grid, palace and river, 150 wide and 104 high. */
+export function drawGridMap(placement: Placement): Markup {
+  return placeAt(
+    placement,
+    drawRect(-75, -104, 150, 104, COLORS.paper),
+    drawPath('M-75 -20v-84H75v84q-16 -30 -20 -66q-56 -14 -110 0q-4 36 -20 66z', COLORS.grass),
+    repeatBetween(-56, 56, 14, x => drawRect(x, -82, 1.4, 76, COLORS.paleWood)),
+    repeatBetween(-84, -4, 13, y => drawRect(-54, y, 108, 1.4, COLORS.paleWood)),
+    drawRect(-5, -76, 14, 24, COLORS.pine),
+    drawStroke('M8 -101L28 -76L42 -101M28 -76q6 40 -4 73', COLORS.blue, 4),
+    drawTorii({ x: 48, y: -30, scale: 0.07 }),
+    drawTojiPagoda({ x: -30, y: -6, scale: 0.08 }),
+  );
 }

@@ -2,6 +2,7 @@
 import {
   COLORS,
   drawBalustrade,
+  drawLanternString,
   drawLattice,
   drawMachiya,
   drawPaperLantern,
@@ -25,6 +26,12 @@ import {
 } from '../../../kit';
 import { drawRecedingStreet } from './recedingStreet';
 import { drawTowerGate, SHRINE_RED } from './shrine';
+
+const RESTAURANT_STYLES = [
+  { upperFloor: 'lattice', woodColor: COLORS.darkWood },
+  { upperFloor: 'balcony', woodColor: '#8A4A38', roofColor: '#6E7482' },
+  { upperFloor: 'slits', wallColor: COLORS.ochre },
+] as const;
 
 function drawBambooBlind(x: number, width: number): Markup {
   return [
@@ -56,17 +63,20 @@ export function drawKamoRiver(width: number): Markup {
   const restaurants = repeatBetween(-10, width, 116, (x, index) =>
     placeAt(
       { x, y: 410, scale: 0.46 },
-      drawGionHouse({
-        left: -124,
-        right: 124,
+      index % 3 === 1 && drawMachiya({ left: -134, right: 134, y: -130, upperFloor: 'balcony' }),
+      drawMachiya({
+        left: -134,
+        right: 134,
         y: 0,
-        woodColor: index % 2 ? '#8A4A38' : COLORS.wood,
+        isLit: true,
+        ...RESTAURANT_STYLES[index % RESTAURANT_STYLES.length],
       }),
       repeatBetween(-120, 120, 56, postX => drawRect(postX - 4, 10, 8, 116, COLORS.darkWood)),
       drawRect(-112, 66, 224, 6, COLORS.darkWood),
       index % 2 === 0 && drawParasol({ x: 30, y: 10, scale: 0.66 }),
       drawRect(-118, 2, 236, 16, COLORS.red),
-      drawBalustrade({ left: -120, right: 120, y: 22, height: 46, color: COLORS.paleWood }),
+      drawBalustrade({ left: -120, right: 120, y: 22, height: 46, color: COLORS.paper }),
+      drawLanternString({ left: -120, right: 120, y: -160, colors: [COLORS.vermilion] }),
     ),
   );
   return [
@@ -74,7 +84,7 @@ export function drawKamoRiver(width: number): Markup {
     drawWater({ x: 0, y: 478, width, height: 104 }, { reflection: restaurants }),
     drawRect(0, 458, width, 22, COLORS.grass),
     restaurants,
-    drawRailing({ left: 0, right: width, y: 584, height: 50, color: COLORS.concrete }),
+    drawRailing({ left: 0, right: width, y: 584, height: 44, color: '#56705F' }),
   ];
 }
 
@@ -91,7 +101,7 @@ export function drawShijoStreet(x: number): Markup {
     ),
     drawPlasterWall({ left: x - 220, right: x + 220, y: 474, height: 56, eaveColor: SHRINE_RED }),
     drawStoneWall({ left: x - 230, right: x + 230, y: 518, height: 46, stoneSize: 14 }),
-    drawTowerGate({ x, y: 472, scale: 0.68, roofColor: COLORS.tile }),
+    drawTowerGate({ x, y: 472, scale: 0.72, roofColor: COLORS.tile, roofShape: 'gabled' }),
     drawSteps({ left: x - 92, right: x + 92, y: 516, stepCount: 5 }),
     drawRecedingStreet({ x }, '#A5A2A4', depth => [
       drawRect(156, -200, 60, 200, depth % 2 ? COLORS.ochre : COLORS.plaster),

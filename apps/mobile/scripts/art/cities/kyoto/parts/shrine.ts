@@ -27,12 +27,17 @@ import {
 } from '../../../kit';
 
 export const SHRINE_RED = '#EA5A2C';
+const GATE_ROOFS = {
+  hipped: { width: 372, topWidth: 220, height: 90, gableFraction: 0.4 },
+  gabled: { width: 350, topWidth: 322, height: 66, gableFraction: 0.2 },
+};
 
 /** Rōmon: a two-storey gate, 380 wide and 400 high. */
 export function drawTowerGate({
   roofColor,
+  roofShape,
   ...placement
-}: Placement & { roofColor: string }): Markup {
+}: Placement & { roofColor: string; roofShape: keyof typeof GATE_ROOFS }): Markup {
   return placeAt(
     placement,
     drawRect(-118, -170, 236, 170, COLORS.white),
@@ -59,10 +64,7 @@ export function drawTowerGate({
     drawCurvedRoof({
       x: 0,
       y: -292,
-      width: 372,
-      topWidth: 220,
-      height: 90,
-      gableFraction: 0.4,
+      ...GATE_ROOFS[roofShape],
       roofColor,
       eaveColor: SHRINE_RED,
     }),
@@ -104,17 +106,17 @@ export function drawToriiTunnel(placement: Placement): Markup {
   );
 }
 
-/** A line of gates that winds 190 up a hillside to the right. */
+/** A line of gates that winds 230 up a hillside. */
 export function drawToriiTrail(placement: Placement): Markup {
-  const gateCount = 20;
+  const gateCount = 17;
   return placeAt(
     placement,
     repeatTimes(gateCount, index => {
       const distance = 1 - index / (gateCount - 1);
       return drawTorii({
-        x: Math.sin(distance * 5) * 50 + distance * 190,
-        y: -distance * 190,
-        scale: 0.46 * 0.26 ** distance,
+        x: Math.sin(distance * 4) * 120 + distance * 30,
+        y: -distance * 230,
+        scale: 0.44 * 0.2 ** distance,
         color: mixColors(SHRINE_RED, '#F6B070', distance * 0.5),
         capColor: '#7A3428',
       });
@@ -126,7 +128,7 @@ export function drawToriiTrail(placement: Placement): Markup {
 export function drawWoodedMountain(placement: Placement): Markup {
   return placeAt(
     placement,
-    drawPath('M-680 0Q-300 -420 0 -430Q300 -420 680 0z', FOLIAGE_TONES.summer.shadow),
+    drawPath('M-680 0L-150 -390H150L680 0z', FOLIAGE_TONES.summer.shadow),
     repeatTimes(7, row =>
       applyHaze(
         '#CFE6CC',

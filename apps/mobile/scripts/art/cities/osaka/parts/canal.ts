@@ -8,22 +8,24 @@ import {
   drawLanternString,
   drawLettering,
   drawPath,
-  drawPicture,
   drawPlaque,
   drawRect,
+  drawStoneWall,
   drawStroke,
   drawWater,
+  mirrorHorizontally,
   mixColors,
   placeAt,
   repeatBetween,
   type Markup,
   type Placement,
 } from '../../../kit';
+import { drawOsakaKeep } from './castleKeep';
 import { drawBulbRow, drawNeonSign, drawNeonTube, drawReflectedLights, NEON } from './nightStreet';
 
 const BANK_Y = 486;
 
-/** A sunburst over waves, 150 wide and 190 high, centred on its placement. */
+/** The castle over waves, 150 wide and 190 high, centred on its placement. */
 function drawWaveBillboard(placement: Placement): Markup {
   const panel = drawRect(-75, -95, 150, 190, '#1F56C4', 4);
   return placeAt(
@@ -35,7 +37,7 @@ function drawWaveBillboard(placement: Placement): Markup {
       [92, 70, 50].map((radius, index) =>
         drawCircle(0, -26, radius, mixColors('#2C74E0', NEON.cyan, index * 0.35)),
       ),
-      drawPicture('tropical-fish', { x: 0, y: 14, size: 84 }),
+      drawOsakaKeep({ x: 0, y: 18, scale: 0.3 }),
       [28, 42].map(y => drawNeonTube(`M-80 ${y}q13 -14 26 0t26 0t26 0t26 0t26 0t26 0`, NEON.cyan)),
       drawRect(-75, 54, 150, 42, COLORS.white),
     ),
@@ -128,8 +130,20 @@ function drawEbisuBridge(placement: Placement): Markup {
   return placeAt(
     placement,
     drawPath('M-210 -40Q-190 -116 0 -116T210 -40z', '#1D1A44'),
-    drawRect(40, -14, 180, 14, '#85709A'),
+    drawRect(20, -14, 200, 14, '#85709A'),
     drawPath('M-260 0v-132Q0 -164 260 -132V0h-50Q206 -114 0 -114T-210 0z', stone),
+    mirrorHorizontally(
+      drawStoneWall({
+        left: 214,
+        right: 264,
+        y: 2,
+        height: 134,
+        slope: 0,
+        stoneSize: 20,
+        color: stone,
+      }),
+      [70, 120, 170].map(x => drawCircle(x, x * 0.12 - 135, 4, COLORS.lamplight)),
+    ),
     drawNeonTube('M-210 -4Q-206 -114 0 -114T210 -4', NEON.cyan),
     repeatBetween(-260, 260, 11, x => drawRect(x - 1.5, (x / 65) ** 2 - 178, 3, 32, '#DCD4EC')),
     [-164, -132].map(y => drawStroke(`M-260 ${y}q260 -32 520 0`, '#EFE6F4', 6)),

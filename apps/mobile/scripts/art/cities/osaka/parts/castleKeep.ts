@@ -1,9 +1,11 @@
 /** Osaka Castle's keep and Sakura gate. */
 import {
+  applyOpacity,
   COLORS,
   drawBalustrade,
   drawCircle,
   drawCurvedRoof,
+  drawEllipse,
   drawGable,
   drawGradient,
   drawLattice,
@@ -15,12 +17,14 @@ import {
   mirrorHorizontally,
   placeAt,
   repeatBetween,
+  scatterItems,
   SHADOW,
   type Markup,
   type Placement,
 } from '../../../kit';
 
 const ROOF_GREEN = '#62B8A0';
+const GIANT_STONE = 'M122 -2l-2 -148l30 -20l128 8l24 40l4 120z';
 
 /** A prowling gold tiger, 44 long and facing left. */
 function drawGoldenTiger(placement: Placement): Markup {
@@ -100,6 +104,20 @@ export function drawOsakaKeep(placement: Placement): Markup {
   );
 }
 
+/** The rust stain that gives the Octopus Stone its name. */
+function drawOctopusStain(placement: Placement): Markup {
+  return placeAt(
+    placement,
+    applyOpacity(
+      0.45,
+      drawEllipse(0, -22, 17, 20, COLORS.wood),
+      mirrorHorizontally(
+        drawStroke('M8 -6q18 14 28 -2M6 -4q6 22 22 20M2 -4q0 20 6 28', COLORS.wood, 5),
+      ),
+    ),
+  );
+}
+
 /** A roofed gate between two giant stones, 640 wide and 320 high. Its doors match `getGateRect`. */
 export function drawSakuraGate(placement: Placement): Markup {
   return placeAt(
@@ -107,9 +125,15 @@ export function drawSakuraGate(placement: Placement): Markup {
     mirrorHorizontally(
       drawPlasterWall({ left: 110, right: 320, y: -186, height: 50, hasLoopholes: true }),
       drawStoneWall({ left: 104, right: 330, y: 0, height: 188, slope: 0, stoneSize: 44 }),
-      drawPath('M122 0l-2 -150l30 -20l128 8l24 40l4 122z', '#D2C8B8'),
+      drawStroke(GIANT_STONE, COLORS.steel, 5),
+      drawPath(GIANT_STONE, '#E2DCD0'),
+      scatterItems({ x: 134, y: -150, width: 140, height: 140 }, 26, (x, y, random) =>
+        drawEllipse(x, y, 2 + random() * 9, 1 + random() * 3, SHADOW),
+      ),
+      drawStroke('M150 -168l14 40l-8 26M240 0l-8 -38l14 -24', SHADOW, 2.4),
       drawPath('M278 -162l24 40l4 122h-40q22 -80 12 -162z', SHADOW),
     ),
+    drawOctopusStain({ x: -200, y: -112 }),
     drawRect(-112, -250, 224, 250, COLORS.interior),
     mirrorHorizontally(
       drawRect(1, -176, 84, 176, '#6A6470'),

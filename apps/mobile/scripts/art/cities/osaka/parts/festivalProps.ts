@@ -2,13 +2,17 @@
 import {
   COLORS,
   drawCircle,
+  drawCrest,
   drawEllipse,
+  drawGlow,
   drawLettering,
+  drawPaperLantern,
   drawPath,
   drawRect,
   drawStroke,
   mirrorHorizontally,
   placeAt,
+  repeatBetween,
   repeatTimes,
   SHADOW,
   type Markup,
@@ -45,5 +49,40 @@ export function drawCarvedStone(placement: Placement): Markup {
     drawPath('M16 -190l28 34l6 144H30q6 -100 -14 -178z', SHADOW),
     drawLettering('大阪城', { x: -7, y: -96, size: 46, isVertical: true, weight: 0.04 }),
     drawRect(-56, -16, 112, 16, '#8C86A0', 6),
+  );
+}
+
+/** A distant burst that droops like a willow, unlike the round one that can be tapped. */
+export function drawWillowFirework({ color, ...placement }: Placement & { color: string }): Markup {
+  return placeAt(
+    placement,
+    drawGlow(0, 10, 70, color),
+    mirrorHorizontally(
+      repeatTimes(7, index => {
+        const angle = (index + 0.5) * 0.42;
+        const [x, y] = [Math.sin(angle) * 70, -Math.cos(angle) * 60];
+        return [
+          drawStroke(`M0 0Q${x * 0.7} ${y - 12} ${x} ${y + 22}`, color, 1.6),
+          drawCircle(x + 2, y + 30, 1.8, COLORS.lamplight),
+        ];
+      }),
+    ),
+  );
+}
+
+/** Yagura: a drum tower in red and white cloth, 150 wide and 220 high. */
+export function drawDrumTower(placement: Placement): Markup {
+  return placeAt(
+    placement,
+    drawGlow(0, -140, 120),
+    repeatBetween(-70, 70, 20, (x, index) =>
+      drawRect(x - 10, -96, 20, 96, index % 2 ? COLORS.paper : COLORS.red),
+    ),
+    drawStroke('M-24 -98l48 -40M24 -98l-48 -40M-68 -96v-122H68v122', COLORS.paleWood, 5),
+    drawCircle(0, -148, 33, COLORS.brick),
+    drawCircle(0, -148, 26, COLORS.paper),
+    drawCrest(0, -148, 15, COLORS.ink),
+    drawRect(-76, -102, 152, 9, COLORS.wood),
+    repeatBetween(-66, 66, 26, x => drawPaperLantern({ x, y: -217, scale: 0.5, isLit: true })),
   );
 }

@@ -6,6 +6,7 @@ import {
   drawCircle,
   drawEllipse,
   drawGlow,
+  drawGroundShadow,
   drawLettering,
   drawPath,
   drawRect,
@@ -13,6 +14,8 @@ import {
   mirrorHorizontally,
   placeAt,
   repeatBetween,
+  repeatTimes,
+  scatterItems,
   type Markup,
   type Placement,
 } from '../../../kit';
@@ -108,5 +111,26 @@ export function drawPufferfishLantern(placement: Placement): Markup {
     drawCircle(29, -8, 5, COLORS.ink),
     drawEllipse(50, 6, 5, 7, COLORS.vermilion),
     drawPath('M6 8l-22 -8v22z', COLORS.orange),
+  );
+}
+
+/** A board with a game in progress, 96 wide and 80 high. */
+export function drawShogiTable(placement: Placement): Markup {
+  return placeAt(
+    placement,
+    drawGroundShadow(0, 0, 100),
+    mirrorHorizontally(drawRect(28, -26, 12, 26, COLORS.darkWood, 5)),
+    drawRect(-48, -44, 96, 22, COLORS.wood),
+    drawPath('M-48 -44l12 -36h72l12 36z', COLORS.ochre),
+    repeatTimes(10, line =>
+      drawStroke(
+        `M${line * 10 - 45} -45L${line * 7.6 - 34} -79M${line * 1.2 - 45} ${-45 - line * 3.8}H${45 - line * 1.2}`,
+        COLORS.wood,
+        0.7,
+      ),
+    ),
+    scatterItems({ x: -32, y: -74, width: 60, height: 28 }, 14, (x, y) =>
+      drawPath(`M${x} ${y}l1 -5l2 -2l2 2l1 5z`, COLORS.white),
+    ),
   );
 }

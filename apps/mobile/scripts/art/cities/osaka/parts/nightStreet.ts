@@ -3,6 +3,7 @@ import type { SceneRect } from '../../../../../src/data/sceneTypes';
 import {
   COLORS,
   createRandomFrom,
+  drawAwning,
   drawCircle,
   drawEllipse,
   drawGlow,
@@ -15,6 +16,7 @@ import {
   drawShelves,
   drawSteps,
   drawStroke,
+  drawTiledRoof,
   drawWater,
   mixColors,
   placeAcross,
@@ -94,9 +96,9 @@ interface NightShopOptions extends Span, ClothStyle {
   goods?: Goods;
 }
 
-/** An open counter under a curtain and lanterns. The wall is free from 230 above the base. */
-export function drawNightShop(options: NightShopOptions): Markup {
-  const { left, right, height, wallColor, color, goods } = options;
+/** An open counter under a curtain. The wall is free from 230 above the base. */
+function drawShopCounter(options: NightShopOptions): Markup {
+  const { left, right, height, wallColor, goods } = options;
   return [
     drawLightPool((left + right) / 2),
     placeAcross(options, width => [
@@ -106,22 +108,12 @@ export function drawNightShop(options: NightShopOptions): Markup {
         '#1B164010',
         '#FFC46A50',
       ]),
-      drawRect(-3, -height - 6, width + 6, 14, shadeColor(color, 0.3)),
-      drawBulbRow({ left: 0, right: width, y: 1 - height }),
+
       drawGradient({ x: 12, y: -176, width: width - 24, height: 130 }, ['#F0A850', '#FFE9B0']),
       goods ? drawShelves({ x: 12, y: -128, width: width - 24, height: 78 }, goods) : [],
       drawPlanks({ x: 8, y: -50, width: width - 16, height: 52 }, COLORS.wood),
       drawRect(4, -54, width - 8, 8, COLORS.paleWood, 2),
       drawNoren({ x: 10, y: -178, width: width - 20, height: 44 }, options),
-      repeatBetween(6, width - 6, 34, (x, index) =>
-        drawPaperLantern({
-          x,
-          y: -226,
-          scale: 0.7,
-          isLit: true,
-          color: index % 2 ? COLORS.paper : COLORS.vermilion,
-        }),
-      ),
     ]),
   ];
 }
@@ -153,4 +145,43 @@ export function drawReflectedLights(rect: SceneRect, colors: readonly string[]):
       ),
     ),
   );
+}
+
+/** An older shop of the same plan, under a tiled roof and a striped awning. */
+export function drawRetroShop(options: NightShopOptions): Markup {
+  return [
+    drawShopCounter(options),
+    placeAcross(options, width => [
+      drawTiledRoof({
+        left: -8,
+        right: width + 8,
+        y: 12 - options.height,
+        height: 26,
+        roofColor: '#454C74',
+      }),
+      drawAwning({ x: 0, y: -226, width, height: 40 }, options.color, COLORS.paper),
+      drawBulbRow({ left: 0, right: width, y: -229 }),
+    ]),
+  ];
+}
+
+/** A flat-topped shop under a row of lanterns. */
+export function drawNightShop(options: NightShopOptions): Markup {
+  const { height, color } = options;
+  return [
+    drawShopCounter(options),
+    placeAcross(options, width => [
+      drawRect(-3, -height - 6, width + 6, 14, shadeColor(color, 0.3)),
+      drawBulbRow({ left: 0, right: width, y: 1 - height }),
+      repeatBetween(6, width - 6, 34, (x, index) =>
+        drawPaperLantern({
+          x,
+          y: -226,
+          scale: 0.7,
+          isLit: true,
+          color: index % 2 ? COLORS.paper : COLORS.vermilion,
+        }),
+      ),
+    ]),
+  ];
 }

@@ -1,14 +1,17 @@
-/** Nakanoshima's Central Public Hall and the lion of Naniwa Bridge. */
+/** Nakanoshima's Central Public Hall and Naniwa Bridge. */
 import {
   COLORS,
   drawArch,
+  drawBalustrade,
   drawCircle,
   drawLettering,
   drawPath,
   drawRect,
   drawSteps,
+  drawStreetLamp,
   drawStroke,
   mirrorHorizontally,
+  placeAcross,
   placeAt,
   repeatBetween,
   repeatTimes,
@@ -16,6 +19,7 @@ import {
   SHADOW,
   type Markup,
   type Placement,
+  type Span,
 } from '../../../kit';
 
 const GRANITE = '#F0E2CE';
@@ -89,7 +93,8 @@ export function drawPublicHall(placement: Placement): Markup {
       drawRect(x + 3, -230, 5, 116, SHADOW),
       drawRect(x - 12, -230, 24, 8, COLORS.concrete, 3),
     ]),
-    drawRect(-116, -120, 232, 120, GRANITE),
+    drawRect(-116, -120, 232, 120, shadeColor(GRANITE, 0.08)),
+    repeatBetween(-100, 0, 16, y => drawRect(-116, y, 232, 1.4, SHADOW)),
     [-76, -20, 36].map(x => [
       drawArch(x, -92, 40, 76, COLORS.darkWood),
       drawArch(x + 6, -86, 28, 34, WINDOW),
@@ -122,4 +127,21 @@ export function drawBridgeLion(placement: Placement): Markup {
       drawStroke('M20 -78h4M37 -73h1M28 -63h10', COLORS.steel, 3),
     ),
   );
+}
+
+/** Naniwa Bridge: shallow steel arches between stone piers, 150 high with its lamps. */
+export function drawNaniwaBridge(span: Span): Markup {
+  return placeAcross(span, width => [
+    repeatBetween(0, width, 180, (x, _index, size) =>
+      placeAt(
+        { x: x - size / 2, y: 0 },
+        drawPath(`M0 0v-58h${size}V0Q${size / 2} -84 0 0z`, '#42606A'),
+        drawStroke(`M0 -3Q${size / 2} -87 ${size} -3`, '#8FAAA8', 4),
+        drawStreetLamp({ x: 0, y: -76, scale: 0.32, isLit: true }),
+        drawRect(-15, -80, 30, 84, COLORS.stone),
+        drawRect(7, -80, 8, 84, SHADOW),
+      ),
+    ),
+    drawBalustrade({ left: 0, right: width, y: -56, height: 16, color: GRANITE }),
+  ]);
 }

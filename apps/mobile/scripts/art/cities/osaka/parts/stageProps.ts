@@ -21,7 +21,7 @@ import {
 } from '../../../kit';
 import { drawBulbRow } from './nightStreet';
 
-const PERFORMER_NAMES = ['あかね', 'そら', 'なつみ', 'やまと'];
+const ACT_NAMES = ['腹話術', '落語', '手品', 'コント'];
 
 /** 520 wide and 460 high. The upper wall is free for the sign, and the stage for a sprite. */
 export function drawComedyHall(placement: Placement): Markup {
@@ -46,7 +46,7 @@ export function drawComedyHall(placement: Placement): Markup {
       wallColor: COLORS.red,
       roofColor: COLORS.gold,
     }),
-    PERFORMER_NAMES.map((name, index) =>
+    ACT_NAMES.map((name, index) =>
       drawPlaque(name, {
         x: [-172, -124, 124, 172][index],
         y: -280,

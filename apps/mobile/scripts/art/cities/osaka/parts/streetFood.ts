@@ -25,7 +25,7 @@ const BATTER = '#EBB060';
 const SAUCE = '#7E3E22';
 
 /** One ball, 24 across, centred on its placement. */
-export function drawTakoyaki(placement: Placement): Markup {
+function drawTakoyaki(placement: Placement): Markup {
   return placeAt(
     placement,
     drawCircle(0, 0, 12, BATTER),
@@ -133,6 +133,7 @@ export function drawGiantOctopus(placement: Placement): Markup {
       ].map(([x, y]) => drawCircle(x, y, 4, COLORS.paper)),
       drawTakoyaki({ x: 146, y: -108, scale: 2.2 }),
     ),
+    drawEllipse(0, -18, 48, 24, skin),
     drawEllipse(0, -86, 68, 70, shadeColor(skin, 0.14)),
     drawEllipse(-6, -88, 62, 67, skin),
     drawStroke('M-58 -118q58 -22 116 0l16 -16m-16 16l20 6', COLORS.white, 10),
@@ -175,6 +176,16 @@ export function drawGiantSpatulas(placement: Placement): Markup {
         drawPath('M16 -108h18l-4 50L7 -34V20H2v-58l14 -22z', SHADOW),
         drawRect(-10, 16, 20, 66, SAUCE, 8),
       ),
+    ),
+  );
+}
+
+/** Three wisps, 60 high. */
+export function drawGrillSteam(placement: Placement): Markup {
+  return placeAt(
+    placement,
+    [-14, 0, 14].map(x =>
+      drawStroke(`M${x} ${-Math.abs(x) / 2}q-9 -13 0 -26t0 -26`, '#FFFFFFB0', 4),
     ),
   );
 }
