@@ -47,6 +47,9 @@ const SYNONYM_GROUPS = [
   'person people',
   'child children kid',
   'meal food rice',
+  'ahead previous front before',
+  'strong strength',
+  'family clan',
 ];
 
 /** A crude stem: it only has to be equal for the regular forms of one word. */
