@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { completeConversation, playStory } from '../../dev/playStory';
+import { completeConversation, completeEnding, playStory } from '../../dev/playStory';
 import { getEnding, getLetter } from '../../src/data/story';
 import type { SaveStore } from '../../src/store/save/SaveStore';
 import { renderApp } from '../support/renderApp';
@@ -28,4 +28,13 @@ test('a picked reply opens the writing paper', async () => {
   await openEnding(save => completeConversation(save, ceremonyConversationId));
   await act(async () => fireEvent.press(screen.getByText(replies[0].sentence.en)));
   expect(screen.getByTestId('paper-area')).toBeOnTheScreen();
+});
+
+test('the title leads to the road, which starts with two streets mounted', async () => {
+  await openEnding(completeEnding);
+  fireEvent.press(screen.getByText('Walk the road home'));
+  fireEvent(screen.getByTestId('road'), 'layout', {
+    nativeEvent: { layout: { width: 390, height: 800 } },
+  });
+  expect(screen.getAllByTestId('sign-ink', { includeHiddenElements: true })).toHaveLength(2);
 });

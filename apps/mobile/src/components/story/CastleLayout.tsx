@@ -15,8 +15,8 @@ import { OverlayBar } from './OverlayBar';
 import { SceneBackdrop } from './SceneBackdrop';
 
 /** The stage's share of the window's height. */
-const REGULAR_RATIOS = { alone: 0.42, withAside: 0.29 };
-const COMPACT_RATIOS = { alone: 0.32, withAside: 0.23 };
+const REGULAR_RATIOS = { alone: 0.39, withAside: 0.29 };
+const COMPACT_RATIOS = { alone: 0.3, withAside: 0.23 };
 const PORTRAIT_HEIGHT_RATIO = 0.9;
 const PORTRAIT_WIDTH_RATIOS = { alone: 1, withAside: 0.54 };
 
