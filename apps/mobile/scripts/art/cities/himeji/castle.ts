@@ -3,7 +3,6 @@ import {
   applyLight,
   COLORS,
   createSpots,
-  drawCastleTower,
   drawGlow,
   drawGround,
   drawHills,
@@ -14,6 +13,7 @@ import {
   drawStars,
   drawStoneWall,
   drawTeaBench,
+  drawTree,
   drawTreeLine,
   drawWater,
   getFarWidth,
@@ -22,7 +22,7 @@ import {
   type DistrictArt,
   type Markup,
 } from '../../kit';
-import { drawMackerelClouds, drawPampasGrass } from './parts/midAutumn';
+import { drawMackerelClouds, drawPampasGrass, drawPersimmonTree } from './parts/midAutumn';
 import {
   drawFloorLamp,
   drawFullMoon,
@@ -30,14 +30,20 @@ import {
   drawWhiteHeron,
 } from './parts/moonViewing';
 import { drawSchoolDesk, drawTitledBook } from './parts/schoolSupplies';
-import { drawHishiGate, drawLoopholeWall, drawWhiteKeeps } from './parts/whiteKeeps';
+import {
+  drawHishiGate,
+  drawLongGallery,
+  drawLoopholeWall,
+  drawWhiteKeeps,
+  drawWhiteTurret,
+  MOONLIGHT,
+} from './parts/whiteKeeps';
 
 const WIDTH = 2400;
 const KEEP_X = 1380;
 const GATE = { x: 310, y: 584 };
 const MOON = { x: KEEP_X - 128, y: 176 };
 const MOAT = { x: 560, y: 536, width: WIDTH - 560, height: 50 };
-const MOONLIGHT = '#A9B2DE';
 
 function drawFar(): Markup {
   const span = { left: 0, right: getFarWidth(WIDTH) };
@@ -50,28 +56,20 @@ function drawFar(): Markup {
 }
 
 function drawCitadel(): Markup {
-  const keeps = applyLight('#F0F4FF', drawWhiteKeeps({ x: KEEP_X, y: 530 }));
+  const keeps = applyLight('#F0F4FF', drawWhiteKeeps({ x: KEEP_X, y: 537, scale: 1.03 }));
   return [
     drawGlow(MOON.x, MOON.y, 170, '#C9D4FF'),
     applyLight(
       '#7484B8',
-      [700, 1080, 1720, 2280].map((x, index) =>
-        drawPine({ x, y: 470, scale: 0.9, flip: index % 2 === 1 }),
-      ),
+      drawPine({ x: 690, y: 480, scale: 1.05 }),
+      drawPine({ x: 1080, y: 470, scale: 0.7, flip: true }),
+      drawTree({ species: 'zelkova', foliage: 'summer', x: 1690, y: 470, scale: 0.8 }),
+      drawPersimmonTree({ x: 2270, y: 490, scale: 1.05 }),
     ),
+    drawLongGallery({ left: 1600, right: 1960, y: 420 }),
     applyLight(
       MOONLIGHT,
-      [890, 1990].map(x =>
-        drawCastleTower({
-          x,
-          y: 430,
-          width: 190,
-          tierCount: 2,
-          scale: 0.9,
-          roofColor: '#98A2B4',
-          ornamentColor: COLORS.tile,
-        }),
-      ),
+      [900, 2010].map(x => drawWhiteTurret({ x, y: 424, scale: 0.95 })),
       drawStoneWall({ left: 540, right: WIDTH, y: 538, height: 64, slope: 0, stoneSize: 18 }),
       drawLoopholeWall({ left: 540, right: WIDTH, y: 476 }),
     ),
@@ -108,6 +106,7 @@ function drawStreet(): Markup {
       }),
     ),
     drawMoonDumplings({ x: 690, y: 591, scale: 0.8 }),
+    [-116, 116].map(offset => drawGlow(GATE.x + offset, 336, 44)),
     drawGlow(2080, 500, 170),
     drawStall({
       left: 2000,
@@ -119,7 +118,7 @@ function drawStreet(): Markup {
     }),
     drawPaperLantern({ x: 1984, y: 440, isLit: true }),
     drawSchoolDesk({ x: 1790, y: 646 }),
-    [940, 1260, 1490, 1858].map(x => drawFloorLamp({ x, y: 606, scale: 0.8 })),
+    [940, 1310, 1470, 1858].map(x => drawFloorLamp({ x, y: 606, scale: 0.8 })),
   ];
 }
 
@@ -130,7 +129,7 @@ export function drawDistrict(): DistrictArt {
     far: drawFar(),
     street: drawStreet(),
     startX: KEEP_X,
-    spots: createSpots([160, 520, 790, 880, 1000, 1190, 1256, 1560, 1700, 1916, 2060, 2356]),
+    spots: createSpots([160, 520, 790, 880, 1000, 1186, 1252, 1560, 1700, 1916, 2060, 2356]),
     gate: getGateRect(GATE),
     sprites: {
       'full-moon': { markup: drawFullMoon(MOON), pivot: 'center' },

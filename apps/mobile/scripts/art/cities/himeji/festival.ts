@@ -26,8 +26,13 @@ import {
   drawRiceCakes,
   drawTaikoDrum,
 } from './parts/festivalFloat';
-import { drawFloatHouse, drawHachimanGate, drawSpectatorStand } from './parts/hachimanShrine';
-import { drawCosmosBed, drawMackerelClouds } from './parts/midAutumn';
+import {
+  drawFestivalCurtain,
+  drawFloatHouse,
+  drawHachimanGate,
+  drawSpectatorStand,
+} from './parts/hachimanShrine';
+import { drawCosmosRow, drawMackerelClouds } from './parts/midAutumn';
 
 const WIDTH = 2400;
 const GATE_X = 1730;
@@ -56,12 +61,18 @@ function drawStreet(): Markup {
   return [
     applyHaze(
       DUST_COLOR,
-      0.36,
+      0.52,
+      drawPomPomPoles({ left: 480, right: 830, height: 330, color: COLORS.orange }),
       drawSpectatorStand({ left: 0, right: 1000 }),
+    ),
+    applyHaze(
+      DUST_COLOR,
+      0.3,
       [1490, 1970].map(x => drawPine({ x, y: 560, scale: 1.2, flip: x > GATE_X })),
     ),
     drawPlasterWall({ left: 1270, right: WIDTH, height: 110, wallColor: COLORS.plaster }),
     drawGround({ left: 0, right: WIDTH, surface: 'gravel', color: '#E6C78E' }),
+    drawCosmosRow({ left: 1290, right: 1560, y: 584 }),
     drawFloatHouse({ x: 170 }),
     drawHachimanGate({ x: GATE_X }),
     POLE_GROUPS.map(group => drawPomPomPoles({ ...group, y: 586 })),
@@ -76,10 +87,10 @@ function drawStreet(): Markup {
     applyHaze(
       DUST_COLOR,
       0.14,
-      drawFestivalFloat({ x: 2170, y: 592, scale: 0.82, color: COLORS.teal, roofColor: '#EBD5A8' }),
+      drawFestivalFloat({ x: 2170, y: 592, scale: 0.82, color: COLORS.teal, roofColor: '#7A2A2A' }),
     ),
     drawGroundShadow(650, 618, 310),
-    drawCosmosBed({ left: 0, right: WIDTH }),
+    drawFestivalCurtain({ left: 0, right: WIDTH, y: 800 }),
     POLE_GROUPS.map(({ left, color }) =>
       scatterItems({ x: left - 120, y: 600, width: 380, height: 110 }, 22, (x, y, random) =>
         placeAt({ x, y, rotation: random() * 80 - 40 }, drawRect(0, 0, 9, 3, color)),

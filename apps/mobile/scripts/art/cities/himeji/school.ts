@@ -3,11 +3,12 @@ import {
   applyHaze,
   COLORS,
   createSpots,
+  drawBicycle,
   drawGround,
   drawHills,
   drawMachiya,
   drawSignboard,
-  drawStroke,
+  drawStreetLamp,
   drawTree,
   drawTreeLine,
   getFarWidth,
@@ -38,7 +39,7 @@ import { drawWhiteKeeps } from './parts/whiteKeeps';
 
 const WIDTH = 2400;
 const MUSEUM_X = 1700;
-const SIGN = { x: 2130, y: 292, width: 220, height: 70, inkColor: COLORS.pine };
+const SIGN = { x: 2114, y: 292, width: 252, height: 70, inkColor: COLORS.pine };
 
 function drawFar(): Markup {
   const span = { left: 0, right: getFarWidth(WIDTH) };
@@ -58,6 +59,7 @@ function drawMuseumGrounds(): Markup {
     [1340, 2060].map(x =>
       drawTree({ species: 'zelkova', foliage: 'spring', x, y: 574, scale: 1.1 }),
     ),
+    [1520, 1900].map(x => drawStreetLamp({ x, y: 578, scale: 0.62 })),
     [1290, 1770].map(left => drawCosmosRow({ left, right: left + 340, y: 584, height: 46 })),
   ];
 }
@@ -66,7 +68,6 @@ function drawStreet(): Markup {
   return [
     drawMuseumGrounds(),
     drawGround({ left: 0, right: 480, y: 510, surface: 'gravel' }),
-    drawStroke('M70 530V452H200V530M70 452l16 14H184l16 -14M86 466v56M184 466v56', '#FFFFFF', 3),
     drawPersimmonTree({ x: 30, y: 540, scale: 1.15 }),
     drawGround({ left: 0, right: WIDTH, surface: 'paving', color: '#D2C6BE' }),
     drawSchoolhouse({ x: 870 }),
@@ -82,6 +83,7 @@ function drawStreet(): Markup {
       goods: [drawPencilCup, 'notebook'],
       doorSide: 'right',
     }),
+    drawBicycle({ x: 1980, y: 622, color: COLORS.red }),
     drawPencil({ x: 2092, y: 604, color: COLORS.gold }),
     [1010, 2200].map(x => drawSchoolDesk({ x, y: 650 })),
     drawCosmosBed({ left: 0, right: WIDTH }),
@@ -108,7 +110,7 @@ export function drawDistrict(): DistrictArt {
           thickness: 18,
         }),
       },
-      eraser: { markup: drawEraser({ x: 2202, y: 592 }) },
+      eraser: { markup: drawEraser({ x: 2202, y: 592, scale: 1.25 }) },
       'classroom-door': { markup: drawClassroomDoor({ x: 620 }) },
       'homework-sheet': {
         markup: drawHomeworkSheet({ x: 290, y: 340, rotation: -20 }),

@@ -3,6 +3,8 @@ import {
   applyLight,
   COLORS,
   createSpots,
+  drawBanner,
+  drawBirdFlock,
   drawCastleGate,
   drawClouds,
   drawEllipse,
@@ -37,10 +39,10 @@ import {
   drawGreatGinkgo,
   drawHandkerchief,
 } from './parts/ceremony';
-import { drawGinkgoLeaf, drawGinkgoLeaves, drawMountAso, GINKGO, MAPLE } from './parts/lateAutumn';
+import { drawGinkgoLeaf, drawGinkgoLeaves, drawMountAso, MAPLE } from './parts/lateAutumn';
 
 const WIDTH = 2400;
-const KEEP_X = 350;
+const KEEP_X = 362;
 const GATE = { x: 2150, y: 584 };
 const CUSHION_XS = Array.from({ length: 8 }, (_, index) => 1010 + index * 96);
 const SUNRISE_LIGHT = '#FFEFD8';
@@ -48,10 +50,11 @@ const SUNRISE_LIGHT = '#FFEFD8';
 function drawFar(): Markup {
   const span = { left: 0, right: getFarWidth(WIDTH) };
   return [
-    drawGlow(720, 270, 330, '#FFE9A8'),
-    drawSun({ x: 720, y: 262 }),
+    drawGlow(640, 250, 330, '#FFE9A8'),
+    drawSun({ x: 640, y: 256, color: '#FFFBE6' }),
     drawClouds({ ...span, y: 160, shape: 'band', color: '#FFE7C0' }),
-    drawMountAso({ x: 820, y: 440, scale: 0.75, color: '#C9A3A6' }),
+    drawMountAso({ x: 745, y: 400, scale: 0.72, color: '#BE9AA6' }),
+    drawBirdFlock({ x: 760, y: 170 }),
     drawTreeLine({ ...span, height: 190, color: '#C9AE84' }),
   ];
 }
@@ -62,25 +65,29 @@ function drawKeeps(): Markup {
     drawCurvedRampart({ left: 340, right: 640, y: 582, height: 128 }),
     drawSmallKeep({ x: 490, y: 454, scale: 0.9 }),
     drawCurvedRampart({ left: 140, right: 470, y: 582, height: 140 }),
-    drawGreatKeep({ x: 305, y: 440, scale: 0.92 }),
+    drawGreatKeep({ x: 305, y: 440, scale: 0.9 }),
   ];
 }
 
 function drawGrounds(): Markup {
   return [
-    [1130, 1760].map(x => drawTree({ ...MAPLE, x, y: 450, scale: 0.9 })),
-    drawTree({ ...GINKGO, x: 1630, y: 450, scale: 0.75 }),
+    drawTree({ ...MAPLE, x: 1640, y: 440, scale: 0.75 }),
+    drawTree({ ...MAPLE, x: 1030, y: 440, scale: 0.75 }),
     drawStoneWall({ left: -20, right: 1900, y: 582, height: 84, slope: 0, color: '#85837F' }),
     drawLongWall({ left: 0, right: 1000, y: 498 }),
     drawCurvedRampart({ left: 880, right: 2000, y: 582, height: 170 }),
     drawLongWall({ left: 960, right: 1900, y: 412 }),
-    drawSmallKeep({ x: 1290, y: 412, scale: 0.95 }),
+    drawSmallKeep({ x: 1780, y: 412, scale: 0.95 }),
     drawGround({ left: 0, right: WIDTH, surface: 'gravel', color: '#E4CDA6' }),
     drawKeeps(),
-    drawEllipse(790, 606, 220, 24, '#F2CB52'),
+    drawEllipse(790, 606, 170, 18, '#EDC85E'),
+    drawGinkgoLeaves({ left: 590, right: 980, y: 588, depth: 44, count: 170 }),
     drawGreatGinkgo({ x: 790, y: 600 }),
     drawCastleGate({ ...GATE, ...BLACK_CASTLE }),
     drawPlaque('頬当御門', { x: GATE.x, y: 394, size: 17 }),
+    [-176, 146].map(offset =>
+      drawBanner({ x: GATE.x + offset, y: 596, color: COLORS.purple, text: '熊本城' }),
+    ),
   ];
 }
 
@@ -106,7 +113,7 @@ export function drawDistrict(): DistrictArt {
       drawGinkgoLeaves({ left: 560, right: 1020, y: 380, depth: 290, count: 70 }),
     ],
     startX: KEEP_X,
-    spots: createSpots([190, 520, 700, 890, 1058, 1154, 1250, 1346, 1442, 1538, 1790, 2320]),
+    spots: createSpots([190, 520, 700, 890, 1058, 1154, 1250, 1346, 1442, 1538, 1790, 2362]),
     gate: getGateRect(GATE),
     sprites: {
       'ginkgo-leaf': {

@@ -9,6 +9,7 @@ import {
   drawEllipse,
   drawFence,
   drawForegroundBed,
+  drawGradient,
   drawGround,
   drawHills,
   drawPaperLantern,
@@ -48,7 +49,7 @@ import { drawMountAso, drawSteam, MAPLE } from './parts/lateAutumn';
 const WIDTH = 2400;
 const GORGE_X = 540;
 const DUSK_LIGHT = '#C9B0C6';
-const SIGN = { x: 1075, y: 172, width: 150, height: 68, inkColor: COLORS.ink };
+const SIGN = { x: 1085, y: 184, width: 130, height: 64, inkColor: COLORS.ink };
 
 function drawFar(): Markup {
   const span = { left: 0, right: getFarWidth(WIDTH) };
@@ -72,10 +73,8 @@ function drawGorge(): Markup {
       { x: -320, y: 400, width: 640, height: 184 },
       { color: '#34527A', farColor: '#8C8DB8' },
     ),
-    [438, 486].map(y =>
-      repeatBetween(-150, 150, 13, (x, index) =>
-        drawRect(x, y + (index % 3), 8, 9 + (index % 4) * 2, '#E4E8FA70', 4),
-      ),
+    [442, 490].map(y =>
+      drawGradient({ x: -160, y, width: 320, height: 20 }, ['#E4E8FA90', '#E4E8FA00']),
     ),
     scatterItems({ x: -170, y: 505, width: 320, height: 70 }, 40, (x, y, random) =>
       drawRect(x, y, 12 + random() * 22, 2.6, '#FFD587B0', 1),
@@ -106,8 +105,8 @@ function drawGorge(): Markup {
       drawRock({ x, y, scale: 0.6, color: '#64647A' }),
       drawSteam({ x, y: y - 14, scale: 0.8 }),
     ]),
-    drawWovenLanternRow({ left: -162, right: 162, y: 424, scale: 0.62 }),
-    drawWovenLanternRow({ left: -162, right: 162, y: 272, scale: 0.86 }),
+    drawWovenLanternRow({ left: -162, right: 162, y: 420, scale: 0.54 }),
+    drawWovenLanternRow({ left: -156, right: 156, y: 470, scale: 0.86 }),
   );
 }
 
@@ -122,6 +121,7 @@ function drawBathGarden(): Markup {
     ),
     [1824, 2068].map(x => drawRect(x, 370, 10, 214, COLORS.interior)),
     drawTiledRoof({ left: 1796, right: 2106, y: 372, height: 40, inset: 40, roofColor: '#5A4A48' }),
+    [1836, 2066].map(x => drawRock({ x, y: 596, scale: 1.5, flip: x > 1950, color: '#6F6C7E' })),
     drawPlaque('露天風呂', { x: 1950, y: 404, size: 22 }),
     [1850, 2050].map(x => drawPaperLantern({ x, y: 380, text: 'ゆ', isLit: true, scale: 0.9 })),
     drawWovenLanternRow({ left: 1614, right: 1810, y: 352, scale: 0.86 }),
@@ -152,10 +152,11 @@ function drawStreet(): Markup {
       [270, 602],
       [304, 608],
       [286, 578],
-      [2180, 590],
     ].map(([x, y]) => drawWovenLantern({ x, y })),
     repeatBetween(0, WIDTH, 200, x => drawWovenLantern({ x, y: 762 })),
-    drawStoneLantern({ x: 770, y: 600, scale: 0.85, color: '#918A9A', isLit: true }),
+    [770, 2186].map(x =>
+      drawStoneLantern({ x, y: 602, scale: 0.85, color: '#B0A6B0', isLit: true }),
+    ),
     drawWoodenTub({ x: 1764, y: 636, height: 50, scale: 0.7 }),
     drawParticles('leaves', { x: 0, y: 590, width: WIDTH, height: 120 }, 150),
     drawSignboard(SIGN),

@@ -4,6 +4,7 @@ import {
   COLORS,
   createSpots,
   drawBanner,
+  drawBirdFlock,
   drawClouds,
   drawEllipse,
   drawFence,
@@ -58,9 +59,10 @@ const GIFT_BOXES = [COLORS.leaf, COLORS.white, COLORS.purple].map(
 function drawFar(): Markup {
   const span = { left: 0, right: getFarWidth(WIDTH) };
   return [
-    drawSun({ x: 520, y: 190, scale: 0.7 }),
+    drawSun({ x: 540, y: 180, scale: 0.7 }),
+    drawBirdFlock({ x: 720, y: 200 }),
     drawClouds({ ...span, y: 150, shape: 'band' }),
-    drawMountAso({ x: 980, y: 450, scale: 0.8, color: '#B1C6E0' }),
+    drawMountAso({ x: 900, y: 400, scale: 0.5, color: '#B7CBE2', flip: true }),
     drawTreeLine({ ...span, height: 225, color: '#B4CCC4' }),
     drawTreeLine({ ...span, height: 180, color: '#8FB3A0' }),
   ];
@@ -91,6 +93,8 @@ function drawGarden(): Markup {
     ),
     drawEllipse(1900, 548, 230, 24, '#AEBE6A'),
     drawEllipse(2230, 552, 230, 34, '#AEBE6A'),
+    drawRock({ x: 1264, y: 540, scale: 0.5 }),
+    drawPine({ x: 1264, y: 524, scale: 0.24 }),
     drawRock({ x: 1502, y: 546, scale: 0.7 }),
     drawGardenBridge({ x: 1606, y: 542, scale: 0.9 }),
     drawTree({ ...GINKGO, x: 2090, y: 540, scale: 1.05 }),
@@ -155,7 +159,7 @@ export function drawDistrict(): DistrictArt {
       drawSignboard(SIGN),
     ],
     startX: FUJI_X,
-    spots: createSpots([120, 330, 560, 800, 1090, 1200, 1520, 1710, 1960, 2090, 2166, 2346]),
+    spots: createSpots([166, 330, 560, 800, 1090, 1200, 1520, 1710, 1960, 2090, 2166, 2346]),
     sign: SIGN,
     sprites: {
       carp: { markup: drawLeapingCarp({ x: 1426, y: 560 }) },

@@ -26,6 +26,23 @@ import {
 
 const STRAW = '#DDB968';
 
+function drawEmbroideredDragon(placement: Placement): Markup {
+  return placeAt(
+    placement,
+    drawStroke('M-36 2C-28 -24 -18 -16 -16 0S0 18 4 2S12 -12 22 -8', COLORS.gold, 8),
+    drawPath(
+      'M-34 0l-13 2l6 4l-4 8l12 -6zM18 -16l12 1l14 5l-1 4l-12 1l10 6l-4 3L18 0z',
+      COLORS.gold,
+    ),
+    drawStroke(
+      'M22 -16l-7 -7M27 -16l-3 -8M7 4l9 8l5 -2m-5 2l1 5M-19 2l-7 9l-5 0m5 0l1 5',
+      COLORS.paper,
+      2,
+    ),
+    drawCircle(29, -10, 1.8, COLORS.ink),
+  );
+}
+
 function drawFloatRoof(roofColor: string): Markup {
   const outline =
     'M-112 -206Q-70 -204 -58 -246Q-46 -286 0 -288Q46 -286 58 -246Q70 -204 112 -206Q92 -186 0 -188Q-92 -186 -112 -206z';
@@ -53,8 +70,7 @@ export function drawFestivalFloat({
     drawLattice({ x: -56, y: -62, width: 112, height: 60 }, COLORS.paleWood),
     drawRect(-62, -174, 124, 104, COLORS.interior),
     drawRect(-62, -172, 124, 52, COLORS.red),
-    drawStroke('M-42 -138q10 -30 24 -10t26 -2t28 0', COLORS.gold, 7),
-    drawStroke('M30 -160l8 6l8 -8M-14 -138l-4 8M12 -146l4 12', COLORS.paper, 2.5),
+    drawEmbroideredDragon({ x: -4, y: -144 }),
     repeatBetween(-62, 62, 6, x => drawRect(x - 1.5, -122, 3, 10, COLORS.gold)),
     drawBalustrade({ left: -84, right: 84, y: -78, color: COLORS.gold }),
     drawRect(-88, -80, 176, 12, COLORS.ink),
@@ -96,16 +112,17 @@ export function drawPomPomPoles({
       drawStroke(`M0 0V${-length}`, '#8FA052', 4),
       placeAt(
         { x: 0, y: -length },
-        [shadeColor(color, 0.14), color, tintColor(color, 0.3)].map((tone, layer) =>
+        drawStroke('M-12 20l-4 12l5 2l-4 14M0 24l-3 14l5 2l-3 14M12 20l4 12l-5 2l4 14', color, 4),
+        [shadeColor(color, 0.14), color].map((tone, layer) =>
           repeatTimes(9, blade =>
             placeAt(
               {
-                x: -layer * 2,
-                y: -layer * 2,
+                x: -layer * 4,
+                y: -layer * 5,
                 rotation: blade * 20 + layer * 9,
-                scale: 1 - layer * 0.26,
+                scale: 1 - layer * 0.16,
               },
-              drawRect(-28, -3.6, 56, 7.2, tone),
+              drawRect(-27 - (blade % 3) * 3, -3, 60, 6, tone),
             ),
           ),
         ),

@@ -118,3 +118,13 @@ export function drawSpectatorStand(span: Span): Markup {
     ]),
   ]);
 }
+
+/** The red and white festival curtain along the bottom edge of the scene, 66 high. */
+export function drawFestivalCurtain(span: Span): Markup {
+  return placeAcross(span, width => [
+    drawRect(0, -58, width, 58, COLORS.plaster),
+    repeatBetween(0, width, 76, x => drawRect(x - 19, -58, 38, 58, COLORS.red)),
+    drawRect(0, -58, width, 8, SHADOW),
+    drawRect(0, -66, width, 9, '#8FA052'),
+  ]);
+}

@@ -29,7 +29,7 @@ export function drawMackerelClouds({
 }: Span & { color?: string }): Markup {
   const random = createRandomFrom(left, right);
   return applyOpacity(
-    0.75,
+    0.55,
     repeatBetween(left, right, 370, (centerX, index) =>
       placeAt(
         { x: centerX, y: 120 + (index % 2) * 70, rotation: -13 },

@@ -80,6 +80,7 @@ export function drawRopeway(placement: Placement): Markup {
     drawRect(572, -184, 62, 44, COLORS.plaster),
     drawRect(572, -176, 28, 28, COLORS.steel),
     drawRect(564, -192, 78, 10, COLORS.brick, 2),
+    [580, 620].map(x => drawScallopedEllipse({ x, y: -130, radius: 24 }, FOREST_COLORS[1])),
     placeAt(
       { x: 400, y: -112 },
       drawStroke('M-14 3L14 -5M0 0V26', COLORS.ink, 4),

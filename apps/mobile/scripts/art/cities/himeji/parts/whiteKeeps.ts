@@ -1,5 +1,6 @@
 /** Himeji Castle's linked keeps, loopholed walls and Hishi gate. */
 import {
+  applyLight,
   COLORS,
   drawCastleGate,
   drawCircle,
@@ -9,6 +10,7 @@ import {
   drawRect,
   drawShachihoko,
   drawStroke,
+  drawTiledRoof,
   mirrorHorizontally,
   placeAcross,
   placeAt,
@@ -21,6 +23,7 @@ import {
 import { drawCurvedRampart } from '../../kumamoto/parts/blackKeeps';
 import { drawKeep, type KeepTier } from '../../odawara/parts/keep';
 
+export const MOONLIGHT = '#A9B2DE';
 const ROOF_COLOR = '#98A2B4';
 const RAMPART_COLOR = '#B9AE98';
 
@@ -115,4 +118,31 @@ export function drawHishiGate(placement: Placement): Markup {
       ),
     ),
   ];
+}
+
+/** The west bailey's long gallery, 110 high, with lamps lit behind its bars. */
+export function drawLongGallery(span: Span): Markup {
+  return placeAcross(span, width => [
+    applyLight(
+      MOONLIGHT,
+      drawRect(0, -76, width, 76, COLORS.white),
+      drawTiledRoof({
+        left: -12,
+        right: width + 12,
+        y: -74,
+        height: 30,
+        inset: 20,
+        roofColor: ROOF_COLOR,
+        eaveColor: COLORS.white,
+      }),
+    ),
+    repeatBetween(10, width - 10, 58, x =>
+      [-9, -2, 5].map(offset => drawRect(x + offset, -52, 4.5, 20, COLORS.lamplight)),
+    ),
+  ]);
+}
+
+/** A corner turret, 190 wide and 220 high. */
+export function drawWhiteTurret(placement: Placement): Markup {
+  return drawKeep({ ...placement, tiers: LESSER_KEEP_TIERS, roofColor: ROOF_COLOR });
 }

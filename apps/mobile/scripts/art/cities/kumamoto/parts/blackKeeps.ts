@@ -67,14 +67,14 @@ function drawLookout(y: number, width: number): Markup {
   return [
     drawBoardedWall({ y, width, height: 50 }),
     repeatBetween(-width / 2 + 6, width / 2 - 6, 19, x =>
-      drawRect(x - 6, y - 31, 12, 14, '#E9DDBE'),
+      drawRect(x - 6, y - 26, 12, 11, '#E9DDBE'),
     ),
     drawCurvedRoof({
       x: 0,
       y: y - 50,
-      width: width + 52,
-      topWidth: width * 0.74,
-      height: 42,
+      width: width + 44,
+      topWidth: width * 0.8,
+      height: 36,
       gableFraction: 0.42,
       roofColor,
       ornamentColor,
@@ -93,16 +93,16 @@ function drawBoardedGable(y: number, width: number): Markup {
   ];
 }
 
-/** 290 wide and 370 high. Its lowest floor overhangs the rampart on beams. */
+/** 290 wide and 360 high. Its lowest floor overhangs the rampart on beams. */
 export function drawGreatKeep(placement: Placement): Markup {
   return placeAt(
     placement,
-    drawLookout(-244, 98),
-    drawRoofedStorey({ y: -200, width: 104, height: 32 }, 98, 14),
-    drawGable({ x: 0, y: -234, width: 76, shape: 'arched', roofColor }),
-    drawRoofedStorey({ y: -120, width: 180, height: 50 }, 104, 34),
+    drawLookout(-240, 120),
+    drawRoofedStorey({ y: -200, width: 124, height: 30 }, 120, 12),
+    drawGable({ x: 0, y: -230, width: 84, shape: 'arched', roofColor }),
+    drawRoofedStorey({ y: -120, width: 190, height: 50 }, 124, 34),
     drawBoardedGable(-174, 124),
-    drawRoofedStorey({ y: -52, width: 236, height: 42 }, 180, 28),
+    drawRoofedStorey({ y: -52, width: 236, height: 42 }, 190, 28),
     drawBoardedGable(-98, 156),
     drawRoofedStorey({ y: 0, width: 244, height: 44 }, 236, 11),
     repeatBetween(-122, 122, 14, x => drawRect(x - 3, 0, 6, 7, COLORS.white)),
@@ -113,8 +113,8 @@ export function drawGreatKeep(placement: Placement): Markup {
 export function drawSmallKeep(placement: Placement): Markup {
   return placeAt(
     placement,
-    drawLookout(-132, 84),
-    drawRoofedStorey({ y: -58, width: 164, height: 44 }, 84, 32),
+    drawLookout(-132, 102),
+    drawRoofedStorey({ y: -58, width: 164, height: 44 }, 102, 32),
     drawBoardedGable(-106, 104),
     drawRoofedStorey({ y: 0, width: 184, height: 48 }, 164, 13),
   );

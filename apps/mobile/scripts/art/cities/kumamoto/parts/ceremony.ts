@@ -1,14 +1,14 @@
 /** The gathering under the great ginkgo: the curtain, the cushions and what lies near them. */
 import {
+  applyLight,
   COLORS,
+  createRandomFrom,
   drawCircle,
   drawCrest,
-  drawEllipse,
+  drawLeafMass,
   drawPath,
   drawRect,
-  drawSacredRope,
   drawStroke,
-  drawTree,
   mirrorHorizontally,
   placeAcross,
   placeAt,
@@ -18,7 +18,6 @@ import {
   type Placement,
   type Span,
 } from '../../../kit';
-import { GINKGO } from './lateAutumn';
 
 /** A camp curtain 130 high, with the Katō clan's ring crest. */
 export function drawCampCurtain(span: Span): Markup {
@@ -35,14 +34,15 @@ export function drawCampCurtain(span: Span): Markup {
   ]);
 }
 
-/** A tasselled floor cushion, 68 wide and 26 high. */
+/** A tasselled floor cushion, 66 wide and 32 high. */
 export function drawCushion(placement: Placement): Markup {
+  const outline = 'M-23 -30Q0 -35 23 -30Q31 -20 30 -6Q0 0 -30 -6Q-31 -20 -23 -30z';
   return placeAt(
     placement,
-    drawRect(-32, -12, 64, 13, '#B8862E', 6),
-    drawPath('M-24 -25Q0 -29 24 -25L33 -7Q0 -2 -33 -7z', '#F0C75A'),
-    drawEllipse(0, -16, 4, 1.6, '#B8862E'),
-    mirrorHorizontally(drawStroke('M32 -7l3 8', COLORS.white, 2.4)),
+    placeAt({ x: 0, y: 5 }, drawPath(outline, '#3B2A5E')),
+    drawPath(outline, '#7558A8'),
+    drawStroke('M-5 -20l10 4M5 -20l-10 4', COLORS.gold, 1.4),
+    mirrorHorizontally(drawCircle(30, -4, 2.8, COLORS.gold), drawCircle(24, -30, 2.4, COLORS.gold)),
   );
 }
 
@@ -78,16 +78,27 @@ export function drawHandkerchief(placement: Placement): Markup {
   );
 }
 
-/** The castle's old ginkgo, much broader than a street tree: 400 wide and 500 high. */
+/** The castle's old ginkgo, much broader than a street tree: 380 wide and 480 high. */
 export function drawGreatGinkgo(placement: Placement): Markup {
+  const bark = '#6E5747';
+  const random = createRandomFrom(placement.x);
+  const rows = [24, 66, 100, 128, 150, 164, 168, 150].map((halfWidth, row) => {
+    const count = Math.round(halfWidth / 23);
+    return drawLeafMass(
+      Array.from({ length: count }, (_, index) => ({
+        x: ((2 * index + 1) / count - 1) * halfWidth,
+        y: row * 36 - 452 + random() * 28,
+        radius: 28 + random() * 14,
+      })),
+      'gold',
+    );
+  });
   return placeAt(
     placement,
-    [-17, 17].map(rotation =>
-      drawTree({ ...GINKGO, x: rotation / 2, y: -8, scale: 1.12, rotation }),
-    ),
-    drawTree({ ...GINKGO, x: 0, y: 0, scale: 1.34 }),
-    drawPath('M-44 2Q-24 -30 -32 -110L-12 -84L0 -120L12 -84L32 -110Q24 -30 44 2z', '#6E5747'),
-    drawPath('M32 -110Q24 -30 44 2H14Q10 -50 32 -110z', SHADOW),
-    drawSacredRope({ left: -30, right: 30, y: -70 }),
+    applyLight('#E6D2B8', rows.slice(-2).reverse()),
+    mirrorHorizontally(drawPath('M26 -102Q44 -170 122 -238Q36 -184 9 -128L0 -280V-102z', bark)),
+    drawPath('M-46 2Q-24 -30 -26 -104H26Q24 -30 46 2z', bark),
+    drawPath('M26 -104Q24 -30 46 2H14Q8 -50 26 -104z', SHADOW),
+    rows.slice(0, -2).reverse(),
   );
 }

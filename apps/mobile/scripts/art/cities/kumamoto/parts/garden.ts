@@ -22,9 +22,9 @@ import {
 
 const LAWN = '#C4C672';
 
-/** 440 wide and 250 high, with frost where the real mountain has snow. */
+/** 500 wide and 230 high, with frost where the real mountain has snow. */
 export function drawGrassFuji(placement: Placement): Markup {
-  const cone = drawPath('M-240 0Q-96 -70 -22 -238Q0 -254 22 -238Q96 -70 240 0z', LAWN);
+  const cone = drawPath('M-250 0Q-120 -80 -24 -222Q0 -238 24 -222Q120 -80 250 0z', LAWN);
   return placeAt(
     placement,
     cone,
@@ -35,7 +35,7 @@ export function drawGrassFuji(placement: Placement): Markup {
       ),
       drawPath(
         'M-70 -260H70V-170l-24 -4l-14 -14l-10 24l-16 -22l-14 26l-12 -28l-18 20l-6 -16l-26 14z',
-        '#F1F4DF',
+        '#E3E8BE',
       ),
       drawPath('M8 -256Q34 -90 96 0H240V-256z', '#2F5A4A30'),
     ),

@@ -49,13 +49,14 @@ export function drawTram(placement: Placement): Markup {
   );
 }
 
-/** Ikinari dango, cut to show the sweet potato and bean paste. */
+/** Ikinari dango in a bamboo steamer. */
 export function drawIkinariDango(): Markup {
   return [
-    drawEllipse(0, -2, 17, 3.5, COLORS.pine),
-    drawRect(-14, -24, 28, 22, COLORS.white, 10),
-    drawRect(-10, -20, 20, 8, '#7A3B44', 4),
-    drawRect(-11, -14, 22, 9, COLORS.gold, 3),
+    drawEllipse(0, -19, 8, 7, '#A9C48A'),
+    drawEllipse(-7, -12, 8, 7, COLORS.white),
+    drawEllipse(7, -12, 8, 7, '#B98BB8'),
+    drawRect(-16, -10, 32, 10, COLORS.paleWood, 2),
+    drawRect(-16, -6, 32, 2, COLORS.wood),
   ];
 }
 

@@ -1,7 +1,6 @@
 /** Kurokawa's inns, woven lanterns and baths. */
 import {
   applyOpacity,
-  clipToShape,
   COLORS,
   drawBalustrade,
   drawCircle,
@@ -9,6 +8,7 @@ import {
   drawGable,
   drawGlow,
   drawLattice,
+  drawLettering,
   drawNoren,
   drawPaperLantern,
   drawPath,
@@ -23,13 +23,15 @@ import {
   placeAt,
   repeatBetween,
   repeatTimes,
+  shadeColor,
   SHADOW,
+  tintColor,
   type Markup,
   type Placement,
   type Span,
 } from '../../../kit';
 import { drawWoodenTub } from '../../odawara/parts/seafood';
-import { drawGinkgoLeaf, drawSteam } from './lateAutumn';
+import { drawSteam } from './lateAutumn';
 
 const TIMBER = '#43322F';
 const CLAY = '#C79A62';
@@ -42,10 +44,10 @@ export function drawWovenLantern(placement: Placement): Markup {
     drawGlow(0, 0, 38),
     drawCircle(0, 0, 16, '#FFCF78'),
     drawCircle(0, 0, 9, '#FFF5D2'),
-    repeatTimes(5, index =>
+    repeatTimes(3, index =>
       placeAt(
-        { x: 0, y: 0, rotation: index * 72 + placement.x },
-        drawStroke('M-15 -4Q0 -13 15 -4', '#B9772F', 1.3),
+        { x: 0, y: 0, rotation: index * 50 + placement.x },
+        drawStroke('M-15 -5Q0 -14 15 -5M-15 4Q0 9 15 4', '#CE8B3A', 1.1),
       ),
     ),
   );
@@ -98,7 +100,7 @@ export function drawSevenRoomInn(placement: Placement): Markup {
     drawRect(322, -340, 8, 340, TIMBER),
     drawBalustrade({ left: -334, right: 334, y: -208, color: TIMBER }),
     drawTiledRoof({ left: -352, right: 352, y: -338, height: 66, inset: 44, roofColor: ROOF }),
-    drawGable({ x: -130, y: -346, width: 220, shape: 'pointed', roofColor: ROOF, wallColor: CLAY }),
+    drawGable({ x: -130, y: -342, width: 310, shape: 'pointed', roofColor: ROOF, wallColor: CLAY }),
     drawPlanks({ x: -330, y: -52, width: 660, height: 52 }, TIMBER),
     [-312, -34, 240].map(x =>
       drawLattice({ x, y: -146, width: 74, height: 90 }, TIMBER, COLORS.lamplight),
@@ -135,28 +137,21 @@ export function drawInnDoor(placement: Placement): Markup {
   );
 }
 
-/** A kimono spread on a pole, 136 wide and 126 long. */
+/** Fumi's plain grey kimono on a pole, with a spot of ink on one cuff: 136 wide and 126 long. */
 export function drawHangingKimono(placement: Placement): Markup {
-  const robe = drawPath('M-60 0H60V50q0 8 -8 8H28L34 124H-34L-28 58H-52q-8 0 -8 -8z', '#6B4A94');
+  const grey = '#848A9C';
   return placeAt(
     placement,
     drawStroke('M-68 2H68', COLORS.ink, 5),
-    robe,
-    clipToShape(
-      robe,
-      drawPath('M-40 104Q0 80 40 98V126H-40z', '#C9566A'),
-      [
-        [-46, 44],
-        [46, 34],
-        [-16, 92],
-        [18, 116],
-        [-34, 22],
-      ].map(([x, y]) => drawGinkgoLeaf({ x, y, scale: 0.28, rotation: x, color: COLORS.gold })),
-    ),
-    drawStroke('M-28 14V58M28 14V58M-6 62L-8 123', SHADOW, 2),
-    drawStroke('M-10 0L0 26M10 0L-7 46', COLORS.white, 5),
-    drawRect(-28, 46, 56, 17, COLORS.gold),
-    drawRect(-28, 53, 56, 3, COLORS.red),
+    drawPath('M-60 0H60V54q0 10 -10 10H-50q-10 0 -10 -10z', tintColor(grey, 0.14)),
+    drawPath('M-26 0H26V60L32 124H-32L-26 60z', grey),
+    drawPath('M-7 62L-10 124H-32L-26 62z', SHADOW),
+    drawPath('M-10 0H10L0 24z', COLORS.white),
+    drawStroke('M-12 1L0 28M12 1L-7 46', shadeColor(grey, 0.4), 5),
+    drawRect(-26, 46, 52, 17, COLORS.indigo),
+    drawRect(-26, 53, 52, 3, COLORS.paper),
+    drawCircle(52, 22, 3.6, COLORS.ink),
+    drawCircle(47, 27, 1.4, COLORS.ink),
   );
 }
 
@@ -182,21 +177,21 @@ export function drawRockBath(placement: Placement): Markup {
   );
 }
 
-/** A bar of soap on a dish, with bubbles: 60 wide and 60 high. */
+/** A stamped bar of soap, with bubbles: 70 wide and 62 high. */
 export function drawSoap(placement: Placement): Markup {
   return placeAt(
     placement,
-    drawRect(-25, -29, 50, 25, '#F29DB4', 10),
-    drawRect(-18, -25, 34, 11, '#FBCBD8', 6),
-    drawPath('M-31 -9H31L25 0H-25z', COLORS.white),
+    drawRect(-33, -32, 66, 32, '#8FCDB4', 12),
+    drawRect(-33, -32, 66, 26, '#C8F0DC', 12),
+    drawLettering('せっけん', { x: 0, y: -19, size: 13, color: COLORS.pine, weight: 0.05 }),
     [
-      [-16, -32, 7],
-      [-5, -35, 9],
-      [8, -31, 6],
-      [19, -46, 6],
-      [2, -55, 4],
+      [-28, -33, 7],
+      [-18, -37, 6],
+      [22, -44, 7],
+      [-6, -56, 5],
+      [12, -58, 3],
     ].map(([x, y, radius]) => [
-      drawCircle(x, y, radius, '#E3F3FA'),
+      drawCircle(x, y, radius, '#E3F3FAD0'),
       drawCircle(x - radius / 3, y - radius / 3, radius / 3, '#FFFFFF'),
     ]),
   );

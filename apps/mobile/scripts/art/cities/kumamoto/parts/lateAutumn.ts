@@ -1,7 +1,7 @@
 /** What every Kumamoto district shares: maples, ginkgo leaves, steam and Mount Aso. */
 import {
   applyOpacity,
-  drawEllipse,
+  drawCircle,
   drawPath,
   drawStroke,
   mirrorHorizontally,
@@ -73,13 +73,12 @@ export function drawMountAso({ color, ...placement }: Placement & { color: strin
   return placeAt(
     placement,
     applyOpacity(
-      0.7,
-      repeatTimes(7, index =>
-        drawEllipse(
-          60 + index * index * 2.6,
-          -222 - index * 15,
-          12 + index * 6,
-          10 + index * 2.6,
+      0.45,
+      repeatTimes(9, index =>
+        drawCircle(
+          60 + index * index * 1.3 + (index % 2) * 7,
+          -220 - index * 10 + (index % 3) * 3,
+          7 + index * 1.6,
           '#FFFFFF',
         ),
       ),

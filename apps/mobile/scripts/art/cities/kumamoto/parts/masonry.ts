@@ -32,9 +32,10 @@ const CRANE_COLOR = '#E8672F';
 /** 84 wide and 50 high, with `label` on a white patch. */
 export function drawNumberedStone({
   label,
+  labelScale = 0.85,
   color = GRANITE,
   ...placement
-}: Placement & { label: string; color?: string }): Markup {
+}: Placement & { label: string; labelScale?: number; color?: string }): Markup {
   const shoulder = 30 + createRandomFrom(placement.x)() * 12;
   return placeAt(
     placement,
@@ -42,9 +43,12 @@ export function drawNumberedStone({
     drawPath(`M-40 0l-3 ${-shoulder}L-26 -50H28L43 ${shoulder - 76}L40 0z`, color),
     drawPath(`M-43 ${-shoulder}L-26 -50H28L24 -40z`, tintColor(color, 0.35)),
     drawPath(`M28 -50L43 ${shoulder - 76}L40 0H26L24 -40z`, shadeColor(color)),
-    drawRect(-32, -31, 52, 24, COLORS.white, 3),
-    [...label].map((digit, index) =>
-      drawLettering(digit, { x: -20 + index * 14, y: -20, size: 21, weight: 0.05 }),
+    placeAt(
+      { x: -6, y: -19, scale: labelScale },
+      drawRect(-26, -12, 52, 24, COLORS.white, 3),
+      [...label].map((digit, index) =>
+        drawLettering(digit, { x: (index - 1) * 14, y: -1, size: 21, weight: 0.05 }),
+      ),
     ),
   );
 }
@@ -56,7 +60,8 @@ export function drawStoneRows({ left, right, y }: Required<Span>): Markup {
       drawNumberedStone({
         x,
         y: y + row * (26 + row * 3),
-        scale: 0.36 + row * 0.11,
+        scale: 0.36 + row * 0.13 + createRandomFrom(x)() * 0.1,
+        labelScale: 0.5,
         label: toFullWidthDigits(401 + row * 100 + index),
         color: mixColors('#8E9096', '#BDB4A4', createRandomFrom(x, row)()),
       }),
@@ -90,16 +95,17 @@ export function drawCrane(placement: Placement): Markup {
   return placeAt(
     placement,
     drawGroundShadow(0, 0, 210),
-    drawStroke('M-70 -100L-56 -180L250 -424V-300M-56 -180L-20 -100', COLORS.steel, 2),
+    drawStroke('M-70 -100L-56 -180L250 -424V-396M-56 -180L-20 -100', COLORS.steel, 2),
     placeAt(
       { x: 40, y: -60, rotation: 30 },
       drawStroke('M-11 0V-396L0 -422L11 -396V0', CRANE_COLOR, 4.5),
       repeatBetween(-396, 0, 28, y => drawStroke(`M-11 ${y - 14}l22 14l-22 14`, CRANE_COLOR, 2.4)),
       drawCircle(0, -420, 8, COLORS.steel),
     ),
-    drawRock({ x: 250, y: -226, color: '#C2BBAE' }),
-    drawStroke('M228 -227V-256L250 -296L272 -256V-227', COLORS.indigo, 3),
-    drawRect(242, -312, 16, 22, COLORS.gold, 6),
+    drawRock({ x: 250, y: -312, color: '#A39C92' }),
+    drawStroke('M228 -313V-342L250 -378L272 -342V-313', COLORS.indigo, 3),
+    drawRect(242, -394, 16, 22, COLORS.gold, 6),
+    drawRect(-50, -44, 100, 12, COLORS.steel),
     drawRect(-96, -36, 192, 36, COLORS.ink, 18),
     repeatBetween(-92, 92, 30, x => drawCircle(x, -18, 10, '#79818C')),
     drawRect(-92, -104, 130, 64, CRANE_COLOR, 8),
