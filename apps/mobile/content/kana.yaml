@@ -32,7 +32,7 @@
   mnemonic: One sharp corner is all that is left of a torn COUpon.
   example: { jp: くつ, speech: 靴, en: shoes, picture: running-shoe }
 け:
-  mnemonic: A KEbab hangs on a long crossed spit, and the cook stands to its left.
+  mnemonic: A KEndo fighter stands on the left, beside a long sword with a crossguard.
   example: { jp: とけい, speech: 時計, en: clock, picture: alarm-clock }
 こ:
   mnemonic: 'A COconut is split in two: a lid above and a bowl below.'
@@ -71,7 +71,7 @@
   mnemonic: Two crossed fingers let go of a NAcho, and it falls towards a swirl of cheese.
   example: { jp: なす, speech: 茄子, en: eggplant, picture: eggplant }
 に:
-  mnemonic: A NEon sign has one tall tube, with two short ones glowing beside it.
+  mnemonic: Your NIEce stands up straight beside the two beds of her bunk.
   example: { jp: にく, speech: 肉, en: meat, picture: cut-of-meat }
 ぬ:
   mnemonic: A caNOE swings round two crossed logs and ends up spinning in a tiny whirlpool.
@@ -101,7 +101,7 @@
   mnemonic: A MArble drops through two shelves and loops the loop at the bottom.
   example: { jp: うま, speech: 馬, en: horse, picture: horse }
 み:
-  mnemonic: A MEteor dives, loops and streaks off to the right, straight through a tree.
+  mnemonic: A MEErkat dives, loops round its burrow and streaks off to the right, past a tree.
   example: { jp: みみ, speech: 耳, en: ear, picture: ear }
 む:
   mnemonic: A spoon twirls once in the MOUsse, scrapes along the bowl and flicks out a blob.
@@ -137,7 +137,7 @@
   mnemonic: A ROller coaster zigzags, then takes one wide bend with no loop at the end.
   example: { jp: ふろ, speech: 風呂, en: bath, picture: bathtub }
 わ:
-  mnemonic: A big round WAtermelon is tied to a post by a zigzag of vine.
+  mnemonic: A big round WAgon wheel is tied to a post by a zigzag of rope.
   example: { jp: わに, speech: 鰐, en: crocodile, picture: crocodile }
 を:
   mnemonic: 'A hurdler leaps Over the bar and into a curved sandpit: say "o", and use it only to mark an object.'
@@ -156,7 +156,7 @@
   mnemonic: Two drops of GOO land on the coupon and gum "ku" up into "gu".
   example: { jp: どうぐ, speech: 道具, en: tool, picture: hammer-and-wrench }
 げ:
-  mnemonic: Two GUEsts queue up for the kebab, and their grumbling turns "ke" into "ge".
+  mnemonic: Two GUEsts watch the kendo fighter, and their grumbling turns "ke" into "ge".
   example: { jp: ひげ, speech: 髭, en: beard, picture: man-beard }
 ご:
   mnemonic: A GOAt butts the coconut with both horns and knocks "ko" into "go".
@@ -345,7 +345,7 @@
   mnemonic: The grill has seared three slanting stripes on the MEAt.
   example: { jp: ミラー, en: mirror, picture: mirror }
 ム:
-  mnemonic: A MOver bends one arm into a sharp elbow, with a fist clenched at the end.
+  mnemonic: A MOOdy strongman bends one arm into a sharp elbow, with a fist clenched at the end.
   example: { jp: ゲーム, en: game, picture: video-game }
 メ:
   mnemonic: Cross a dish off the MEnu with one long slash and one short one.
@@ -378,7 +378,7 @@
   mnemonic: A ROman fort has four straight walls and no way in.
   example: { jp: ロボット, en: robot, picture: robot }
 ワ:
-  mnemonic: WAter fills a flat ledge, drips off the left and pours down on the right.
+  mnemonic: WAx melts along a flat ledge, drips off the left and pours down on the right.
   example: { jp: ワイン, en: wine, picture: wine-glass }
 ヲ:
   mnemonic: 'An Old comb has two teeth left: this "o" marks an object only in all-katakana text, like robot talk.'
@@ -482,7 +482,7 @@
   example: { jp: チェス, en: chess, picture: chess-pawn }
 ォ:
   mnemonic: A small オ rounds off the kana before it, so "fu" becomes "fo" in a single beat.
-  example: { jp: フォーク, en: fork, picture: fork-and-knife }
+  example: { jp: フォーク, en: fork, picture: table-fork }
 ャ:
   mnemonic: 'A small ヤ hooks on to the kana before it and yanks "ki" and "ya" into one beat: "kya".'
   example: { jp: キャンプ, en: camping, picture: camping }

@@ -55,15 +55,15 @@
   へ: へ points upwards.
 - し: し goes down, then curves up to the right.
   つ: つ goes right, then curves down to the left.
-- ば: ば has two dashes at the upper right.
+- ば: ば has two ticks at the upper right.
   ぱ: ぱ has a small ring at the upper right.
-- び: び has two dashes at the upper right.
+- び: び has two ticks at the upper right.
   ぴ: ぴ has a small ring at the upper right.
-- ぶ: ぶ has two dashes at the upper right.
+- ぶ: ぶ has two ticks at the upper right.
   ぷ: ぷ has a small ring at the upper right.
-- べ: べ has two dashes at the upper right.
+- べ: べ has two ticks at the upper right.
   ぺ: ぺ has a small ring at the upper right.
-- ぼ: ぼ has two dashes at the upper right.
+- ぼ: ぼ has two ticks at the upper right.
   ぽ: ぽ has a small ring at the upper right.
 
 # Katakana
@@ -71,7 +71,7 @@
   ツ: In ツ the last stroke sweeps down, and the dots line up along the top.
 - ジ: In ジ the long stroke sweeps up, and the dots are stacked on the left.
   ヅ: In ヅ the long stroke sweeps down, and the dots line up along the top.
-- ソ: In ソ a slanting dot comes first, and the long stroke sweeps down.
+- ソ: In ソ the long stroke sweeps down from the top, beside a slanting dot.
   ン: In ン the long stroke sweeps up from the bottom.
   リ: In リ both strokes start straight down, side by side.
 - ノ: ノ is a single sweep.
@@ -111,15 +111,15 @@
   レ: レ is a single stroke.
 - オ: オ has one long sweep, on the left.
   ホ: ホ has a short, separate stroke on each side.
-- バ: バ has two dashes at the upper right.
+- バ: バ has two ticks at the upper right.
   パ: パ has a small ring at the upper right.
-- ビ: ビ has two dashes at the upper right.
+- ビ: ビ has two ticks at the upper right.
   ピ: ピ has a small ring at the upper right.
-- ブ: ブ has two dashes at the upper right.
+- ブ: ブ has two ticks at the upper right.
   プ: プ has a small ring at the upper right.
-- ベ: ベ has two dashes at the upper right.
+- ベ: ベ has two ticks at the upper right.
   ペ: ペ has a small ring at the upper right.
-- ボ: ボ has two dashes at the upper right.
+- ボ: ボ has two ticks at the upper right.
   ポ: ポ has a small ring at the upper right.
 
 # Hiragana and katakana
