@@ -35,7 +35,9 @@ function openStage<Name extends StageName>(stage: Name) {
 
 /** Presses each element, then lets any speech end and the outcome play. */
 async function pressAll(testIds: string[]) {
-  testIds.forEach(testId => fireEvent.press(screen.getByTestId(testId)));
+  testIds.forEach(testId =>
+    fireEvent.press(screen.getByTestId(testId, { includeHiddenElements: true })),
+  );
   await act(async () => {});
   act(() => jest.runOnlyPendingTimers());
 }
@@ -93,6 +95,12 @@ test('a wrong route does not reveal the destination', async () => {
   const { round } = openStage('streets');
   await pressAll(listAnswerTaps(round, 'wrong'));
   expect(screen.queryByTestId(`sprite-${round.itemId}`)).toBeNull();
+});
+
+test('the markers on the map walk the route', async () => {
+  const { round } = openStage('streets');
+  await pressAll(round.expectedMoves.map(move => `marker-${move}`));
+  expect(screen.getByTestId(`sprite-${round.itemId}`)).toBeOnTheScreen();
 });
 
 test('the doctor bandages the part that was named', async () => {

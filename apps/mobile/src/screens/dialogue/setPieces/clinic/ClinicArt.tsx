@@ -37,7 +37,7 @@ export const ConsultingRoom = memo(function ConsultingRoomView(): ReactElement {
   );
 });
 
-const BOLT_DEGREES = [-65, -10, 45, 190];
+const BOLT_DEGREES = [-10, 35, 140, 180];
 
 export function PainMark(): ReactElement {
   return (

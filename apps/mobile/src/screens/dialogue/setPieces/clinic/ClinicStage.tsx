@@ -27,6 +27,8 @@ export function ClinicStage(props: StageProps<'clinic'>): ReactElement {
   const { name, look } = useSpeaker(patientId);
   const controller = useRound(props);
   const { outcome, shownAnswer } = controller;
+  // A hand is raised to be bandaged, even when another part hurts.
+  const indicatedPart = shownAnswer?.part === 'hand' ? 'hand' : expectedPart;
 
   function sayComplaint(index: number): void {
     const { part, sentence } = complaints[index];
@@ -59,7 +61,7 @@ export function ClinicStage(props: StageProps<'clinic'>): ReactElement {
       />
       <Actor
         speakerId={patientId}
-        indicatedPart={expectedPart}
+        indicatedPart={indicatedPart}
         expression={outcome === 'pending' ? 'sad' : RECEIVER_EXPRESSIONS[outcome]}
         {...PATIENT}
       />

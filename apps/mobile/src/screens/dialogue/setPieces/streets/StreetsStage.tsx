@@ -58,7 +58,7 @@ export function StreetsStage(props: StageProps<'streets'>): ReactElement {
       onRetry={() => setMoves([])}
     >
       <StreetGrid />
-      <Walker route={route} outcome={outcome} />
+      <Walker route={route} outcome={outcome} onMove={addMove} />
       {isOutsideGrid && (
         <ReactionBubble
           outcome={outcome}

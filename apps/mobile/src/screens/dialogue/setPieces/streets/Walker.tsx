@@ -11,10 +11,10 @@ import {
   type Waypoint,
 } from '../../../../game/setPieces/streets';
 import { interpolatePoint } from '../../../../game/strokes/geometry';
-import { FONTS } from '../../../../theme/tokens';
+import { FONTS, SIZES } from '../../../../theme/tokens';
 import { Actor, SENDER_EXPRESSIONS } from '../canvas/Actor';
 import { Artwork } from '../canvas/Artwork';
-import { MOVE_DURATION_MS, SvgSprite } from '../canvas/Sprite';
+import { CanvasButton, MOVE_DURATION_MS, SvgSprite } from '../canvas/Sprite';
 import type { Outcome } from '../useRound';
 import { toCanvasPoint } from './StreetsArt';
 
@@ -38,34 +38,59 @@ function useWalkPose(moveCount: number): Pose {
   return moveCount === 0 ? 'stand' : pose;
 }
 
-function MoveMarker({ position, move }: { position: Waypoint; move: StreetMove }): ReactElement {
+interface MoveMarkerProps {
+  position: Waypoint;
+  move: StreetMove;
+  onPress(): void;
+}
+
+/** Hidden from screen readers, which have the same moves in MoveButtons. */
+function MoveMarker({ position, move, onPress }: MoveMarkerProps): ReactElement {
   const { t } = useTranslation('setPieces');
   const next = applyMove(position, move);
   const distance = MARKER_DISTANCE_IN_BLOCKS[next.y === position.y ? 'horizontal' : 'vertical'];
+  const center = toCanvasPoint(interpolatePoint(position, next, distance));
   return (
-    <SvgSprite size={24} {...toCanvasPoint(interpolatePoint(position, next, distance))}>
-      <Circle
-        r={10}
-        fill={move === 'straight' ? '#14714B' : '#FFFFFF'}
-        stroke="#14714B"
-        strokeWidth={1.5}
-      />
-      {move === 'straight' ? (
-        <Path
-          d="M0-7 6 5 0 2-6 5Z"
-          fill="#FFFFFF"
-          transform={`rotate(${getHeadingDegrees(next.heading)})`}
+    <>
+      <SvgSprite size={24} {...center}>
+        <Circle
+          r={10}
+          fill={move === 'straight' ? '#14714B' : '#FFFFFF'}
+          stroke="#14714B"
+          strokeWidth={1.5}
         />
-      ) : (
-        <SvgText y={4.5} fontFamily={FONTS.bold} fontSize={13} fill="#14714B" textAnchor="middle">
-          {t(`streets.initials.${move}`)}
-        </SvgText>
-      )}
-    </SvgSprite>
+        {move === 'straight' ? (
+          <Path
+            d="M0-7 6 5 0 2-6 5Z"
+            fill="#FFFFFF"
+            transform={`rotate(${getHeadingDegrees(next.heading)})`}
+          />
+        ) : (
+          <SvgText y={4.5} fontFamily={FONTS.bold} fontSize={13} fill="#14714B" textAnchor="middle">
+            {t(`streets.initials.${move}`)}
+          </SvgText>
+        )}
+      </SvgSprite>
+      <CanvasButton
+        testID={`marker-${move}`}
+        aria-hidden
+        tabIndex={-1}
+        width={SIZES.target}
+        height={SIZES.target}
+        {...center}
+        onPress={onPress}
+      />
+    </>
   );
 }
 
-export function Walker({ route, outcome }: { route: Route; outcome: Outcome }): ReactElement {
+interface WalkerProps {
+  route: Route;
+  outcome: Outcome;
+  onMove(move: StreetMove): void;
+}
+
+export function Walker({ route, outcome, onMove }: WalkerProps): ReactElement {
   const { waypoints, position, isFinished } = route;
   const pose = useWalkPose(waypoints.length - 1);
   const { x, y } = toCanvasPoint(position);
@@ -85,7 +110,9 @@ export function Walker({ route, outcome }: { route: Route; outcome: Outcome }): 
         />
       </Artwork>
       {!isFinished &&
-        STREET_MOVES.map(move => <MoveMarker key={move} position={position} move={move} />)}
+        STREET_MOVES.map(move => (
+          <MoveMarker key={move} position={position} move={move} onPress={() => onMove(move)} />
+        ))}
       <Actor
         speakerId={PLAYER_ID}
         x={x}
