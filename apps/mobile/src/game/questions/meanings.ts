@@ -64,13 +64,25 @@ const GROUP_NAMES_BY_STEM = new Map(
   }),
 );
 
+function splitWords(english: string): string[] {
+  return english.toLowerCase().match(/[a-zÀ-ſ0-9]+/g) ?? [];
+}
+
+function getKeyword(word: string): string {
+  const stem = getStem(word);
+  return GROUP_NAMES_BY_STEM.get(stem) ?? stem;
+}
+
 /** The stems of the words that carry the meaning of `english`. */
 export function extractKeywords(english: string): string[] {
-  const words = english.toLowerCase().match(/[a-zÀ-ſ0-9]+/g) ?? [];
+  const words = splitWords(english);
   const contentWords = words.filter(word => !STOP_WORDS.has(word));
-  return (contentWords.length > 0 ? contentWords : words)
-    .map(getStem)
-    .map(stem => GROUP_NAMES_BY_STEM.get(stem) ?? stem);
+  return (contentWords.length > 0 ? contentWords : words).map(getKeyword);
+}
+
+/** Keeps stop words, because one such as "one" or "thing" can be a word's whole meaning. */
+export function extractSentenceKeywords(english: string): string[] {
+  return splitWords(english).map(getKeyword);
 }
 
 const sensesCache = new WeakMap<HasMeanings, string[][]>();

@@ -12,7 +12,7 @@ import {
   isShownWithKanji,
   listItemsOfKind,
 } from './knowledge';
-import { extractKeywords, hasAnyKeyword, hasWholeMeaning } from './meanings';
+import { extractSentenceKeywords, hasAnyKeyword, hasWholeMeaning } from './meanings';
 import { findMetLine } from './metLines';
 import type { ChoiceBody, QuestionChoice, QuestionContext } from './types';
 import { pickWordDistractors } from './wordQuestions';
@@ -41,7 +41,7 @@ function canBlankWord(word: WordItem, sentence: Sentence, context: QuestionConte
     !isRepeated &&
     otherTokens.some(token => token.kind === 'word') &&
     gapToken.reading === conjugateWord(word, gapToken.forms).reading &&
-    hasWholeMeaning(word, extractKeywords(sentence.en)) &&
+    hasWholeMeaning(word, extractSentenceKeywords(sentence.en)) &&
     hasCollectedGlyphs('kanji', sentence.jp, context)
   );
 }
@@ -74,7 +74,7 @@ export function buildWordGap(word: WordItem, context: QuestionContext): ChoiceBo
   }
   const tokenIndex = findGapIndex(word, sentence);
   const { forms } = sentence.tokens[tokenIndex];
-  const englishKeywords = extractKeywords(sentence.en);
+  const englishKeywords = extractSentenceKeywords(sentence.en);
   const candidates = listItemsOfKind('word', context).filter(
     other =>
       getWordClass(other) === getWordClass(word) &&
