@@ -43,7 +43,7 @@ test('learned items are counted by type and by JLPT level', async ({ page }) => 
 
 test('the streak counts consecutive days', async ({ page }) => {
   await openProgress(page, populateHistory);
-  await expect(page.getByLabel('Review streak: 2 days')).toBeVisible();
+  await expect(page.getByLabel('Day streak: 2')).toBeVisible();
 });
 
 test('the chart has a bar for a day at 0 %, and none for a day without answers', async ({

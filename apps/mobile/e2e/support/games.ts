@@ -42,4 +42,6 @@ export async function playKanaRush(page: Page): Promise<void> {
   await locateSound(page, 'correct').tap();
   await expect(page.getByTestId('score')).toHaveText('12');
   await finishRound(page);
+  // The preview streams the closing bell, which would fail in a test that goes offline next.
+  await expect(page.locator('video')).toHaveCount(0);
 }

@@ -4,6 +4,8 @@ import { normalizeMeaning, normalizeSpelling, parseSearchQuery, type SearchQuery
 
 /** Surrounds each key of a field. Normalised text never contains it. */
 const DELIMITER = '\n';
+/** Precedes each word of a meaning, the first too: "eat" must not find "weather". */
+const WORD_START = ' ';
 
 export interface SearchKeys {
   spellings: readonly string[];
@@ -32,8 +34,24 @@ export function createSearchEntry<Value>(value: Value, keys: SearchKeys): Search
     value,
     spellings: joinKeys(keys.spellings.map(normalizeSpelling)),
     readings: joinKeys(keys.readings.flatMap(listSpellings)),
-    meanings: joinKeys(keys.meanings.map(normalizeMeaning)),
+    meanings: joinKeys(keys.meanings.map(meaning => WORD_START + normalizeMeaning(meaning))),
   };
+}
+
+/** The characters that a match in `entry` can start with, for a caller that indexes its entries. */
+export function listEntryInitials({
+  spellings,
+  readings,
+  meanings,
+}: SearchEntry<unknown>): string[] {
+  const wordInitials = meanings.split(WORD_START).map(word => word.charAt(0));
+  const initials = new Set([...(spellings + readings).split(''), ...wordInitials]);
+  return [...initials].filter(initial => initial !== DELIMITER);
+}
+
+/** An entry that matches `query` has at least one of these initials. */
+export function listQueryInitials({ spelling, readings, meaning }: SearchQuery): string[] {
+  return [...new Set([spelling, meaning, ...readings].map(text => text.charAt(0)))];
 }
 
 /** From the best kind of match to the worst. */
@@ -49,29 +67,33 @@ function listPatternsByRank(query: SearchQuery): Pattern[][] {
     createPatterns('spellings', [spelling], DELIMITER, DELIMITER),
     [
       ...createPatterns('readings', readings, DELIMITER, DELIMITER),
-      ...createPatterns('meanings', [meaning], DELIMITER, DELIMITER),
+      ...createPatterns('meanings', [meaning], DELIMITER + WORD_START, DELIMITER),
     ],
     [
       ...createPatterns('spellings', [spelling], DELIMITER),
       ...createPatterns('readings', readings, DELIMITER),
-      ...createPatterns('meanings', [meaning], DELIMITER),
+      ...createPatterns('meanings', [meaning], DELIMITER + WORD_START),
     ],
     [
       ...createPatterns('spellings', [spelling]),
       ...createPatterns('readings', readings),
       ...createPatterns('readings', readingPrefixes, DELIMITER),
-      // Only at the start of a word: "eat" must not find "weather".
-      ...createPatterns('meanings', [meaning], ' '),
+      ...createPatterns('meanings', [meaning], WORD_START),
     ],
   ];
 }
 
 /** Every pattern contains one of these texts, so most entries are rejected without being ranked. */
-function containsQuery(entry: SearchEntry<unknown>, query: SearchQuery): boolean {
-  return (
-    entry.spellings.includes(query.spelling) ||
-    entry.meanings.includes(query.meaning) ||
-    query.readingPrefixes.some(prefix => entry.readings.includes(prefix))
+function listCandidates<Value>(
+  entries: readonly SearchEntry<Value>[],
+  { spelling, readingPrefixes, meaning }: SearchQuery,
+): SearchEntry<Value>[] {
+  const wordPrefix = WORD_START + meaning;
+  return entries.filter(
+    entry =>
+      entry.spellings.includes(spelling) ||
+      entry.meanings.includes(wordPrefix) ||
+      readingPrefixes.some(prefix => entry.readings.includes(prefix)),
   );
 }
 
@@ -86,7 +108,7 @@ export function searchEntries<Value>(
   }
   const patternsByRank = listPatternsByRank(query);
   const valuesByRank = patternsByRank.map((): Value[] => []);
-  for (const entry of entries.filter(candidate => containsQuery(candidate, query))) {
+  for (const entry of listCandidates(entries, query)) {
     const rank = patternsByRank.findIndex(patterns =>
       patterns.some(({ field, text }) => entry[field].includes(text)),
     );

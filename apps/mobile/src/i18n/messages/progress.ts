@@ -9,10 +9,8 @@ export const progress = defineMessages({
       message: 'Collect a few words and review them. What you learn is tracked here.',
     },
     figures: {
-      learned: 'Items learned',
-      streak: 'Review streak',
-      days_one: '{{count}} day',
-      days_other: '{{count}} days',
+      learned: 'Learned',
+      streak: 'Day streak',
       accuracy: 'Accuracy',
     },
     trend: {
@@ -40,9 +38,7 @@ export const progress = defineMessages({
     },
     figures: {
       learned: 'Aprendidos',
-      streak: 'Racha',
-      days_one: '{{count}} día',
-      days_other: '{{count}} días',
+      streak: 'Días seguidos',
       accuracy: 'Aciertos',
     },
     trend: {
@@ -70,9 +66,7 @@ export const progress = defineMessages({
     },
     figures: {
       learned: 'Appris',
-      streak: 'Série',
-      days_one: '{{count}} jour',
-      days_other: '{{count}} jours',
+      streak: 'Jours de suite',
       accuracy: 'Réussite',
     },
     trend: {

@@ -36,7 +36,7 @@ export function Statistics(): ReactElement {
         <FigureRow
           figures={[
             { label: t('figures.learned'), value: String(countLearned(catalog, progress)) },
-            { label: t('figures.streak'), value: t('figures.days', { count: streak }) },
+            { label: t('figures.streak'), value: String(streak) },
             {
               label: t('figures.accuracy'),
               value: accuracy === null ? '–' : formatPercent(accuracy),
