@@ -18,7 +18,12 @@ export function Screen({ header, footer, layout = 'scroll', children }: ScreenPr
   const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const padding = { paddingTop: insets.top, paddingBottom: hasTabBar ? 0 : insets.bottom };
   return (
-    <KeyboardAvoidingView behavior="padding" className="flex-1 bg-page">
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The keyboard covers the bottom inset, which would otherwise remain as a gap above it.
+      keyboardVerticalOffset={-padding.paddingBottom}
+      className="flex-1 bg-page"
+    >
       <View className="w-full max-w-content flex-1 self-center" style={padding}>
         {header}
         {layout === 'scroll' ? (

@@ -2,8 +2,9 @@
 import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StatusBar, StyleSheet, View } from 'react-native';
 import { Dropdown } from 'react-native-element-dropdown';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_FONT_SCALE, RADII, SHADOWS, SIZES, TEXT_STYLES } from '../theme/tokens';
 import { usePalette } from '../theme/usePalette';
 import { Field, type FieldProps } from './Field';
@@ -24,7 +25,13 @@ const styles = StyleSheet.create({
     borderRadius: RADII.input,
     paddingHorizontal: 14,
   },
-  menu: { borderRadius: RADII.input, overflow: 'hidden', boxShadow: SHADOWS.floating },
+  menu: {
+    // The library adds Android's status bar height, which an edge-to-edge position already includes.
+    marginTop: -(StatusBar.currentHeight ?? 0),
+    borderRadius: RADII.input,
+    overflow: 'hidden',
+    boxShadow: SHADOWS.floating,
+  },
 });
 
 function renderOption({ label }: Option<unknown>, isSelected?: boolean): ReactElement {
@@ -52,6 +59,7 @@ export function SelectField<Value extends string>({
   ...fieldProps
 }: SelectFieldProps<Value>): ReactElement {
   const palette = usePalette();
+  const insets = useSafeAreaInsets();
   return (
     <Field {...fieldProps}>
       <Dropdown
@@ -65,7 +73,11 @@ export function SelectField<Value extends string>({
         style={[styles.control, { backgroundColor: palette.inset, borderColor: palette.line }]}
         containerStyle={[
           styles.menu,
-          { backgroundColor: palette.raised, borderColor: palette.line },
+          {
+            marginBottom: insets.bottom,
+            backgroundColor: palette.raised,
+            borderColor: palette.line,
+          },
         ]}
         selectedTextStyle={[TEXT_STYLES.body, { color: palette.ink }]}
         selectedTextProps={{ maxFontSizeMultiplier: MAX_FONT_SCALE }}

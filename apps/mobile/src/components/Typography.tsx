@@ -1,9 +1,17 @@
 /** Interface text. */
-import type { ReactElement } from 'react';
+import { Children, type ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
-import { MAX_FONT_SCALE, TEXT_STYLES, type ColorRole } from '../theme/tokens';
+import {
+  JAPANESE_FONT_SIZES,
+  MAX_FONT_SCALE,
+  MIN_JAPANESE_LINE_HEIGHT_RATIO,
+  TEXT_STYLES,
+  type ColorRole,
+} from '../theme/tokens';
 import { usePalette } from '../theme/usePalette';
-import { applyJapaneseFont } from './applyJapaneseFont';
+import { applyJapaneseFont, containsJapanese } from './applyJapaneseFont';
+
+const MIN_JAPANESE_LINE_HEIGHT = JAPANESE_FONT_SIZES.small * MIN_JAPANESE_LINE_HEIGHT_RATIO;
 
 interface TypographyProps extends TextProps {
   variant?: keyof typeof TEXT_STYLES;
@@ -18,13 +26,18 @@ export function Typography({
   ...textProps
 }: TypographyProps): ReactElement {
   const palette = usePalette();
+  const textStyle = TEXT_STYLES[variant];
+  // Set on the whole text, because iOS takes a paragraph's line height from its first character.
+  const lineHeight = Children.toArray(children).some(containsJapanese)
+    ? Math.max(textStyle.lineHeight, MIN_JAPANESE_LINE_HEIGHT)
+    : textStyle.lineHeight;
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE}
-      style={[TEXT_STYLES[variant], { color: palette[color] }, style]}
+      style={[textStyle, { lineHeight, color: palette[color] }, style]}
       {...textProps}
     >
-      {applyJapaneseFont(children, TEXT_STYLES[variant].fontSize)}
+      {applyJapaneseFont(children, textStyle.fontSize)}
     </Text>
   );
 }

@@ -1,5 +1,6 @@
 /** Syncs on opening, on signing in, on leaving or returning to the app, and after a rename. */
 import { useEffect } from 'react';
+import { setSlicingEnabled } from '../lib/slices';
 import { findProfile } from '../store/profile';
 import { useAccount, useSession } from './useAccount';
 import { useIsForeground } from './useIsForeground';
@@ -21,6 +22,7 @@ export function useAutoSync(): void {
   }, [sessions, isForeground]);
 
   useEffect(() => {
+    setSlicingEnabled(isForeground);
     sync.requestSync();
   }, [sync, session, isForeground, displayName]);
 }

@@ -34,6 +34,8 @@ export function createVideoClipPlayer({
         // A two-second clip must not stop the player's music.
         mixWithOthers="mix"
         disableFocus
+        // On iOS the library pauses under Control Centre or a system alert, and does not resume.
+        playWhenInactive
         onEnd={onEnd}
         onError={({ error }) =>
           onError(new Error(`Playback of ${path} failed: ${JSON.stringify(error)}`))

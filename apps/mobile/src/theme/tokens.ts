@@ -107,3 +107,6 @@ export const JAPANESE_FONT_SIZES = {
 };
 
 export const JAPANESE_LINE_HEIGHT_RATIO = 1.35;
+
+/** A phone clips text to its line. This fits Klee's glyphs (0.88 em) above its descent (0.29 em). */
+export const MIN_JAPANESE_LINE_HEIGHT_RATIO = 1.2;

@@ -10,6 +10,7 @@ import {
 } from '../../../../server/src/contract/displayName';
 import { getAvatarLook, type Avatar } from '../../data/avatar';
 import { useIsCompact } from '../../hooks/useIsCompact';
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { Button } from '../Button';
 import { PersonFigure } from '../people';
 import { Screen } from '../Screen';
@@ -36,7 +37,9 @@ export function AvatarForm({
   onSubmit,
 }: AvatarFormProps): ReactElement {
   const { t } = useTranslation('onboarding');
-  const isCompact = useIsCompact();
+  const isKeyboardVisible = useIsKeyboardVisible();
+  // Above the keyboard, the large preview would push the name field under the footer.
+  const isCompact = useIsCompact() || isKeyboardVisible;
 
   function validateName({ displayName }: AvatarFormValues): FormikErrors<AvatarFormValues> {
     const problem = findDisplayNameProblem(displayName);

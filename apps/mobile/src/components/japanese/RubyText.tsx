@@ -2,13 +2,16 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { RubySegment } from '../../data/types';
-import { JAPANESE_FONT_SIZES, type ColorRole } from '../../theme/tokens';
+import {
+  JAPANESE_FONT_SIZES,
+  MIN_JAPANESE_LINE_HEIGHT_RATIO,
+  type ColorRole,
+} from '../../theme/tokens';
 import { JapaneseLabel, type JapaneseSize } from '../JapaneseLabel';
 import { Typography } from '../Typography';
 
 const NO_BREAK_SPACE = '\u00a0';
 const FURIGANA_SIZE_RATIO = 0.42;
-const FURIGANA_LINE_HEIGHT_RATIO = 1.2;
 
 interface RubyTextProps {
   segments: readonly RubySegment[];
@@ -37,7 +40,7 @@ function getFuriganaStyle(size: JapaneseSize): { fontSize: number; lineHeight: n
     JAPANESE_FONT_SIZES.furigana,
     Math.round(JAPANESE_FONT_SIZES[size] * FURIGANA_SIZE_RATIO),
   );
-  return { fontSize, lineHeight: Math.round(fontSize * FURIGANA_LINE_HEIGHT_RATIO) };
+  return { fontSize, lineHeight: Math.round(fontSize * MIN_JAPANESE_LINE_HEIGHT_RATIO) };
 }
 
 export function RubyText({

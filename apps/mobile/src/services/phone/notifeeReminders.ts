@@ -10,6 +10,8 @@ import type { Reminder, Reminders } from '../reminders';
 
 /** Of the notification and of its channel. Scheduling the same id again replaces the trigger. */
 const REMINDER_ID = 'daily-review';
+/** Without a sound, Notifee's notifications are silent. */
+const SOUND = 'default';
 
 /** Android lets the player switch off the channel while the app keeps its permission. */
 async function canNotify({ authorizationStatus }: NotificationSettings): Promise<boolean> {
@@ -19,13 +21,18 @@ async function canNotify({ authorizationStatus }: NotificationSettings): Promise
 
 async function scheduleReminder(reminder: Reminder): Promise<void> {
   const { firstTriggerAt, title, body, channelName } = reminder;
-  const channelId = await notifee.createChannel({ id: REMINDER_ID, name: channelName });
+  const channelId = await notifee.createChannel({
+    id: REMINDER_ID,
+    name: channelName,
+    sound: SOUND,
+  });
   await notifee.createTriggerNotification(
     {
       id: REMINDER_ID,
       title,
       body,
       android: { channelId, smallIcon: 'ic_notification', pressAction: { id: 'default' } },
+      ios: { sound: SOUND },
     },
     // Without `alarmManager`, Android uses WorkManager, which needs no exact-alarm permission.
     {
