@@ -60,8 +60,12 @@ export class TestDevice {
     return this.sync.answerQuestion(this.getOutcome() as SyncQuestion, side);
   }
 
+  protected openSave(): SaveStore {
+    return openStrictSave(this.services.storage, this.services.clock);
+  }
+
   private openStores() {
-    this.save = openStrictSave(this.services.storage, this.services.clock);
+    this.save = this.openSave();
     this.sessions = new SessionStore(this.services);
     this.sync = new SyncController(this.save, this.sessions, this.services);
   }

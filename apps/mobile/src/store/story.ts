@@ -53,6 +53,9 @@ export function isConversationFinished(save: SaveStore, conversationId: string):
 
 /** The index into `lineIds` to resume at. It stays in range if an update shortens the script. */
 export function getConversationPosition(save: SaveStore, conversationId: string): number {
+  if (isConversationFinished(save, conversationId)) {
+    return 0;
+  }
   const lineIndex = save.getRecord('conversationPositions', conversationId)?.lineIndex ?? 0;
   return Math.min(lineIndex, getConversation(conversationId).lineIds.length - 1);
 }

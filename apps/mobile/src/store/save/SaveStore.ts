@@ -176,6 +176,7 @@ export class SaveStore {
       // One unreadable log or drawing must not cost the whole save: the next commit sets it aside.
       this.pendingWrites.set(getRecordBackupKey(storageKey), storage.getString(storageKey) ?? '');
       this.pendingWrites.set(storageKey, null);
+      this.meta = { ...this.meta, damagedRecords: [...this.meta.damagedRecords, { table, key }] };
       onProblem('record-damaged', error);
       return undefined;
     }

@@ -3,6 +3,7 @@ import { v4 as createUuid } from 'uuid';
 import { z } from 'zod';
 import { postScoreRequestSchema } from '../../../../server/src/contract/leaderboard';
 import type { KeyValueStorage } from '../../services/storage';
+import { TABLE_NAMES } from '../tables';
 import { countSchema, timestampSchema } from '../tables/fields';
 
 export const HEADER_KEY = 'header';
@@ -24,6 +25,8 @@ const saveMetaSchema = z.object({
   queuedScores: z.array(postScoreRequestSchema),
   /** The name that this device last sent to the account. */
   sentDisplayName: z.string().nullable(),
+  /** Lazy records that failed validation. The next sync restores them from the cloud save. */
+  damagedRecords: z.array(z.object({ table: z.enum(TABLE_NAMES), key: z.string() })).default([]),
 });
 
 export const headerSchema = z.object({
@@ -52,6 +55,7 @@ export function createMeta(): SaveMeta {
     unconfirmedUploadIds: [],
     queuedScores: [],
     sentDisplayName: null,
+    damagedRecords: [],
   };
 }
 

@@ -7,7 +7,7 @@ export type SyncAction = 'none' | 'upload' | 'download' | 'conflict';
 /** For a local save that has a profile. */
 export function chooseSyncAction(meta: SaveMeta, cloudSave: CloudSave): SyncAction {
   if (cloudSave.version === meta.version) {
-    return meta.dirty ? 'upload' : 'none';
+    return meta.dirty || meta.damagedRecords.length > 0 ? 'upload' : 'none';
   }
   // The cloud holds an earlier state of this very save, whose response was lost.
   if (meta.unconfirmedUploadIds.some(uploadId => uploadId === cloudSave.data.uploadId)) {

@@ -3,8 +3,9 @@ import type { CloudSave } from '../../../../server/src/contract/saves';
 import { hasStatus, HTTP_STATUS } from '../../api/errors';
 import { formatTimestamp } from '../../lib/time';
 import { hasProfile } from '../profile';
-import { shareEqualRecords } from '../wholeSave';
-import { adoptCloudSave, parseCloudSave } from './download';
+import type { SaveStore } from '../save/SaveStore';
+import { preloadSave, shareEqualRecords } from '../wholeSave';
+import { adoptCloudSave, parseCloudSave, restoreDamagedRecords } from './download';
 import { chooseSyncAction } from './syncAction';
 import type { SyncContext, SyncOutcome } from './types';
 import { uploadSave } from './upload';
@@ -34,11 +35,41 @@ async function receiveCloudSave(context: SyncContext, cloudSave: CloudSave): Pro
   return { kind: 'downloaded' };
 }
 
+/** Reads every lazy record first, because damage is found only on reading. */
+async function hasDamagedRecords(save: SaveStore): Promise<boolean> {
+  await preloadSave(save);
+  return save.getMeta().damagedRecords.length > 0;
+}
+
+/** `cloudSave` holds the only intact copy of a damaged record, so that is restored first. */
+async function overwriteCloudSave(
+  context: SyncContext,
+  cloudSave: CloudSave,
+): Promise<SyncOutcome> {
+  const { save, crashReporter } = context;
+  if (await hasDamagedRecords(save)) {
+    const snapshot = await parseCloudSave(cloudSave, crashReporter);
+    if (!context.canReplaceSave()) {
+      return { kind: 'deferred' };
+    }
+    if (snapshot !== 'cloud-damaged' && snapshot !== 'cloud-newer-format') {
+      restoreDamagedRecords(save, snapshot);
+    }
+  }
+  await uploadSave(context, cloudSave.version);
+  return { kind: 'synced' };
+}
+
 async function attemptSync(context: SyncContext): Promise<SyncOutcome> {
   const { save, backend, token } = context;
   const { dirty, version, unconfirmedUploadIds } = save.getMeta();
   // The usual case needs no download. A 409 leaves an unconfirmed id, so the retry does download.
-  if (dirty && version > 0 && unconfirmedUploadIds.length === 0) {
+  if (
+    dirty &&
+    version > 0 &&
+    unconfirmedUploadIds.length === 0 &&
+    !(await hasDamagedRecords(save))
+  ) {
     await uploadSave(context, version);
     return { kind: 'synced' };
   }
@@ -56,8 +87,7 @@ async function attemptSync(context: SyncContext): Promise<SyncOutcome> {
       save.updateMeta({ lastSyncedAt: formatTimestamp(save.getNow()) });
       return { kind: 'synced' };
     case 'upload':
-      await uploadSave(context, cloudSave.version);
-      return { kind: 'synced' };
+      return overwriteCloudSave(context, cloudSave);
     case 'download':
     case 'conflict':
       return receiveCloudSave(context, cloudSave);

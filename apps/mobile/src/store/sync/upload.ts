@@ -32,5 +32,6 @@ export async function uploadSave(
     dirty: save.getMeta().revision !== revision,
     lastSyncedAt: formatTimestamp(save.getNow()),
     unconfirmedUploadIds: [],
+    damagedRecords: [],
   });
 }
