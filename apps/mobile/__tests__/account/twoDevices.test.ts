@@ -1,3 +1,4 @@
+import { getSum } from '../../src/lib/math';
 import { createSeededRandom, pickRandom } from '../../src/lib/random';
 import { queueBestScore, recordScore } from '../../src/store/scores';
 import { FaultyNetwork } from './FaultyNetwork';
@@ -122,7 +123,7 @@ describe('two devices under random timeouts, lost responses, 500s and restarts',
   });
 
   test('meet conflicts', () => {
-    expect(runs.reduce((sum, run) => sum + run.conflictCount, 0)).toBeGreaterThan(SEED_COUNT);
+    expect(getSum(runs.map(run => run.conflictCount))).toBeGreaterThan(SEED_COUNT);
   });
 
   test('lose no item without the player’s choice', () => {

@@ -8,6 +8,7 @@ import {
   startFlow,
 } from '../../src/game/dialogue/flow';
 import type { FlowContext, FlowEvent } from '../../src/game/dialogue/flowTypes';
+import { listStoryConversations } from '../../src/game/story/conversations';
 import { createSeededRandom } from '../../src/lib/random';
 import {
   CHOICE_LINE,
@@ -15,7 +16,6 @@ import {
   KEEPSAKE_LINE,
   LESSON_LINE,
   LISTENING_LINE,
-  listStoryConversations,
   TILE_LINE,
   type StoryLine,
 } from './storyLines';

@@ -1,16 +1,7 @@
 /** Finds story lines by their structure, so that no test depends on their wording. */
-import { getCity, getConversation, getLine, getQuest } from '../../src/data/story';
-import type { Conversation, DialogueLine } from '../../src/data/types';
-
-/** A city's arrival and its quest conversations, in story order. */
-export function listStoryConversations(cityId: string): Conversation[] {
-  const { arrivalConversationId, questIds } = getCity(cityId);
-  const talkIds = questIds
-    .flatMap(questId => getQuest(questId).steps)
-    .filter(step => step.type === 'talk' || step.type === 'answer')
-    .map(step => step.targetId);
-  return [arrivalConversationId, ...talkIds].filter(id => id !== null).map(getConversation);
-}
+import { getLine } from '../../src/data/story';
+import type { DialogueLine } from '../../src/data/types';
+import { listStoryConversations } from '../../src/game/story/conversations';
 
 /** The first line in Tokyo for which `select` returns a truthy value, with that value. */
 export function findStoryLine<Value>(

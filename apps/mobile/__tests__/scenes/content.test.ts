@@ -1,11 +1,9 @@
-import { getScene, listSceneIds } from '../../src/data/scenes';
+import { getScene } from '../../src/data/scenes';
 import { getDistrict, listCities } from '../../src/data/story';
 
-const drawnDistrictIds = listCities()
-  .flatMap(city => city.districtIds)
-  .filter(districtId => listSceneIds().includes(districtId));
+const districtIds = listCities().flatMap(city => city.districtIds);
 
-describe.each(drawnDistrictIds)('%s', districtId => {
+describe.each(districtIds)('%s', districtId => {
   const district = getDistrict(districtId);
   const scene = getScene(districtId);
 

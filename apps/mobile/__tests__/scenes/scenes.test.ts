@@ -1,5 +1,6 @@
 import { listSceneErrors } from '../../scripts/art/pipeline/validate';
-import { getScene, listSceneIds } from '../../src/data/scenes';
+import { getScene } from '../../src/data/scenes';
+import { listCities } from '../../src/data/story';
 
 const TABLET_VIEWPORT_WIDTH = 1280;
 
@@ -11,7 +12,7 @@ test('getScene returns the same object on every call', () => {
   expect(getScene('tokyo.station')).toBe(getScene('tokyo.station'));
 });
 
-describe.each(listSceneIds())('%s', districtId => {
+describe.each(listCities().flatMap(city => city.districtIds))('%s', districtId => {
   const scene = getScene(districtId);
 
   test('has no layout errors', () => {

@@ -3,7 +3,7 @@ import { getLine, listCities } from '../../src/data/story';
 import { ROOM_LOCATIONS, STREET_MOVES, type SetPieceRound } from '../../src/data/types';
 import { DENOMINATIONS, type Denomination } from '../../src/game/setPieces/coins';
 import type { Rounds, StageName } from '../../src/game/setPieces/rounds';
-import { listStoryConversations } from '../dialogue/storyLines';
+import { listStoryConversations } from '../../src/game/story/conversations';
 
 export const STAGE_NAMES: StageName[] = [
   'coins',

@@ -1,6 +1,7 @@
 /** The assignment solver, against exhaustive search. */
 import fc from 'fast-check';
 import { solveAssignment } from '../../src/game/strokes/assignment';
+import { getSum } from '../../src/lib/math';
 import { PROPERTY_OPTIONS } from './support';
 
 function listPermutations(values) {
@@ -19,7 +20,7 @@ const matrixArbitrary = fc.integer({ min: 1, max: 5 }).chain(size => {
 test('the result is a permutation of minimum cost', () => {
   fc.assert(
     fc.property(matrixArbitrary, costs => {
-      const getCost = columns => columns.reduce((sum, column, row) => sum + costs[row][column], 0);
+      const getCost = columns => getSum(columns.map((column, row) => costs[row][column]));
       const permutations = listPermutations([...costs.keys()]);
       const minCost = Math.min(...permutations.map(getCost));
       expect(permutations.filter(columns => getCost(columns) === minCost)).toContainEqual(

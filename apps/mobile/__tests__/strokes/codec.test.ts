@@ -7,7 +7,8 @@ import {
   getReferencePoints,
   isEncodedHandwriting,
 } from '../../src/game/strokes';
-import { getDistanceToStroke, getMean } from '../../src/game/strokes/geometry';
+import { getDistanceToStroke } from '../../src/game/strokes/geometry';
+import { getMean } from '../../src/lib/math';
 import { PROPERTY_OPTIONS, characterArbitrary, randomArbitrary } from './support';
 
 /** Swells from 2 at the ends to 7 in the middle. */

@@ -1,6 +1,7 @@
 /** `npm run art [-- CITY | DISTRICT]`: checks the drawings and renders them into assets/scenes. */
+import { getCityId } from '../../src/data/recordIds';
 import { runScript } from '../system/runScript';
-import { getCityId, loadDistrictArt, selectDistrictIds } from './pipeline/districts';
+import { loadDistrictArt, selectDistrictIds } from './pipeline/districts';
 import { renderScene } from './pipeline/renderScene';
 import { listSceneErrors } from './pipeline/validate';
 import { writeCityModule, writeDistrictAssets } from './pipeline/writeAssets';

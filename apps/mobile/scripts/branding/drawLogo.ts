@@ -1,7 +1,7 @@
 /** The logo: a brush stroke that winds, as a road, towards a mountain and the sun. */
 import { buildRoadPath } from './buildRoadPath';
 
-export const BACKGROUND_COLOR = '#14714B';
+const BACKGROUND_COLOR = '#14714B';
 
 const PALETTES = {
   color: { paper: '#FCFAF4', mountain: '#58A982', sun: '#F4683C' },

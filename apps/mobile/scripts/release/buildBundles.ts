@@ -3,6 +3,7 @@ import { execFileSync } from 'node:child_process';
 import { mkdirSync, readdirSync, readFileSync, rmSync, statSync } from 'node:fs';
 import path from 'node:path';
 import { z } from 'zod';
+import { getSum } from '../../src/lib/math';
 import { runScript } from '../system/runScript';
 import { findDevSources } from './findDevSources';
 
@@ -79,10 +80,10 @@ function formatMegabytes(byteCount: number): string {
 }
 
 function measureDirectoryBytes(directory: string): number {
-  return readdirSync(directory, { recursive: true, encoding: 'utf8' })
+  const fileStats = readdirSync(directory, { recursive: true, encoding: 'utf8' })
     .map(entry => statSync(path.join(directory, entry)))
-    .filter(stats => stats.isFile())
-    .reduce((total, stats) => total + stats.size, 0);
+    .filter(stats => stats.isFile());
+  return getSum(fileStats.map(stats => stats.size));
 }
 
 function printSizes(platform: Platform, output: OutputPaths): void {

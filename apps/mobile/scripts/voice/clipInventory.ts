@@ -1,6 +1,7 @@
 /** Compares the clips on disk with the clips that the content requests. */
 import { existsSync, readdirSync, statSync } from 'node:fs';
 import path from 'node:path';
+import { getSum } from '../../src/lib/math';
 import { getClipPath, VOICE_DIRECTORY, type SpeechRequest } from './speechRequest';
 
 interface ClipInventory {
@@ -50,7 +51,7 @@ export function readClipInventory(
       .map(([, request]) => request),
     orphanPaths: [...sizes.keys()].filter(clipPath => !requestsByPath.has(clipPath)),
     clipCount: sizes.size,
-    totalBytes: [...sizes.values()].reduce((total, size) => total + size, 0),
+    totalBytes: getSum([...sizes.values()]),
   };
 }
 

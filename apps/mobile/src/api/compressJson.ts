@@ -1,5 +1,6 @@
 /** Serialises and gzips an upload in slices, because a save can be several megabytes. */
 import { Gzip, strToU8 } from 'fflate';
+import { getSum } from '../lib/math';
 import { forEachInSlices } from '../lib/slices';
 
 /** The request, its `data`, `tables` and each table are split, so a fragment is at most a record. */
@@ -22,7 +23,7 @@ function* generateJsonFragments(value: unknown, splitDepth: number): Generator<s
 }
 
 function concatenateChunks(chunks: Uint8Array[]): ArrayBuffer {
-  const bytes = new Uint8Array(chunks.reduce((sum, chunk) => sum + chunk.length, 0));
+  const bytes = new Uint8Array(getSum(chunks.map(chunk => chunk.length)));
   let offset = 0;
   for (const chunk of chunks) {
     bytes.set(chunk, offset);

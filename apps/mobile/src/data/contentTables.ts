@@ -1,6 +1,7 @@
 /** Parses the generated JSON one table at a time, so that start-up parses only what it shows. */
 import { createLazy } from '../lib/lazy';
 import { CITY_JSON, SHARED_JSON } from './generated/content';
+import { getCityId } from './recordIds';
 import type { CityTables, SharedTables } from './types/cityData';
 
 type CityRecord<Name extends keyof CityTables> = CityTables[Name][number];
@@ -33,7 +34,7 @@ export function createRecordGetter<Name extends keyof CityTables>(
 ): (id: string) => CityRecord<Name> {
   const getTable = createCityTable(name);
   return id => {
-    const record = getTable(id.split('.', 1)[0]).get(id);
+    const record = getTable(getCityId(id)).get(id);
     if (!record) {
       throw new RangeError(`The content has no id "${id}" among its ${name}`);
     }

@@ -2,7 +2,7 @@
 import packedGlyphs from './generated/glyphs.json';
 import type { Glyph, PackedGlyph } from './types/glyph';
 
-export type { Glyph, GlyphComponent, GlyphStroke, Point, StrokeEnding } from './types/glyph';
+export type { GlyphComponent, Point, StrokeEnding } from './types/glyph';
 
 /** Side of the writing box, in KanjiVG units. */
 export const GLYPH_SIZE = 109;

@@ -4,8 +4,6 @@ import packedGroups from './generated/lookAlikes.json';
 import { collectLookAlikes, hasMember } from './lookAlikeGroups';
 import type { LookAlikeGroup } from './types/glyph';
 
-export type { LookAlikeGroup } from './types/glyph';
-
 export const listLookAlikeGroups = createLazy((): readonly LookAlikeGroup[] =>
   JSON.parse(packedGroups.json),
 );

@@ -42,11 +42,6 @@ function resolveImages({ layout, images }: SceneAssets): Scene {
   };
 }
 
-/** The ids of the districts that have artwork. */
-export function listSceneIds(): string[] {
-  return [...SCENE_ASSETS.keys()];
-}
-
 /** Returns the same object on every call. Throws when `districtId` has no artwork. */
 export function getScene(districtId: string): Scene {
   const assets = SCENE_ASSETS.get(districtId);

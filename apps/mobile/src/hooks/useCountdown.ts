@@ -1,7 +1,7 @@
 /** Counts down the time of a stopwatch. It renders ten times a second, so use it in a leaf. */
 import { useEffect, useEffectEvent, useState } from 'react';
+import { SECOND_MS } from '../lib/time';
 
-const SECOND_MS = 1000;
 const TICK_MS = 100;
 
 /** Returns the remaining seconds, and calls `onTimeout` once when they reach zero. */

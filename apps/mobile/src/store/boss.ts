@@ -54,9 +54,7 @@ export function submitResponse(
 /** The city of the latest seal, until its Master's victory conversation has been finished. */
 export function findUnheardStoryCity(save: SaveStore): City | undefined {
   const city = listCities()
-    .filter(
-      ({ id, districtIds }) => districtIds.length > 0 && readCityProgress(save, id).sealEarned,
-    )
+    .filter(({ id }) => readCityProgress(save, id).sealEarned)
     .at(-1);
   if (!city) {
     return undefined;

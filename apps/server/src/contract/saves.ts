@@ -15,7 +15,7 @@ function isWithinDepth(value: unknown, maxDepth: number): boolean {
 
 const saveDataSchema = z.record(z.string(), z.unknown());
 
-export const saveMetaSchema = z.object({
+const saveMetaSchema = z.object({
   /** The cloud version that this device last saw, or 0. */
   version: z.int().min(0),
   deviceId: clientIdSchema,
@@ -41,7 +41,6 @@ export const cloudSaveSchema = putSaveResponseSchema.extend({
   data: saveDataSchema,
 });
 
-export type SaveMeta = z.infer<typeof saveMetaSchema>;
 export type PutSaveRequest = z.infer<typeof putSaveRequestSchema>;
 export type PutSaveResponse = z.infer<typeof putSaveResponseSchema>;
 export type CloudSave = z.infer<typeof cloudSaveSchema>;

@@ -2,12 +2,9 @@
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
+import { getCityId } from '../../../src/data/recordIds';
 import type { DistrictArt } from '../types';
 import { DRAWINGS_DIRECTORY } from './paths';
-
-export function getCityId(districtId: string): string {
-  return districtId.split('.')[0];
-}
 
 /** `target` is a city id, a district id, or undefined for all districts. */
 export function selectDistrictIds(target: string | undefined): string[] {

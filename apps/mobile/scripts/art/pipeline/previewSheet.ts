@@ -3,6 +3,7 @@ import sharp, { type OverlayOptions, type Sharp } from 'sharp';
 import { drawFigure, FIGURE_ASPECT_RATIO } from '../../../src/components/people/drawing/figure';
 import type { ScenePoint } from '../../../src/data/sceneTypes';
 import { BODY_TYPES, HAIR_STYLES, OUTFIT_COLORS, OUTFITS } from '../../../src/data/types/look';
+import { clampValue } from '../../../src/lib/math';
 import { pickRandom } from '../../../src/lib/random';
 import {
   FAR_PARALLAX,
@@ -79,7 +80,7 @@ async function placeSlice(
 
 /** The first view is the one at `startX`, and the others are spread over the rest of the street. */
 function listViewLefts({ startX, width }: DistrictArt): number[] {
-  const firstLeft = Math.min(Math.max(startX - PHONE_WIDTH / 2, 0), width - PHONE_WIDTH);
+  const firstLeft = clampValue(startX - PHONE_WIDTH / 2, 0, width - PHONE_WIDTH);
   const step = (width - PHONE_WIDTH) / (VIEW_COUNT - 1);
   const lefts = Array.from({ length: VIEW_COUNT }, (_, index) => index * step);
   return [firstLeft, ...lefts.toSpliced(Math.round(firstLeft / step), 1)];

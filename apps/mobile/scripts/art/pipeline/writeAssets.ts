@@ -1,6 +1,7 @@
 /** Writes a district's images and layout, and the module that imports a city's districts. */
 import { mkdirSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
+import { getSum } from '../../../src/lib/math';
 import { ASSETS_DIRECTORY, MODULES_DIRECTORY } from './paths';
 import { cropBitmap } from './rasterize';
 import type { RenderedScene } from './renderScene';
@@ -26,7 +27,7 @@ export async function writeDistrictAssets(
     writeFileSync(path.join(outputDirectory, `${name}.webp`), buffers[index]),
   );
   writeFileSync(path.join(outputDirectory, 'layout.json'), `${JSON.stringify(scene.layout)}\n`);
-  return buffers.reduce((byteCount, buffer) => byteCount + buffer.length, 0);
+  return getSum(buffers.map(buffer => buffer.length));
 }
 
 function toIdentifier(districtKey: string, name: string): string {

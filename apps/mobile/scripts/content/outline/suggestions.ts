@@ -1,14 +1,14 @@
 /** "Did you mean" text for error messages. */
 import diff from 'fast-diff';
+import { getSum } from '../../../src/lib/math';
 
 const MAX_SUGGESTION_COUNT = 3;
 const MAX_LISTED_OPTION_COUNT = 30;
 const MIN_SIMILARITY = 0.5;
 
 function measureSimilarity(left: string, right: string): number {
-  const sharedLength = diff(left, right)
-    .filter(([operation]) => operation === diff.EQUAL)
-    .reduce((length, [, text]) => length + text.length, 0);
+  const sharedParts = diff(left, right).filter(([operation]) => operation === diff.EQUAL);
+  const sharedLength = getSum(sharedParts.map(([, text]) => text.length));
   return sharedLength / Math.max(left.length, right.length);
 }
 

@@ -28,10 +28,6 @@ function listLineNodes(node: OutlineNode): OutlineNode[] {
   return node.children.filter(child => !['narrate', 'after', 'hint'].includes(child.keyword));
 }
 
-export function hasQuestion({ choices, activity }: DialogueLine): boolean {
-  return choices !== null || ['tiles', 'write', 'set-piece'].includes(activity?.kind ?? '');
-}
-
 /** The person who is tapped: the one that the heading names, or else the first speaker. */
 export function lookUpHost(node: OutlineNode, story: StoryContext): Person | undefined {
   const firstLineNode = listLineNodes(node).find(child => child.keyword !== PLAYER_KEY);

@@ -1,4 +1,5 @@
 /** Parses the people of every city, and links the recurring ones to their first appearance. */
+import { getCityId } from '../../../src/data/recordIds';
 import {
   ACCESSORIES,
   BODY_TYPES,
@@ -88,7 +89,7 @@ export function parsePeople({ cities, cast }: ContentSource): Map<string, Person
       voice: getCharacterVoice(identity.look.body, definition === node ? id : castKey),
       character: {
         id,
-        cityId: id.split('.', 1)[0],
+        cityId: getCityId(id),
         districtId: findDistrictId(script, node),
         ...identity,
         about: getChildText(node, 'about') || identity.about,

@@ -1,5 +1,6 @@
 /** Finds the conversation, object or sign that a quest step names. */
 import type { District, QuestCondition, QuestStep } from '../../../src/data/types';
+import { hasQuestion } from '../../../src/game/dialogue/flow';
 import { NARRATOR_VOICE } from '../../voice/voices';
 import { readDisplayText } from '../checks/taughtChecks';
 import type { TaughtIds } from '../context';
@@ -8,7 +9,7 @@ import { reportError, type OutlineNode } from '../outline/parseOutline';
 import { describeUnknown } from '../outline/suggestions';
 import { listGlyphs } from '../sentences/renderSentence';
 import { compileAnswer } from './compileChoices';
-import { compileConversation, hasQuestion, lookUpHost } from './compileConversation';
+import { compileConversation, lookUpHost } from './compileConversation';
 import type { CityLayout } from './parseLayout';
 import type { StoryContext } from './storyContext';
 

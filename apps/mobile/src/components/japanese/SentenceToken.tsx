@@ -2,6 +2,7 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { joinSegmentTexts } from '../../game/language/segments';
 import { SIZES, type ColorRole } from '../../theme/tokens';
 import { usePalette } from '../../theme/usePalette';
 import { Touchable } from '../Touchable';
@@ -42,7 +43,7 @@ export function SentenceToken({
   if (!onPress) {
     return word;
   }
-  const text = rubyProps.segments.map(segment => segment.text).join('');
+  const text = joinSegmentTexts(rubyProps.segments);
   return (
     <Touchable
       aria-label={text}

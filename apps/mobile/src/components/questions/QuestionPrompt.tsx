@@ -2,6 +2,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
+import { joinSegmentTexts } from '../../game/language/segments';
 import type { JapaneseText, Question } from '../../game/questions/types';
 import { useIsCompact } from '../../hooks/useIsCompact';
 import { JAPANESE_FONT_SIZES, SIZES } from '../../theme/tokens';
@@ -27,7 +28,7 @@ function getTextSize(
   maxSize: JapaneseSize,
   width: number,
 ): JapaneseSize {
-  const length = segments.reduce((sum, segment) => sum + segment.text.length, 0);
+  const { length } = joinSegmentTexts(segments);
   const sizes = TEXT_SIZES.slice(TEXT_SIZES.indexOf(maxSize));
   return sizes.find(size => JAPANESE_FONT_SIZES[size] * length <= width) ?? 'small';
 }

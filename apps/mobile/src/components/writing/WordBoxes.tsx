@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { hasGlyph } from '../../data/glyphs';
-import { clampValue } from '../../game/strokes/geometry';
+import { clampValue } from '../../lib/math';
 import { SIZES } from '../../theme/tokens';
 import { usePalette } from '../../theme/usePalette';
 import { JapaneseLabel } from '../JapaneseLabel';

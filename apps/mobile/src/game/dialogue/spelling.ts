@@ -1,6 +1,7 @@
 /** How a word is spelled for this player: in kana until its kanji are collected. */
 import { isKanji } from 'wanakana';
 import type { RubySegment, Token, WordItem } from '../../data/types';
+import { joinSegmentReadings, joinSegmentTexts } from '../language/segments';
 import type { ItemProgress } from '../review/schedule';
 
 type ItemTable = ReadonlyMap<string, ItemProgress>;
@@ -8,27 +9,21 @@ type ItemTable = ReadonlyMap<string, ItemProgress>;
 /** Repeats the kanji before it, and is not an item of its own. */
 const ITERATION_MARK = '々';
 
-function joinText(segments: readonly RubySegment[]): string {
-  return segments.map(segment => segment.text).join('');
-}
-
-function joinReading(segments: readonly RubySegment[]): string {
-  return segments.map(segment => segment.reading ?? segment.text).join('');
-}
-
 export function getTokenText(token: Token): string {
-  return joinText(token.segments);
+  return joinSegmentTexts(token.segments);
 }
 
 export function getDisplayedSegments(word: WordItem, items: ItemTable): RubySegment[] {
   const hasAllKanji = Array.from(word.jp)
     .filter(glyph => isKanji(glyph) && glyph !== ITERATION_MARK)
     .every(kanji => items.get(`kanji:${kanji}`)?.collected);
-  return hasAllKanji ? word.segments : [{ text: joinReading(word.segments), reading: null }];
+  return hasAllKanji
+    ? word.segments
+    : [{ text: joinSegmentReadings(word.segments), reading: null }];
 }
 
 export function getDisplayedSpelling(word: WordItem, items: ItemTable): string {
-  return joinText(getDisplayedSegments(word, items));
+  return joinSegmentTexts(getDisplayedSegments(word, items));
 }
 
 /** A token for text that stands outside any sentence. */
@@ -36,7 +31,7 @@ export function createToken(segments: RubySegment[], romaji: string): Token {
   return {
     kind: 'word',
     segments,
-    reading: joinReading(segments),
+    reading: joinSegmentReadings(segments),
     romaji,
     itemId: null,
     forms: [],
@@ -44,8 +39,4 @@ export function createToken(segments: RubySegment[], romaji: string): Token {
     gloss: null,
     startsPhrase: true,
   };
-}
-
-export function createWordToken(word: WordItem, items: ItemTable): Token {
-  return { ...createToken(getDisplayedSegments(word, items), word.romaji), itemId: word.id };
 }

@@ -1,5 +1,6 @@
 /** The totals of the Progress screen. */
 import type { Item } from '../../data/types';
+import { getSum } from '../../lib/math';
 import { isLearned, type ItemProgress } from '../review/schedule';
 import type { DailyAccuracy } from '../review/statistics';
 
@@ -14,7 +15,7 @@ export function countLearned(
 
 /** The share of all the answers of `days` that was right, or null if there are none. */
 export function getOverallAccuracy(days: readonly DailyAccuracy[]): number | null {
-  const answerCount = days.reduce((sum, day) => sum + day.answerCount, 0);
-  const correctCount = days.reduce((sum, day) => sum + day.answerCount * (day.accuracy ?? 0), 0);
+  const answerCount = getSum(days.map(day => day.answerCount));
+  const correctCount = getSum(days.map(day => day.answerCount * (day.accuracy ?? 0)));
   return answerCount === 0 ? null : correctCount / answerCount;
 }

@@ -1,6 +1,7 @@
 /** Picks plausible wrong choices and shuffles them in with the right one. */
 import type { Item } from '../../data/types';
 import { shuffleArray } from '../../lib/random';
+import { joinSegmentTexts } from '../language/segments';
 import { listConfusedItemIds } from '../review/mistakes';
 import { createPlainText, hasCollected, shouldShowRomaji } from './knowledge';
 import { getMeaningLabel, hasOverlappingMeaning } from './meanings';
@@ -52,7 +53,7 @@ export function createJapaneseChoice(
   japanese: JapaneseText,
   itemId: string | null = null,
 ): QuestionChoice {
-  return { text: japanese.segments.map(segment => segment.text).join(''), japanese, itemId };
+  return { text: joinSegmentTexts(japanese.segments), japanese, itemId };
 }
 
 export function createGlyphChoice({ id, jp }: Pick<Item, 'id' | 'jp'>): QuestionChoice {

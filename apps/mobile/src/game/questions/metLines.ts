@@ -1,11 +1,9 @@
 /** The lines of conversations that the player has finished. */
 import { listLineIdsUsingItem } from '../../data/items';
-import { getCity, getConversation, getQuest, getLesson, getLine } from '../../data/story';
+import { getCityId } from '../../data/recordIds';
+import { getConversation, getLesson, getLine } from '../../data/story';
 import type { DialogueLine, Item } from '../../data/types';
-
-function getCityId(recordId: string): string {
-  return recordId.split('.', 1)[0];
-}
+import { listStoryConversations } from '../story/conversations';
 
 /** Returns the first of `lineIds` that the player has met and that `isSuitable` accepts. */
 export function findMetLine(
@@ -24,18 +22,6 @@ export function findMetLine(
   return lineId === undefined ? undefined : getLine(lineId);
 }
 
-/** The lines of a city's arrival and quests, which are where its lessons are. */
-function listQuestLineIds(cityId: string): string[] {
-  const { arrivalConversationId, questIds } = getCity(cityId);
-  const talkIds = questIds
-    .flatMap(questId => getQuest(questId).steps)
-    .filter(step => step.type === 'talk' || step.type === 'answer')
-    .map(step => step.targetId);
-  return [arrivalConversationId, ...talkIds].flatMap(id =>
-    id === null ? [] : getConversation(id).lineIds,
-  );
-}
-
 function opensLessonOf(itemId: string, { activity }: DialogueLine): boolean {
   if (activity?.kind !== 'lesson') {
     return false;
@@ -50,9 +36,10 @@ export function findTeachingLine(
   finishedConversationIds: ReadonlySet<string>,
 ): DialogueLine | undefined {
   if (item.kind === 'kana' || item.kind === 'kanji') {
-    return findMetLine(listQuestLineIds(item.cityId), finishedConversationIds, line =>
-      opensLessonOf(item.id, line),
+    const lineIds = listStoryConversations(item.cityId).flatMap(
+      conversation => conversation.lineIds,
     );
+    return findMetLine(lineIds, finishedConversationIds, line => opensLessonOf(item.id, line));
   }
   return findMetLine(listLineIdsUsingItem(item.id), finishedConversationIds, () => true);
 }

@@ -1,6 +1,7 @@
 /** Converts typed romaji or kana to kana, and grades it. */
 import diffText from 'fast-diff';
 import { toKana, toKatakana } from 'wanakana';
+import { getSum } from '../../lib/math';
 import { toHiraganaScript, toPronunciation, toRomaji } from '../language';
 import type { TypingBody } from './types';
 
@@ -119,9 +120,10 @@ export function findTypedReading(
 /** The reading that takes the fewest edits to reach from `kana`; the earliest among equals. */
 export function findClosestReading(kana: string, readings: readonly string[]): string {
   const countEdits = (reading: string): number =>
-    diffText(kana, reading).reduce(
-      (sum, [operation, text]) => sum + (operation === diffText.EQUAL ? 0 : text.length),
-      0,
+    getSum(
+      diffText(kana, reading)
+        .filter(([operation]) => operation !== diffText.EQUAL)
+        .map(([, text]) => text.length),
     );
   return [...readings].sort((first, second) => countEdits(first) - countEdits(second))[0];
 }

@@ -1,4 +1,5 @@
 /** Picks the cards of a session, and sorts its results. */
+import { clampValue } from '../../lib/math';
 import { shuffleArray, type RandomSource } from '../../lib/random';
 import { DAY_MS } from '../../lib/time';
 import { BASIC_TYPES } from '../questions/buildQuestion';
@@ -87,7 +88,7 @@ export function selectSmartTestCards(
         getRecentAccuracy(first) - getRecentAccuracy(second) || first.box - second.box,
     )
     .map(({ itemId }) => itemId);
-  const size = Math.min(Math.max(targetIds.size, MIN_SMART_TEST_SIZE), MAX_SESSION_SIZE);
+  const size = clampValue(targetIds.size, MIN_SMART_TEST_SIZE, MAX_SESSION_SIZE);
   const itemIds = [...new Set([...targetIds, ...leastSecureIds])].slice(0, size);
   return shuffleArray(itemIds, random).map(itemId =>
     createCard(itemId, pairIds.includes(itemId) ? CONFUSION_TYPES : []),

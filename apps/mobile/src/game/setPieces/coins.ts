@@ -1,4 +1,6 @@
 /** Rules of paying with coins and notes. A tray lists the denomination of each piece on it. */
+import { getSum } from '../../lib/math';
+
 export const COIN_DENOMINATIONS = [1, 5, 10, 50, 100, 500] as const;
 export const NOTE_DENOMINATION = 1000;
 export const DENOMINATIONS = [...COIN_DENOMINATIONS, NOTE_DENOMINATION] as const;
@@ -28,7 +30,7 @@ export function removePiece(tray: Tray, denomination: Denomination): Tray {
 }
 
 export function getTotalYen(tray: Tray): number {
-  return tray.reduce((total, piece) => total + piece, 0);
+  return getSum(tray);
 }
 
 export function gradePayment(tray: Tray, priceYen: number): 'underpaid' | 'exact' | 'overpaid' {

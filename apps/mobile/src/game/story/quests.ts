@@ -1,6 +1,7 @@
 /** Derives quest progress from facts, so the order in which they came about does not matter. */
 import { getQuest } from '../../data/story';
 import type { City, Quest, QuestCondition, QuestStep } from '../../data/types';
+import { getSum } from '../../lib/math';
 import type { CityFacts } from './facts';
 
 export const QUEST_STATES = ['locked', 'active', 'done'] as const;
@@ -81,7 +82,7 @@ export function getPercentDone(city: City, facts: CityFacts, isCleared: boolean)
     return 100;
   }
   const statuses = listRequiredQuestStatuses(city, facts);
-  const doneCount = statuses.reduce((sum, { stepIndex }) => sum + stepIndex, 0);
-  const stepCount = statuses.reduce((sum, { quest }) => sum + quest.steps.length, 1);
+  const doneCount = getSum(statuses.map(({ stepIndex }) => stepIndex));
+  const stepCount = getSum(statuses.map(({ quest }) => quest.steps.length)) + 1;
   return Math.floor((100 * doneCount) / stepCount);
 }

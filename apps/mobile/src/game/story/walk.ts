@@ -1,5 +1,5 @@
 /** Plans the avatar's walk along a street. Lengths are scene units. */
-import { clampValue } from '../strokes/geometry';
+import { clampValue } from '../../lib/math';
 
 const UNITS_PER_MS = 0.45;
 const BODY_RADIUS = 30;

@@ -1,8 +1,9 @@
 /** Stars and advice for clean writing: endings, the balance of the strokes, and use of the box. */
+import { getMean } from '../../lib/math';
 import type { Alignment } from './alignment';
 import { measureForm } from './formMeasures';
 import type { FormMeasures } from './formMeasures';
-import { getCentroid, getDistance, getMean, getSignedAngle } from './geometry';
+import { getCentroid, getDistance, getSignedAngle } from './geometry';
 import { getOffsetDirection } from './mark';
 import type { ModelStroke } from './model';
 import { getFormError, getUndirectedError } from './shape';

@@ -1,8 +1,9 @@
 /** Lays a whole writing over a model, and works out which model stroke each drawn stroke is. */
+import { getMean } from '../../lib/math';
 import { solveAssignment } from './assignment';
 import { fitTransform, listEnds, refineTransform } from './fit';
 import { findFormFault } from './form';
-import { getExtent, getMean } from './geometry';
+import { getExtent } from './geometry';
 import type { ModelStroke } from './model';
 import { createShape, getUndirectedError, transformShape } from './shape';
 import type { Shape } from './shape';

@@ -2,7 +2,8 @@
  * Compact text form of handwriting, for the save. Strokes are separated by ".". A point is four
  * base-64 digits, which hold x (9 bits), y (9 bits) and width (6 bits) in quarter units.
  */
-import { clampValue, getDistance, getDistanceToSegment } from './geometry';
+import { clampValue } from '../../lib/math';
+import { getDistance, getDistanceToSegment } from './geometry';
 import { simplifyStroke } from './sampling';
 import type { InkPoint } from './types';
 

@@ -1,12 +1,6 @@
 /** Finds the scale and shift that lay writing from memory over the model. */
-import {
-  clampValue,
-  getCentroid,
-  getDistance,
-  getLastPoint,
-  getVector,
-  interpolatePoint,
-} from './geometry';
+import { clampValue } from '../../lib/math';
+import { getCentroid, getDistance, getLastPoint, getVector, interpolatePoint } from './geometry';
 import { END_TOLERANCE } from './mark';
 import type { Shape } from './shape';
 import { transformPoint } from './transform';

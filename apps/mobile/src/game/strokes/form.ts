@@ -1,15 +1,9 @@
 /** The second mark: whether a stroke that has the right ends also has the right form. */
 import { GLYPH_SIZE } from '../../data/glyphs';
+import { clampValue } from '../../lib/math';
 import { measureForm } from './formMeasures';
 import type { FormMeasures } from './formMeasures';
-import {
-  ORIGIN,
-  clampValue,
-  getDistance,
-  getDistanceToStroke,
-  getSignedAngle,
-  getVector,
-} from './geometry';
+import { ORIGIN, getDistance, getDistanceToStroke, getSignedAngle, getVector } from './geometry';
 import type { ModelStroke } from './model';
 import { getFormError } from './shape';
 import type { Shape } from './shape';

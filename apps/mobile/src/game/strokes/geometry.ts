@@ -1,15 +1,8 @@
 /** Measurements of points and polylines. */
+import { clampValue } from '../../lib/math';
 import type { Point, Stroke } from './types';
 
 export const ORIGIN: Point = { x: 0, y: 0 };
-
-export function clampValue(value: number, min: number, max: number): number {
-  return Math.min(max, Math.max(min, value));
-}
-
-export function getMean(values: readonly number[]): number {
-  return values.reduce((sum, value) => sum + value, 0) / values.length;
-}
 
 export function getLastPoint(stroke: Stroke): Point {
   return stroke[stroke.length - 1];

@@ -1,9 +1,9 @@
 /** Grades a whole character: marks, missing strokes, look-alike, stars and tip. */
 import { listLookAlikes } from '../../data/lookAlikes';
+import { getMean } from '../../lib/math';
 import { rateWriting } from './advice';
 import { alignFromMemory, alignGuided } from './alignment';
 import type { Alignment } from './alignment';
-import { getMean } from './geometry';
 import { createFailedMark, markStroke } from './mark';
 import { getModel } from './model';
 import { getDirectedError } from './shape';

@@ -1,6 +1,7 @@
 /** One shape for the words that are shown or written: kana's example words, and story words. */
 import { getItem } from '../../data/items';
 import type { KanaItem, RubySegment, Sentence, WordItem } from '../../data/types';
+import { joinSegmentTexts } from '../language/segments';
 
 export interface SampleWord {
   segments: RubySegment[];
@@ -33,5 +34,5 @@ export function createSentenceSample({ tokens, en, audio }: Sentence): SampleWor
 }
 
 export function getSampleText({ segments }: SampleWord): string {
-  return segments.map(segment => segment.text).join('');
+  return joinSegmentTexts(segments);
 }

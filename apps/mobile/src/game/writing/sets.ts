@@ -2,6 +2,7 @@
 import { hasGlyph } from '../../data/glyphs';
 import { getItem, listItems } from '../../data/items';
 import type { Item, KanaItem, KanjiItem } from '../../data/types';
+import { getSum } from '../../lib/math';
 import { shuffleArray, type RandomSource } from '../../lib/random';
 import { getDisplayedSegments } from '../dialogue/spelling';
 import type { ItemProgress } from '../review/schedule';
@@ -32,7 +33,7 @@ export function listCityGlyphItems(cityId: string): (KanaItem | KanjiItem)[] {
 
 /** The share of stars that is missing, plus the missed strokes per attempt. */
 function getWeakness({ stars, attemptCount, strokeMissCounts }: GlyphProgress): number {
-  const missCount = strokeMissCounts.reduce((sum, count) => sum + count, 0);
+  const missCount = getSum(strokeMissCounts);
   return (MAX_STARS - stars) / MAX_STARS + missCount / attemptCount;
 }
 

@@ -3,7 +3,7 @@
  * below, and are then stretched to each build.
  */
 import type { BodyType, Look } from '../../../data/types/look';
-import { clampValue } from '../../../game/strokes/geometry';
+import { clampValue } from '../../../lib/math';
 
 const NECK_Y = 80;
 const CHEST_Y = 100;

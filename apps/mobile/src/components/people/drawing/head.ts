@@ -1,6 +1,6 @@
 /** Assembles a head that looks a little to the right, centred on the origin. */
 import type { Expression, Look } from '../../../data/types/look';
-import { clampValue } from '../../../game/strokes/geometry';
+import { clampValue } from '../../../lib/math';
 import { drawBeard, drawGlasses, drawMoustache } from './accessories/facewear';
 import { drawHairOrnaments, drawHat } from './accessories/headwear';
 import type { Appearance } from './appearance';
