@@ -1,6 +1,6 @@
 /** Plays a save through the story with the actions that the screens call. */
-import { createCityTable } from '../src/data/contentTables';
 import {
+  getBoss,
   getCharacter,
   getConversation,
   getEnding,
@@ -36,8 +36,6 @@ import {
 } from '../src/store/story';
 import type { WrittenGlyphs } from '../src/store/tables/story';
 
-const getCityBosses = createCityTable('bosses');
-
 export type StopPoint =
   /** The city is open, and its arrival has not played. */
   | { cityId: string }
@@ -48,7 +46,7 @@ export type StopPoint =
   /** The conversation is the pending arrival, or is what a tap on its host starts. */
   | { conversationId: string };
 
-/** How conversations and duels are got through. */
+/** Plays the conversations and duels that `playStory` reaches. */
 export interface StoryPlayer {
   playConversation(save: SaveStore, conversationId: string): void;
   winFight(save: SaveStore, city: City): void;
@@ -176,10 +174,10 @@ function exploreCity(
 }
 
 function defeatBoss(save: SaveStore, city: City, player: StoryPlayer): void {
-  const bosses = [...getCityBosses(city.id).values()];
-  bosses.forEach(boss => player.playConversation(save, boss.challengeConversationId));
+  const boss = getBoss(city.bossId);
+  player.playConversation(save, boss.challengeConversationId);
   player.winFight(save, city);
-  bosses.forEach(boss => player.playConversation(save, boss.victoryConversationId));
+  player.playConversation(save, boss.victoryConversationId);
 }
 
 /** Continues from wherever `save` is. Without a seed it does only what the quest panel asks for. */

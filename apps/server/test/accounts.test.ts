@@ -12,7 +12,7 @@ import { setUpServer } from './support/fixture';
 describe('accounts', () => {
   const server = setUpServer();
 
-  function ageSessions(dayCount: number) {
+  function backdateSessions(dayCount: number) {
     return server.database.query(
       'update sessions set last_used_at = last_used_at - make_interval(days => $1)',
       [dayCount],
@@ -86,15 +86,15 @@ describe('accounts', () => {
 
   it('expires a token after 180 idle days', async () => {
     const player = await server.registerPlayer();
-    await ageSessions(181);
+    await backdateSessions(181);
     assert.equal((await player.getLeaderboard()).status, 401);
   });
 
   it('extends a token each time it is used', async () => {
     const player = await server.registerPlayer();
-    await ageSessions(179);
+    await backdateSessions(179);
     await player.getLeaderboard();
-    await ageSessions(179);
+    await backdateSessions(179);
     assert.equal((await player.getLeaderboard()).status, 200);
   });
 

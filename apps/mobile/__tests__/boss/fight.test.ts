@@ -14,8 +14,8 @@ import { createSeededRandom } from '../../src/lib/random';
 import { findUnheardStoryCity, startFight, submitResponse } from '../../src/store/boss';
 import type { SaveStore } from '../../src/store/save/SaveStore';
 import { readCityProgress } from '../../src/store/story';
+import { createResponse } from '../support/responses';
 import { createTestSave } from '../support/testSave';
-import { createResponse } from './responses';
 
 const BOSS = getBoss('tokyo.boss');
 const WINNING_RESULTS: boolean[] = Array(7).fill(true);

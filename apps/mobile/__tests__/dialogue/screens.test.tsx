@@ -16,6 +16,7 @@ import {
   isConversationFinished,
   saveConversationPosition,
 } from '../../src/store/story';
+import { pressButton } from '../support/controls';
 import { createTestSave } from '../support/testSave';
 import { buildToken } from './fixtures';
 import { renderInStack } from './renderInStack';
@@ -33,10 +34,6 @@ import {
 } from './storyLines';
 
 const WITH_HIDDEN = { includeHiddenElements: true };
-
-function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getByRole('button', { name }));
-}
 
 describe('JapaneseSentence', () => {
   function renderTokens(

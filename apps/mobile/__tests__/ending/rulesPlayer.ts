@@ -23,7 +23,7 @@ import { getProfile } from '../../src/store/profile';
 import { readQuestionContext } from '../../src/store/questionContext';
 import type { SaveStore } from '../../src/store/save/SaveStore';
 import { finishConversation, isLessonFinished, readCityProgress } from '../../src/store/story';
-import { createResponse } from '../boss/responses';
+import { createResponse } from '../support/responses';
 
 const ACCURACY = 0.75;
 const MAX_STEP_COUNT = 500;

@@ -3,14 +3,11 @@ import { AppState } from 'react-native';
 import { playStory } from '../../dev/playStory';
 import { putInBox } from '../../dev/putInBox';
 import { DAY_MS, formatTimestamp } from '../../src/lib/time';
+import { pressButton } from '../support/controls';
 import { renderApp } from '../support/renderApp';
 import { createTestSave } from '../support/testSave';
 
 jest.useFakeTimers();
-
-function pressButton(name: string | RegExp): void {
-  fireEvent.press(screen.getByRole('button', { name }));
-}
 
 function pressChoice(testId: string): void {
   fireEvent.press(within(screen.getAllByTestId(testId)[0]).getByRole('button'));

@@ -79,9 +79,9 @@ describe('searchGlyphs', () => {
   });
 
   test('every character finds itself', () => {
-    const unfoundGlyphs = listGlyphCharacters().filter(
+    const missingGlyphs = listGlyphCharacters().filter(
       glyph => !searchGlyphs(glyph).includes(glyph),
     );
-    expect(unfoundGlyphs).toEqual([]);
+    expect(missingGlyphs).toEqual([]);
   });
 });

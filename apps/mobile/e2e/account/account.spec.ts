@@ -1,4 +1,5 @@
 import { hasProfile } from '../../src/store/profile';
+import { tapButton } from '../support/controls';
 import { openAppWithSave, readSave } from '../support/save';
 import { expect } from '../support/test';
 import {
@@ -6,7 +7,6 @@ import {
   openSignedIn,
   openSignIn,
   signInFromWelcome,
-  tapButton,
   test,
   waitForSync,
 } from './fixtures';

@@ -2,6 +2,7 @@
 import { mergeTests, type Page } from '@playwright/test';
 import { collectItems } from '../../src/store/collection';
 import type { SaveStore } from '../../src/store/save/SaveStore';
+import { tapButton } from '../support/controls';
 import { openProfile } from '../support/profile';
 import { openAppWithSave } from '../support/save';
 import { test as appTest, expect, monitorContext } from '../support/test';
@@ -29,10 +30,6 @@ export function learnItems(save: SaveStore, itemIds: string[]) {
 
 export function fillField(page: Page, label: string, text: string) {
   return page.getByLabel(label, { exact: true }).filter({ visible: true }).fill(text);
-}
-
-export function tapButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).tap();
 }
 
 export async function submitSignIn(page: Page, login: { email: string; password: string }) {

@@ -1,7 +1,8 @@
+import { tapButton } from '../support/controls';
 import { playKanaRush } from '../support/games';
 import { openAppWithSave, readSave } from '../support/save';
 import { expect } from '../support/test';
-import { openSignedIn, submitSignIn, tapButton, test } from './fixtures';
+import { openSignedIn, submitSignIn, test } from './fixtures';
 import { registerPlayer } from './server';
 
 const readBestScore = async page => (await readSave(page)).getRecord('scores', 'kana');

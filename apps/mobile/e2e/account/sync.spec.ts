@@ -3,10 +3,12 @@ import { listCities } from '../../src/data/story';
 import * as messages from '../../src/i18n/messages';
 import { getProfile } from '../../src/store/profile';
 import { exportSave } from '../../src/store/wholeSave';
+import { tapButton } from '../support/controls';
 import { openProfile } from '../support/profile';
 import { openAppWithSave, readSave } from '../support/save';
 import { enterCity } from '../support/story';
 import { expect } from '../support/test';
+import { setVisibility } from '../support/visibility';
 import {
   fillField,
   learnItems,
@@ -14,7 +16,6 @@ import {
   openSignIn,
   signInFromWelcome,
   submitSignIn,
-  tapButton,
   test,
   waitForSync,
 } from './fixtures';
@@ -23,12 +24,8 @@ const readSnapshot = async page => exportSave(await readSave(page));
 
 /** react-native-web derives AppState from the document's visibility. */
 async function leaveAndReturnToApp(page) {
-  for (const visibilityState of ['hidden', 'visible']) {
-    await page.evaluate(value => {
-      Object.defineProperty(document, 'visibilityState', { value, configurable: true });
-      document.dispatchEvent(new Event('visibilitychange'));
-    }, visibilityState);
-  }
+  await setVisibility(page, 'hidden');
+  await setVisibility(page, 'visible');
 }
 
 test('acceptance 10: a new install matches the first device after sign-in', async ({

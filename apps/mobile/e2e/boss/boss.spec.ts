@@ -4,6 +4,7 @@ import { getBoss } from '../../src/data/story';
 import { updateProfile } from '../../src/store/profile';
 import { readCityProgress, recordBossWin } from '../../src/store/story';
 import { answerDuelQuestions, enterCastle, openDuel, winBossFight } from '../support/boss';
+import { tapButton } from '../support/controls';
 import { readQuestion } from '../support/questions';
 import { openAppWithSave, readSave } from '../support/save';
 import { expect, test } from '../support/test';
@@ -12,10 +13,6 @@ const BOSS = getBoss('tokyo.boss');
 
 async function readProgress(page: Page, cityId = 'tokyo') {
   return readCityProgress(await readSave(page), cityId);
-}
-
-function tapButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).tap();
 }
 
 test('acceptance 5: seven right answers and two lost lives on Normal win the seal', async ({

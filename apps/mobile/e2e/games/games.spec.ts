@@ -5,6 +5,7 @@ import { PAIR_COUNT } from '../../src/game/minigames/kanjiMatch';
 import { MIN_POOL_SIZES } from '../../src/game/minigames/pool';
 import { getMeaningLabel } from '../../src/game/questions/meanings';
 import { recordScore } from '../../src/store/scores';
+import { tapButton } from '../support/controls';
 import {
   advanceAppClock,
   finishRound,
@@ -15,17 +16,7 @@ import {
 } from '../support/games';
 import { openAppWithSave, readSave } from '../support/save';
 import { expect, test } from '../support/test';
-
-function tapButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).tap();
-}
-
-function setVisibility(page: Page, state: 'hidden' | 'visible') {
-  return page.evaluate(value => {
-    Object.defineProperty(document, 'visibilityState', { value, configurable: true });
-    document.dispatchEvent(new Event('visibilitychange'));
-  }, state);
-}
+import { setVisibility } from '../support/visibility';
 
 async function pairTiles(page: Page, glyph: string, meaningGlyph: string) {
   await tapButton(page, glyph);

@@ -5,14 +5,11 @@ import { ORDER_RULES } from '../../src/game/writing/orderRules';
 import { listCityGlyphItems } from '../../src/game/writing/sets';
 import { collectItems } from '../../src/store/collection';
 import { findPracticePosition } from '../../src/store/writing';
+import { tapButton } from '../support/controls';
 import { openAppWithSave, readSave } from '../support/save';
 import { expect, test } from '../support/test';
 import { writeGlyph, writeStrokes, writeWord } from '../support/writing';
 import { openWritingHub, searchGlyph, tapGlyph } from '../support/writingHub';
-
-function tapButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).tap();
-}
 
 function tapTab(page: Page, name: string) {
   return page.getByRole('tab', { name }).tap();

@@ -3,14 +3,14 @@ import type { EntryFormat } from './outline/validateOutline';
 
 type FormatFactory = (usage: string, children?: EntryFormat[]) => EntryFormat;
 
-function allowBetween(minCount: number, maxCount: number): FormatFactory {
+function allowCountRange(minCount: number, maxCount: number): FormatFactory {
   return (usage, children = []) => ({ usage, minCount, maxCount, children });
 }
 
-const requireOne = allowBetween(1, 1);
-const requireSome = allowBetween(1, Infinity);
-const allowOne = allowBetween(0, 1);
-const allowMany = allowBetween(0, Infinity);
+const requireOne = allowCountRange(1, 1);
+const requireSome = allowCountRange(1, Infinity);
+const allowOne = allowCountRange(0, 1);
+const allowMany = allowCountRange(0, Infinity);
 
 const HINT = requireOne('hint: text');
 const CONDITION = allowOne('after: step');
@@ -34,16 +34,16 @@ const LINE_CHILDREN = [
     requireSome('read unlisted?: japanese | english'),
   ]),
   allowOne('coins: word | price', [HINT]),
-  allowOne('menu: expected-word', [allowBetween(2, 6)('dish: word | japanese | english'), HINT]),
+  allowOne('menu: expected-word', [allowCountRange(2, 6)('dish: word | japanese | english'), HINT]),
   allowOne('room: word | location', [HINT]),
   allowOne('streets: word | moves', [HINT]),
   allowOne('comedy: partner', [
     requireOne('right: japanese | english'),
-    allowBetween(1, 3)('wrong: japanese | english'),
+    allowCountRange(1, 3)('wrong: japanese | english'),
     HINT,
   ]),
   allowOne('clinic: patient | expected-part', [
-    allowBetween(2, 8)('complaint: part | japanese | english'),
+    allowCountRange(2, 8)('complaint: part | japanese | english'),
     HINT,
   ]),
   allowOne('gifts: expected-word | expected-person', [
@@ -95,9 +95,9 @@ export const GRAMMAR_FORMAT = [
     allowMany('match: words'),
     allowMany('forms: forms | parts-of-speech'),
     requireOne('pattern: text'),
-    allowBetween(2, 5)('step: text'),
+    allowCountRange(2, 5)('step: text'),
     allowMany('row: label | japanese | english'),
-    allowBetween(3, 3)(EXAMPLE_USAGE),
+    allowCountRange(3, 3)(EXAMPLE_USAGE),
     requireSome('gap: japanese | english | distractors'),
     allowMany('tiles: japanese | english', TILE_OPTIONS),
   ]),

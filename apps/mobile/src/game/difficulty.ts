@@ -1,7 +1,7 @@
 /** The reading aids that each difficulty gives. */
 import { hasItem } from '../data/items';
 import type { Difficulty } from '../data/types';
-import { isLearned, type ItemProgress } from './review/schedule';
+import { isLearned, type ProgressTable } from './review/schedule';
 
 export type LessonMode = 'full' | 'test-optional' | 'test-first';
 
@@ -24,11 +24,7 @@ export function getLessonMode(difficulty: Difficulty): LessonMode {
 }
 
 /** A word keeps its romaji until each of its kana is learned (Easy) or collected (Normal, Hard). */
-export function needsRomaji(
-  kana: string,
-  difficulty: Difficulty,
-  items: ReadonlyMap<string, ItemProgress>,
-): boolean {
+export function needsRomaji(kana: string, difficulty: Difficulty, items: ProgressTable): boolean {
   return Array.from(kana, glyph => `kana:${glyph}`)
     .filter(hasItem)
     .some(kanaId => {

@@ -7,7 +7,3 @@ export const timestampSchema = z.iso.datetime({ offset: true }).max(40);
 export const clientIdSchema = z
   .string()
   .regex(/^[\w.:-]{1,64}$/, 'Expected 1 to 64 letters, digits or any of _ . : -');
-
-export const errorResponseSchema = z.object({ message: z.string() });
-
-export type ErrorResponse = z.infer<typeof errorResponseSchema>;

@@ -89,14 +89,14 @@ function chooseLexeme(node: OutlineNode, candidates: Lexeme[], vocabulary: Vocab
   const [best, ...others] = preferLexemes(candidates, lexeme =>
     listSteps(lexeme).every(step => findFormGrammar(vocabulary, step)),
   ).sort((left, right) => left.forms.length - right.forms.length);
-  const rivals = others.filter(
+  const alternatives = others.filter(
     other =>
       other.reading !== best.reading ||
       (other.word !== best.word && other.forms.length === best.forms.length),
   );
-  if (rivals.length > 0) {
-    const isHomophone = rivals.some(rival => rival.reading === best.reading);
-    const options = [best, ...rivals].map(lexeme =>
+  if (alternatives.length > 0) {
+    const isHomophone = alternatives.some(lexeme => lexeme.reading === best.reading);
+    const options = [best, ...alternatives].map(lexeme =>
       isHomophone
         ? `${lexeme.spelling}#${getSelector(lexeme)}`
         : `${lexeme.spelling}(${lexeme.reading})`,

@@ -18,7 +18,7 @@ interface AvatarOptionProps {
   onPress(): void;
 }
 
-function Swatch({ color }: { color: string }): ReactElement {
+function ColorSample({ color }: { color: string }): ReactElement {
   return (
     <View
       className="m-0.5 h-9 w-9 rounded-input border border-line"
@@ -35,11 +35,11 @@ function OptionPreview({ part, look }: Pick<AvatarOptionProps, 'part' | 'look'>)
     case 'outfit':
       return <PersonFigure look={look} height={THUMBNAIL_SIZES.outfit} />;
     case 'hairColor':
-      return <Swatch color={HAIR_PALETTE[look.hairColor].base} />;
+      return <ColorSample color={HAIR_PALETTE[look.hairColor].base} />;
     case 'skin':
-      return <Swatch color={SKIN_PALETTE[look.skin].base} />;
+      return <ColorSample color={SKIN_PALETTE[look.skin].base} />;
     case 'color':
-      return <Swatch color={OUTFIT_PALETTE[look.outfitColor].base} />;
+      return <ColorSample color={OUTFIT_PALETTE[look.outfitColor].base} />;
   }
 }
 

@@ -9,7 +9,7 @@ import type { KanjiReference } from '../../data/kanjiReference';
 import { toRomaji } from '../../game/language';
 
 /** KANJIDIC puts a dot before the okurigana and a hyphen on an affix. た.べる is shown as た(べる). */
-function Reading({ reading }: { reading: string }): ReactElement {
+function ReadingText({ reading }: { reading: string }): ReactElement {
   return (
     <View className="items-center">
       <JapaneseLabel size="small">{reading.replace(/\.([^-]+)/, '($1)')}</JapaneseLabel>
@@ -37,7 +37,7 @@ function ReadingRow({
       </Typography>
       <View className="flex-1 flex-row flex-wrap gap-x-5 gap-y-2">
         {readings.map(reading => (
-          <Reading key={reading} reading={reading} />
+          <ReadingText key={reading} reading={reading} />
         ))}
       </View>
     </View>

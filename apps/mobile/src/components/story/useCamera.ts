@@ -20,8 +20,8 @@ export interface Camera {
   /** The position of the viewport's top left corner in the content. */
   left: SharedValue<number>;
   top: SharedValue<number>;
-  centerOn(point: ScenePoint): void;
-  /** Like `centerOn`, but only when `point` is outside the viewport. */
+  centerOnPoint(point: ScenePoint): void;
+  /** Like `centerOnPoint`, but only when `point` is outside the viewport. */
   revealPoint(point: ScenePoint): void;
   /** Content moves with the pointer, so a drag ends on the button where it began. */
   isDragRelease(): boolean;
@@ -56,7 +56,7 @@ export function useCamera(viewport: Size, content: Size, initialCenter: ScenePoi
     },
   });
 
-  function centerOn(point: ScenePoint): void {
+  function centerOnPoint(point: ScenePoint): void {
     left.set(withTiming(getLeft(point), { duration: PAN_DURATION_MS }));
     top.set(withTiming(getTop(point), { duration: PAN_DURATION_MS }));
   }
@@ -64,7 +64,7 @@ export function useCamera(viewport: Size, content: Size, initialCenter: ScenePoi
   function revealPoint(point: ScenePoint): void {
     const [x, y] = [point.x - left.get(), point.y - top.get()];
     if (x < 0 || x > viewport.width || y < 0 || y > viewport.height) {
-      centerOn(point);
+      centerOnPoint(point);
     }
   }
 
@@ -72,5 +72,5 @@ export function useCamera(viewport: Size, content: Size, initialCenter: ScenePoi
     return Math.abs(Date.now() - dragEndTime.get()) < DRAG_RELEASE_WINDOW_MS;
   }
 
-  return { gesture, left, top, centerOn, revealPoint, isDragRelease };
+  return { gesture, left, top, centerOnPoint, revealPoint, isDragRelease };
 }

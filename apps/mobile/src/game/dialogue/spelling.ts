@@ -2,9 +2,7 @@
 import { isKanji } from 'wanakana';
 import type { RubySegment, Token, WordItem } from '../../data/types';
 import { joinSegmentReadings, joinSegmentTexts } from '../language/segments';
-import type { ItemProgress } from '../review/schedule';
-
-type ItemTable = ReadonlyMap<string, ItemProgress>;
+import type { ProgressTable } from '../review/schedule';
 
 /** Repeats the kanji before it, and is not an item of its own. */
 const ITERATION_MARK = '々';
@@ -13,7 +11,7 @@ export function getTokenText(token: Token): string {
   return joinSegmentTexts(token.segments);
 }
 
-export function getDisplayedSegments(word: WordItem, items: ItemTable): RubySegment[] {
+export function getDisplayedSegments(word: WordItem, items: ProgressTable): RubySegment[] {
   const hasAllKanji = Array.from(word.jp)
     .filter(glyph => isKanji(glyph) && glyph !== ITERATION_MARK)
     .every(kanji => items.get(`kanji:${kanji}`)?.collected);
@@ -22,7 +20,7 @@ export function getDisplayedSegments(word: WordItem, items: ItemTable): RubySegm
     : [{ text: joinSegmentReadings(word.segments), reading: null }];
 }
 
-export function getDisplayedSpelling(word: WordItem, items: ItemTable): string {
+export function getDisplayedSpelling(word: WordItem, items: ProgressTable): string {
   return joinSegmentTexts(getDisplayedSegments(word, items));
 }
 

@@ -1,6 +1,6 @@
 /** The entries of the Dictionary, and their filters. */
 import { WORD_TAGS, type Item } from '../../data/types';
-import type { ItemProgress } from '../review/schedule';
+import type { ProgressTable } from '../review/schedule';
 
 const TAGS = ['hiragana', 'katakana', 'kanji', 'grammar', ...WORD_TAGS] as const;
 const FILTERS = ['all', 'words', ...TAGS] as const;
@@ -9,10 +9,7 @@ type Tag = (typeof TAGS)[number];
 export type EntryFilter = (typeof FILTERS)[number];
 
 /** The collected items, newest first. Those collected together keep the order of `catalog`. */
-export function listEntries(
-  catalog: readonly Item[],
-  progress: ReadonlyMap<string, ItemProgress>,
-): Item[] {
+export function listEntries(catalog: readonly Item[], progress: ProgressTable): Item[] {
   return catalog
     .flatMap(item => {
       const record = progress.get(item.id);

@@ -5,8 +5,8 @@
 import type { Item, WordItem } from '../../data/types';
 import { createLazy } from '../../lib/lazy';
 import { conjugate, listFormChains, toPronunciation } from '../language';
+import { expandKanjiReading } from '../language/kanjiReadings';
 import { listSpellings } from '../questions/typedAnswers';
-import { expandKanjiReading } from '../search/glyphSearch';
 import { normalizeSpelling } from '../search/query';
 import { createSearchEntry, type SearchEntry, type SearchKeys } from '../search/search';
 

@@ -1,7 +1,7 @@
 /** What a lesson shows beside a character. */
 import { findGlyphItem, getItem } from '../../data/items';
 import type { KanaItem, KanjiItem, WordItem } from '../../data/types';
-import type { ItemProgress } from '../review/schedule';
+import type { ProgressTable } from '../review/schedule';
 
 const MAX_WORD_COUNT = 3;
 
@@ -19,10 +19,7 @@ export function listKanjiWords(kanji: KanjiItem): WordItem[] {
 }
 
 /** The collected words that use `kanji`, or its first word when none is collected. */
-export function listTeachingWords(
-  kanji: KanjiItem,
-  items: ReadonlyMap<string, ItemProgress>,
-): WordItem[] {
+export function listTeachingWords(kanji: KanjiItem, items: ProgressTable): WordItem[] {
   const words = listKanjiWords(kanji);
   const collectedWords = words.filter(word => items.get(word.id)?.collected);
   return collectedWords.length > 0 ? collectedWords.slice(0, MAX_WORD_COUNT) : words.slice(0, 1);

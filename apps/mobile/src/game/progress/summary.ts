@@ -1,15 +1,12 @@
 /** The totals of the Progress screen. */
 import type { Item } from '../../data/types';
 import { getSum } from '../../lib/math';
-import { isLearned, type ItemProgress } from '../review/schedule';
+import { isLearned, type ProgressTable } from '../review/schedule';
 import type { DailyAccuracy } from '../review/statistics';
 
 export const TREND_DAY_COUNT = 30;
 
-export function countLearned(
-  items: readonly Item[],
-  progress: ReadonlyMap<string, ItemProgress>,
-): number {
+export function countLearned(items: readonly Item[], progress: ProgressTable): number {
   return items.flatMap(item => progress.get(item.id) ?? []).filter(isLearned).length;
 }
 

@@ -22,7 +22,7 @@ export function findMetLine(
   return lineId === undefined ? undefined : getLine(lineId);
 }
 
-function opensLessonOf(itemId: string, { activity }: DialogueLine): boolean {
+function opensLessonWithItem(itemId: string, { activity }: DialogueLine): boolean {
   if (activity?.kind !== 'lesson') {
     return false;
   }
@@ -39,7 +39,9 @@ export function findTeachingLine(
     const lineIds = listStoryConversations(item.cityId).flatMap(
       conversation => conversation.lineIds,
     );
-    return findMetLine(lineIds, finishedConversationIds, line => opensLessonOf(item.id, line));
+    return findMetLine(lineIds, finishedConversationIds, line =>
+      opensLessonWithItem(item.id, line),
+    );
   }
   return findMetLine(listLineIdsUsingItem(item.id), finishedConversationIds, () => true);
 }

@@ -6,6 +6,7 @@ import { findKanjiReference } from '../../data/kanjiReference';
 import type { KanjiItem, WordItem } from '../../data/types';
 import { pickRandom, shuffleArray } from '../../lib/random';
 import { toHiraganaScript, toPronunciation, toRomaji } from '../language';
+import { expandKanjiReading } from '../language/kanjiReadings';
 import { createChoiceBody, createJapaneseChoice, DISTRACTOR_COUNT } from './choices';
 import {
   createPlainText,
@@ -19,14 +20,14 @@ import type { ChoiceBody, QuestionContext } from './types';
 /** In hiragana, each kun reading with and without its okurigana. */
 export function listKanjiReadings(kanji: Pick<KanjiItem, 'onReadings' | 'kunReadings'>): string[] {
   return [...kanji.onReadings, ...kanji.kunReadings]
-    .map(reading => toHiraganaScript(reading).replace(/-/g, ''))
-    .flatMap(reading => [reading.replace('.', ''), reading.split('.')[0]]);
+    .map(toHiraganaScript)
+    .flatMap(expandKanjiReading);
 }
 
 /** The first on and kun readings in romaji: "kai · umi". */
 export function getReadingsLabel({ onReadings, kunReadings }: KanjiItem): string {
   return [...onReadings.slice(0, 1), ...kunReadings.slice(0, 1)]
-    .map(reading => toRomaji(reading.replace(/[.-]/g, '')))
+    .map(reading => toRomaji(expandKanjiReading(reading)[0]))
     .join(' · ');
 }
 

@@ -5,13 +5,11 @@ import { findLookAlikeTip } from '../../data/lookAlikes';
 import type { Item, RubySegment, Sentence } from '../../data/types';
 import { createToken, getDisplayedSegments } from '../dialogue/spelling';
 import { toRomaji } from '../language';
-import type { ItemProgress } from '../review/schedule';
+import type { ProgressTable } from '../review/schedule';
 import { createPlainText } from './knowledge';
 import { getMeaningLabel } from './meanings';
 import { getReadingsLabel } from './readingQuestions';
 import type { Question, QuestionChoice } from './types';
-
-type ProgressTable = ReadonlyMap<string, ItemProgress>;
 
 export interface Solution extends Pick<Sentence, 'tokens' | 'isSpaced' | 'en'> {
   audio: string | null;

@@ -10,14 +10,14 @@ import type {
 } from '../../data/types';
 import type { RandomSource } from '../../lib/random';
 import type { ItemMistakes } from '../review/mistakes';
-import type { ItemProgress } from '../review/schedule';
+import type { ProgressTable } from '../review/schedule';
 import type { QuestionType } from './questionTypes';
 
 export interface QuestionContext {
   /** Every item that a question may draw on. */
   catalog: readonly Item[];
   /** By item id. */
-  progress: ReadonlyMap<string, ItemProgress>;
+  progress: ProgressTable;
   /** By item id. */
   mistakes: ReadonlyMap<string, ItemMistakes>;
   finishedConversationIds: ReadonlySet<string>;

@@ -22,6 +22,9 @@ export interface ItemProgress {
   lastResults: boolean[];
 }
 
+/** Keyed by item id. */
+export type ProgressTable = ReadonlyMap<string, ItemProgress>;
+
 export function createCollectedProgress(itemId: string, now: number): ItemProgress {
   const timestamp = formatTimestamp(now);
   return {

@@ -2,7 +2,13 @@
 import moment from 'moment';
 import { hasItem } from '../../data/items';
 import { addDays, DAY_MS, formatLocalDate, formatTimestamp } from '../../lib/time';
-import { BOX_INTERVALS_MS, getRecentAccuracy, isWeak, type ItemProgress } from './schedule';
+import {
+  BOX_INTERVALS_MS,
+  getRecentAccuracy,
+  isWeak,
+  type ItemProgress,
+  type ProgressTable,
+} from './schedule';
 
 const FORECAST_DAY_COUNT = 7;
 
@@ -19,7 +25,7 @@ export interface DailyAccuracy {
 }
 
 /** Leaves out the ids that the content no longer has. */
-export function listCollected(items: ReadonlyMap<string, ItemProgress>): ItemProgress[] {
+export function listCollected(items: ProgressTable): ItemProgress[] {
   return [...items.values()].filter(progress => progress.collected && hasItem(progress.itemId));
 }
 

@@ -3,15 +3,10 @@ import { listGlyphCharacters } from '../../data/glyphs';
 import { findGlyphItem } from '../../data/items';
 import { findKanjiReference } from '../../data/kanjiReference';
 import { forEachInSlices } from '../../lib/slices';
+import { expandKanjiReading } from '../language/kanjiReadings';
 import { createSearchEntry, searchEntries, type SearchEntry, type SearchKeys } from './search';
 
 const entryCache = new Map<string, SearchEntry<string>>();
-
-/** KANJIDIC's た.べる is found as たべる and as た. A hyphen marks an affix. */
-export function expandKanjiReading(reading: string): string[] {
-  const [stem, okurigana = ''] = reading.replace(/-/g, '').split('.');
-  return okurigana === '' ? [stem] : [stem + okurigana, stem];
-}
 
 function getGlyphKeys(glyph: string): SearchKeys {
   const storyMeanings = findGlyphItem(glyph)?.meanings ?? [];

@@ -1,9 +1,8 @@
 /** How much of Fumi's letter the player can read. */
 import { hasItem } from '../../data/items';
 import type { Sentence, Token } from '../../data/types';
-import type { ItemProgress } from '../review/schedule';
+import type { ProgressTable } from '../review/schedule';
 
-type ItemTable = ReadonlyMap<string, ItemProgress>;
 type Tokenized = Pick<Sentence, 'tokens'>;
 
 /** A name or a filler is no item, so it needs only its kana. */
@@ -13,21 +12,21 @@ function listRequiredItemIds({ itemId, grammarIds, reading }: Token): string[] {
     : [itemId, ...grammarIds];
 }
 
-export function listMissingItemIds(token: Token, items: ItemTable): string[] {
+export function listMissingItemIds(token: Token, items: ProgressTable): string[] {
   return listRequiredItemIds(token).filter(itemId => !items.get(itemId)?.collected);
 }
 
-export function isTokenReadable(token: Token, items: ItemTable): boolean {
+export function isTokenReadable(token: Token, items: ProgressTable): boolean {
   return listMissingItemIds(token, items).length === 0;
 }
 
-export function isSentenceReadable({ tokens }: Tokenized, items: ItemTable): boolean {
+export function isSentenceReadable({ tokens }: Tokenized, items: ProgressTable): boolean {
   return tokens.every(token => isTokenReadable(token, items));
 }
 
 export function countLetterWords(
   sentences: readonly Tokenized[],
-  items: ItemTable,
+  items: ProgressTable,
 ): { readableCount: number; totalCount: number } {
   const words = sentences
     .flatMap(sentence => sentence.tokens)

@@ -13,7 +13,7 @@ import type { KanaItem } from '../../data/types';
 export const GLYPH_SCRIPTS = ['hiragana', 'katakana', 'kanji'] as const;
 
 export type GlyphScript = (typeof GLYPH_SCRIPTS)[number];
-export type KanaScript = KanaItem['script'];
+export type Syllabary = KanaItem['script'];
 export type KanjiGroup = KanjiJlptLevel | KanjiReference['grade'];
 
 interface KanaSection {
@@ -43,7 +43,7 @@ function parseCells(rows: string): KanaSection['cells'] {
   return Array.from(rows.replace(/ /g, ''), cell => (cell === GAP ? null : cell));
 }
 
-export function listKanaSections(script: KanaScript): KanaSection[] {
+export function listKanaSections(script: Syllabary): KanaSection[] {
   const isKatakanaChart = script === 'katakana';
   const convertRows = (rows: string): string => (isKatakanaChart ? toKatakana(rows) : rows);
   const rareRows = convertRows(HIRAGANA_ROWS.rare) + (isKatakanaChart ? KATAKANA_ONLY_ROW : '');

@@ -5,9 +5,9 @@ import type { Item, KanaItem, KanjiItem } from '../../data/types';
 import { getSum } from '../../lib/math';
 import { shuffleArray, type RandomSource } from '../../lib/random';
 import { getDisplayedSegments } from '../dialogue/spelling';
-import type { ItemProgress } from '../review/schedule';
+import type { ProgressTable } from '../review/schedule';
 import { listCollected, listWeakest } from '../review/statistics';
-import type { KanaScript } from './charts';
+import type { Syllabary } from './charts';
 import { MAX_STARS, type GlyphProgress, type GuideLevel, type WritingLevel } from './progress';
 import { createKanaSample, createWordSample, getSampleText, type SampleWord } from './sampleWords';
 
@@ -17,8 +17,6 @@ export const WORD_SET_SIZE = 5;
 const MAX_WORD_LENGTH = 7;
 /** One missing star, or a missed stroke in every third attempt. */
 const MIN_WEAKNESS = 1 / MAX_STARS;
-
-type ItemTable = ReadonlyMap<string, ItemProgress>;
 
 function isGlyphItem(item: Item): item is KanaItem | KanjiItem {
   return item.kind === 'kana' || item.kind === 'kanji';
@@ -40,7 +38,7 @@ function getWeakness({ stars, attemptCount, strokeMissCounts }: GlyphProgress): 
 /** The characters that are weak in Review, then those that are written worst. */
 export function listWeakestGlyphs(
   glyphProgress: ReadonlyMap<string, GlyphProgress>,
-  items: ItemTable,
+  items: ProgressTable,
 ): string[] {
   const weakInReview = listWeakest(listCollected(items))
     .map(({ itemId }) => getItem(itemId))
@@ -61,7 +59,7 @@ function isWritable(word: SampleWord): boolean {
   return glyphs.length <= MAX_WORD_LENGTH && glyphs.every(hasGlyph);
 }
 
-export function listExampleWords(script: KanaScript): SampleWord[] {
+export function listExampleWords(script: Syllabary): SampleWord[] {
   return listItems()
     .filter(item => item.kind === 'kana')
     .filter(kana => kana.script === script)
@@ -70,7 +68,7 @@ export function listExampleWords(script: KanaScript): SampleWord[] {
 }
 
 /** Each word is spelled as the player sees it in the story: in kana until its kanji are collected. */
-export function listCollectedWords(items: ItemTable): SampleWord[] {
+export function listCollectedWords(items: ProgressTable): SampleWord[] {
   return listItems()
     .filter(item => item.kind === 'word')
     .filter(word => items.get(word.id)?.collected)

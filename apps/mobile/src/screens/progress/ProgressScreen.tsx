@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
-import { EntryRow } from '../../components/dictionary/EntryRow';
+import { DictionaryRow } from '../../components/dictionary/DictionaryRow';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
@@ -56,7 +56,7 @@ export function ProgressScreen(): ReactElement {
           </>
         }
         renderItem={({ item: progress }) => (
-          <EntryRow
+          <DictionaryRow
             item={getItem(progress.itemId)}
             trailing={<Badge tone="error" label={formatPercent(getRecentAccuracy(progress))} />}
           />

@@ -1,7 +1,7 @@
 /** Locates a body part on a figure that stands facing right. */
 import type { Point } from '../../../data/glyphs';
 import type { BodyPart, Look } from '../../../data/types';
-import { getBuild, getFigureY, getHeadY, getProgress, HIP_Y } from './builds';
+import { getBuild, getFigureY, getHeadY, getClampedFraction, HIP_Y } from './builds';
 import { FIGURE_BOUNDS, getLean } from './figure';
 
 /** A point on the head is relative to the head's centre. The others are on the template body. */
@@ -24,7 +24,7 @@ export function getBodyPartOffset(look: Look, part: BodyPart): Point {
   const [shoulderScale] = build.widths;
   const x = point.x * (point.isOnHead ? build.headScale : shoulderScale);
   const y = point.isOnHead ? headY + point.y * build.headScale : getFigureY(build, point.y);
-  const lean = getLean(build, 'stand') * getProgress(y, getFigureY(build, HIP_Y), headY);
+  const lean = getLean(build, 'stand') * getClampedFraction(y, getFigureY(build, HIP_Y), headY);
   const height = FIGURE_BOUNDS.bottom - FIGURE_BOUNDS.top;
   return { x: (x + lean) / height, y: (y - FIGURE_BOUNDS.bottom) / height };
 }

@@ -117,7 +117,7 @@ export function isMan({ gender, age }: Build): boolean {
 }
 
 /** Returns how far `value` is from `start` to `end`, clamped to 0–1. */
-export function getProgress(value: number, start: number, end: number): number {
+export function getClampedFraction(value: number, start: number, end: number): number {
   return clampValue((value - start) / (end - start), 0, 1);
 }
 
@@ -125,8 +125,8 @@ export function getWidthScale({ widths }: Build, templateY: number): number {
   const [shoulder, waist, hip] = widths;
   return (
     shoulder +
-    (waist - shoulder) * getProgress(templateY, CHEST_Y, WAIST_Y) +
-    (hip - waist) * getProgress(templateY, WAIST_Y, HIP_Y)
+    (waist - shoulder) * getClampedFraction(templateY, CHEST_Y, WAIST_Y) +
+    (hip - waist) * getClampedFraction(templateY, WAIST_Y, HIP_Y)
   );
 }
 

@@ -3,7 +3,7 @@ import type { Expression, Look } from '../../../data/types/look';
 import type { BodyPart } from '../../../data/types/setPieces';
 import { getAppearance } from './appearance';
 import { drawBody } from './body';
-import { getBuild, getFigureY, getHeadY, getProgress, HIP_Y, type Build } from './builds';
+import { getBuild, getFigureY, getHeadY, getClampedFraction, HIP_Y, type Build } from './builds';
 import { drawHead } from './head';
 import type { Pose } from './legs';
 import { getBounds, mergeShapes, type Bounds, type SvgPath } from './paths';
@@ -52,7 +52,10 @@ function drawShapes(
     ]);
   const body = drawBody(appearance, look, pose, direction, indicatedPart);
   const applyLean = (shapes: Shape[]): Shape[] =>
-    transformShapes(shapes, (x, y) => [x + direction * lean * getProgress(y, hipY, headY), y]);
+    transformShapes(shapes, (x, y) => [
+      x + direction * lean * getClampedFraction(y, hipY, headY),
+      y,
+    ]);
   return [
     ...moveToNeck(head.back),
     ...applyLean(body.back),

@@ -1,5 +1,5 @@
 /** Legs and footwear on the template body, standing or in a walking frame. */
-import { getProgress, HIP_Y } from './builds';
+import { getClampedFraction, HIP_Y } from './builds';
 import { LEATHER, WHITE, type SkinTone, type Tone } from './palette';
 import {
   drawPair,
@@ -156,7 +156,7 @@ export function drawLegs(
   return WALK_OFFSETS[pose].flatMap(({ footX, kneeX, lift, tilt }, index) =>
     transformShapes(index === 0 ? rearLeg : leg, (x, y) => {
       const hipX = index === 0 ? -LEG_X : LEG_X;
-      const progress = getProgress(y, HIP_Y, ANKLE_Y);
+      const progress = getClampedFraction(y, HIP_Y, ANKLE_Y);
       const offsetX = footX * progress + kneeX * Math.sin(progress * Math.PI);
       return [
         direction * (hipX + x + offsetX * strideScale),

@@ -57,7 +57,7 @@ export function DistrictScene({
     const center = getCenter(getTargetRect(target));
     dismissTooltip();
     avatar.current?.walkTo(center.x, FIGURE_WIDTH);
-    camera.centerOn(scalePoint(center, scale));
+    camera.centerOnPoint(scalePoint(center, scale));
   });
   useEffect(() => {
     if (guideTarget) {
@@ -96,7 +96,7 @@ export function DistrictScene({
     }
     const x = camera.left.get() + viewportX;
     avatar.current?.walkTo(x / scale, 0);
-    camera.centerOn({ x, y: 0 });
+    camera.centerOnPoint({ x, y: 0 });
   }
 
   return (

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, FlatList, type ListRenderItemInfo } from 'react-native';
 import { Badge } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
-import { EntryRow } from '../../../components/dictionary/EntryRow';
+import { DictionaryRow } from '../../../components/dictionary/DictionaryRow';
 import { EmptyState } from '../../../components/EmptyState';
 import type { Item } from '../../../data/types';
 import type { EntryFilter } from '../../../game/dictionary/entries';
@@ -16,11 +16,11 @@ import { usePalette } from '../../../theme/usePalette';
 /** In screen heights. A keystroke renders every row of the window, so the window is small. */
 const WINDOW_SIZE = 5;
 
-const DictionaryRow = memo(function DictionaryRowView({ item }: { item: Item }): ReactElement {
+const CollectedRow = memo(function CollectedRowView({ item }: { item: Item }): ReactElement {
   const { t } = useTranslation('review');
   const box = useRecord('items', item.id)?.box ?? 0;
   return (
-    <EntryRow
+    <DictionaryRow
       item={item}
       trailing={<Badge label={t('box', { box })} tone={box === MAX_BOX ? 'reward' : 'neutral'} />}
     />
@@ -28,7 +28,7 @@ const DictionaryRow = memo(function DictionaryRowView({ item }: { item: Item }):
 });
 
 function renderRow({ item }: ListRenderItemInfo<Item>): ReactElement {
-  return <DictionaryRow item={item} />;
+  return <CollectedRow item={item} />;
 }
 
 interface EntryListProps {

@@ -51,7 +51,9 @@ export function JapanMap({
   }
 
   const camera = useCamera(viewport, size, getPosition(selectedCity, VIEW_OFFSET));
-  const panToCity = useEffectEvent((city: City) => camera.centerOn(getPosition(city, VIEW_OFFSET)));
+  const panToCity = useEffectEvent((city: City) =>
+    camera.centerOnPoint(getPosition(city, VIEW_OFFSET)),
+  );
   useEffect(() => panToCity(selectedCity), [selectedCity]);
 
   function handleCityPress(city: City): void {

@@ -4,7 +4,7 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { GlyphGrid } from '../../../components/glyph/GlyphGrid';
 import { IconButton } from '../../../components/IconButton';
-import { KANA_COLUMN_COUNT, listKanaSections, type KanaScript } from '../../../game/writing/charts';
+import { KANA_COLUMN_COUNT, listKanaSections, type Syllabary } from '../../../game/writing/charts';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
 import { PracticeCell } from './PracticeCell';
 import { WrittenCount } from './WrittenCount';
@@ -23,7 +23,7 @@ function PracticeRowButton({ glyphs }: { glyphs: string[] }): ReactElement {
   );
 }
 
-export function KanaChart({ script }: { script: KanaScript }): ReactElement {
+export function KanaChart({ script }: { script: Syllabary }): ReactElement {
   const { t } = useTranslation('writingHub');
   const sections = useMemo(
     () => listKanaSections(script).map(({ name, cells }) => ({ title: t(`kana.${name}`), cells })),

@@ -34,7 +34,7 @@ function getRingPath(outerRadius: number, innerRadius: number): string {
     .join('');
 }
 
-function Coin({ denomination }: { denomination: CoinDenomination }): ReactElement {
+function YenCoin({ denomination }: { denomination: CoinDenomination }): ReactElement {
   const { metal, radius, holeRadius, rimWidth } = COINS[denomination];
   const hasHole = holeRadius > 0;
   const textProps = { fill: metal.relief, textAnchor: 'middle' } as const;
@@ -101,7 +101,7 @@ export const Money = memo(function MoneyView({ denomination, size }: MoneyProps)
     </Svg>
   ) : (
     <Svg aria-hidden width={size} height={size} viewBox="-13.5 -13.5 27 27">
-      <Coin denomination={denomination} />
+      <YenCoin denomination={denomination} />
     </Svg>
   );
 });

@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import type { Item, KanjiItem } from '../../data/types';
 import { getDisplayedSpelling } from '../../game/dialogue/spelling';
 import { toRomaji } from '../../game/language';
-import { expandKanjiReading } from '../../game/search/glyphSearch';
+import { expandKanjiReading } from '../../game/language/kanjiReadings';
 import { useTable } from '../../hooks/useSave';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { GlyphText } from '../glyph/GlyphText';
@@ -77,7 +77,13 @@ function EntryText({ item }: { item: Item }): ReactElement {
   );
 }
 
-export function EntryRow({ item, trailing }: { item: Item; trailing: ReactNode }): ReactElement {
+export function DictionaryRow({
+  item,
+  trailing,
+}: {
+  item: Item;
+  trailing: ReactNode;
+}): ReactElement {
   const navigation = useStackNavigation();
   return (
     <View testID={`entry-${item.id}`}>
