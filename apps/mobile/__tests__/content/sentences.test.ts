@@ -12,7 +12,7 @@ const HEADWORDS = {
   noun: '母(はは) 花(はな) パン 食べ物(たべもの) 名前(なまえ) 日本(にほん) 人(ひと) 本(ほん) 休み(やすみ)',
   number:
     '一(いち) 二(に) 三(さん) 四(よん) 五(ご) 六(ろく) 七(なな) 八(はち) 九(きゅう) 十(じゅう) 百(ひゃく) 千(せん) 万(まん)',
-  counter: '円(えん) 時(じ) 人(にん) 本(ほん) 軒(けん)',
+  counter: '円(えん) 時(じ) 人(にん) 本(ほん) 軒(けん) 歳(さい)',
   suffix: '人(じん) さん',
   expression: 'ください',
   adverb: 'とても',
@@ -190,6 +190,15 @@ describe('numbers', () => {
     ['三軒(さんげん)', 'さんげん'],
   ])('reads %s as %s', (japanese, expected) => {
     expect(compileSentence(japanese).furigana).toBe(expected);
+  });
+
+  test.each([
+    ['三百円', '三百', '三百えん'],
+    ['三百円', '三円', 'さんびゃくえん'],
+    ['一本', '一', '一ぽん'],
+    ['二十歳', '二十', 'はたち'],
+  ])('shows %s, with the kanji %s taught, as %s', (japanese, taughtKanji, expected) => {
+    expect(compileSentence(japanese, { taughtKanji }).jp).toBe(expected);
   });
 
   test('uses the items of its numerals', () => {

@@ -1,5 +1,6 @@
 import { getItem } from '../../src/data/items';
 import { buildBasicQuestion, buildQuestion } from '../../src/game/questions/buildQuestion';
+import { isCorrectResponse } from '../../src/game/questions/grading';
 import { getMeaningLabel } from '../../src/game/questions/meanings';
 import {
   createConfusion,
@@ -59,6 +60,19 @@ describe('wrong choices are never also right', () => {
     const catalog = [say, createWord('話す', 'はなす', 'to speak'), ...FILLER_WORDS];
     const texts = sampleChoices(say, 'word-meaning', createContext([], { catalog })).flat();
     expect(texts).not.toContain('to speak');
+  });
+
+  test.each([
+    ['おじいちゃん', 'おじいさん'],
+    ['学生', '生徒'],
+    ['また', 'もう一度'],
+    ['きっと', '必ず'],
+    ['心', '気持ち'],
+  ])('%s is not offered with %s, even after confusing them', (spelling, otherSpelling) => {
+    const [word, synonym] = [getItem(`word:${spelling}`), getItem(`word:${otherSpelling}`)];
+    const context = createContext([], createConfusion(word.id, synonym.id));
+    const { choices } = buildBasicQuestion(word, context);
+    expect(choices.map(choice => choice.itemId)).not.toContain(synonym.id);
   });
 
   test('another reading of the same spelling is not offered', () => {
@@ -128,6 +142,15 @@ describe('a card does not give its answer away', () => {
 test('a word is not typed from a meaning that another collected word shares', () => {
   const context = createContext([...KANA_IDS, 'word:はい', 'word:ええ']);
   expect(buildQuestion(getItem('word:ええ'), ['word-typing'], context)).toBeNull();
+});
+
+test.each([
+  ['ohayou', 'おはようございます'],
+  ['otera', '寺'],
+])('"%s" is right when only the meaning of %s is shown', (text, spelling) => {
+  const word = getItem(`word:${spelling}`);
+  const question = buildQuestion(word, ['word-typing'], createContext(KANA_IDS));
+  expect(question && isCorrectResponse(question, { format: 'typing', text })).toBe(true);
 });
 
 test('a grammar drill waits until its words are collected', () => {

@@ -26,6 +26,7 @@ test.each<[string, WordItem, ConjugationForm, boolean]>([
   ['tabete iru', EAT, 'progressive', true],
   ['dekimasu', DO, 'potential', true],
   ['ikanakereba narimasen', GO, 'nakereba', true],
+  ['ikanakereba ikemasen', GO, 'nakereba', true],
   ['yokatta', GOOD, 'past', true],
   ['yoku arimasen', GOOD, 'polite-negative', true],
   ['kirei dewa arimasen', PRETTY, 'polite-negative', true],

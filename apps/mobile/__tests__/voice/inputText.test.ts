@@ -19,6 +19,17 @@ test('uses katakana when hiragana would merge with the next particle', async () 
   expect(await resolveText('あの 方:かた は:わ')).toBe('あのカタは');
 });
 
+test.each([
+  ['何:なん です か', 'naNdesuka'],
+  ['日本:にほん', 'nihoN'],
+  ['二十歳:はたち', 'hatachi'],
+  ['十分:じゅっぷん', 'juclpuN'],
+  ['一日:ついたち', 'tsuitachi'],
+])('%s is spoken with the phonemes %s', async (authoredText, expected) => {
+  const { moras } = getRecordedTrace(await resolveText(authoredText));
+  expect(moras.map(mora => mora.phonemes).join('')).toBe(expected);
+});
+
 test('fails when no respelling is pronounced as authored', async () => {
   await expect(resolveText('フュ')).rejects.toThrow('expected: fyu\n  spoken:   fu yu');
 });

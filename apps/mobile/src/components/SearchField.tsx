@@ -4,16 +4,14 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
-import { MAX_FONT_SCALE, TEXT_STYLES } from '../theme/tokens';
+import { FONTS, MAX_FONT_SCALE, TEXT_STYLES } from '../theme/tokens';
 import { usePalette } from '../theme/usePalette';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 
 const MAX_QUERY_LENGTH = 60;
-const INPUT_STYLE = {
-  fontFamily: TEXT_STYLES.body.fontFamily,
-  fontSize: TEXT_STYLES.body.fontSize,
-};
+// A query can be Japanese, for which a system font may show Chinese forms.
+const INPUT_STYLE = { fontFamily: FONTS.japanese, fontSize: TEXT_STYLES.body.fontSize };
 const ICON_STYLE = { pointerEvents: 'none' } as const;
 
 interface SearchFieldProps {

@@ -64,10 +64,29 @@ export function requestSpeech(
   return getClipPath(request);
 }
 
+/** Kana until all of the token's kanji are taught, but a number keeps its taught numerals: 三まい. */
+function listDisplaySegments(token: ResolvedToken, taughtIds: TaughtIds): RubySegment[] {
+  const { spelling, reading, numeralIds } = token;
+  if (listUntaughtKanji(spelling, taughtIds).length === 0) {
+    return splitFurigana(token);
+  }
+  const kanaSegments = [{ text: reading, reading: null }];
+  const numeral = spelling.slice(0, numeralIds.length);
+  if (numeral === '' || listUntaughtKanji(numeral, taughtIds).length > 0) {
+    return kanaSegments;
+  }
+  const numeralSegments = splitFurigana(token).slice(0, numeral.length);
+  // The numeral has no reading of its own in 二十歳 (はたち).
+  if (numeralSegments.map(segment => segment.text).join('') !== numeral) {
+    return kanaSegments;
+  }
+  const numeralReading = numeralSegments.map(segment => segment.reading).join('');
+  return [...numeralSegments, { text: reading.slice(numeralReading.length), reading: null }];
+}
+
 export function renderToken(token: ResolvedToken, taughtIds: TaughtIds): Token {
   const { kind, reading, itemId, forms, grammarIds, gloss, startsPhrase } = token;
-  const showsKanji = listUntaughtKanji(token.spelling, taughtIds).length === 0;
-  const segments = splitFurigana({ spelling: showsKanji ? token.spelling : reading, reading });
+  const segments = listDisplaySegments(token, taughtIds);
   const romaji = toRomaji(getPronunciation(token));
   return { kind, segments, reading, romaji, itemId, forms, grammarIds, gloss, startsPhrase };
 }

@@ -11,6 +11,7 @@ import {
 import { getAvatarLook, type Avatar } from '../../data/avatar';
 import { useIsCompact } from '../../hooks/useIsCompact';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
+import { FONTS } from '../../theme/tokens';
 import { Button } from '../Button';
 import { PersonFigure } from '../people';
 import { Screen } from '../Screen';
@@ -19,6 +20,8 @@ import { TopBar } from '../TopBar';
 import { AvatarPartPicker } from './AvatarPartPicker';
 
 const PREVIEW_HEIGHTS = { compact: 130, regular: 210 };
+// A name can be Japanese, for which a system font may show Chinese forms.
+const NAME_STYLE = { fontFamily: FONTS.japanese };
 
 interface AvatarFormValues {
   displayName: string;
@@ -83,6 +86,7 @@ export function AvatarForm({
             autoCapitalize="words"
             autoCorrect={false}
             enterKeyHint="done"
+            style={NAME_STYLE}
             onChangeText={form.handleChange('displayName')}
           />
         </View>

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, TextInput, View } from 'react-native';
 import { convertTypedText, findTypedReading } from '../../game/questions/typedAnswers';
 import type { QuestionResponse, TypingBody } from '../../game/questions/types';
-import { MAX_FONT_SCALE, TEXT_STYLES } from '../../theme/tokens';
+import { FONTS, MAX_FONT_SCALE, TEXT_STYLES } from '../../theme/tokens';
 import { usePalette } from '../../theme/usePalette';
 import { Button } from '../Button';
 import { JapaneseLabel } from '../JapaneseLabel';
@@ -15,7 +15,7 @@ import { JapaneseLabel } from '../JapaneseLabel';
 const MAX_TEXT_LENGTH = 48;
 /** Keeps the height of the kana row while it is empty. */
 const IDEOGRAPHIC_SPACE = '\u3000';
-const { fontFamily, fontSize } = TEXT_STYLES.body;
+const { fontSize } = TEXT_STYLES.body;
 
 const SURFACES = {
   open: 'border-outline bg-inset',
@@ -25,7 +25,7 @@ const SURFACES = {
 
 const styles = StyleSheet.create({
   // The border around both rows is the field's outline.
-  input: { fontFamily, fontSize, outlineStyle: 'solid', outlineWidth: 0 },
+  input: { fontFamily: FONTS.japanese, fontSize, outlineStyle: 'solid', outlineWidth: 0 },
 });
 
 interface TypingAnswerProps {

@@ -18,6 +18,8 @@ const ENDING_VARIANTS: [RegExp, string][] = [
   [/じゃ(な|あり)/, 'でわ$1'],
   [/なければ$/, 'なければなりません'],
   [/なければ$/, 'なければならない'],
+  [/なければ$/, 'なければいけません'],
+  [/なければ$/, 'なければいけない'],
 ];
 
 function listAcceptedReadings(word: WordItem, form: ConjugationForm): string[] {

@@ -36,6 +36,29 @@ const GENERAL_TAGS = [
 ];
 /** A shorter sound turns up in English words by chance. */
 const MIN_REVEALING_SOUND_LENGTH = 3;
+/** By spelling: shorter or more polite forms, which answer the same English prompt. */
+const VARIANT_READINGS: Record<string, string[] | undefined> = {
+  おはようございます: ['おはよう'],
+  おめでとうございます: ['おめでとう'],
+  おやすみなさい: ['おやすみ'],
+  お帰りなさい: ['おかえり'],
+  ごめんなさい: ['ごめん', 'すみません'],
+  さようなら: ['さよなら'],
+  いらっしゃいませ: ['いらっしゃい'],
+  よろしくお願いします: ['よろしく', 'どうぞよろしく'],
+  久しぶり: ['おひさしぶり'],
+  やっぱり: ['やはり'],
+  お弁当: ['べんとう'],
+  お城: ['しろ'],
+  お皿: ['さら'],
+  お祭り: ['まつり'],
+  お土産: ['みやげ'],
+  お風呂: ['ふろ'],
+  寺: ['おてら'],
+  箸: ['おはし'],
+  米: ['おこめ'],
+  団子: ['おだんご'],
+};
 
 function hasSharedTag(first: WordItem, second: WordItem): boolean {
   return first.tags.some(tag => second.tags.includes(tag));
@@ -152,13 +175,14 @@ export function buildWordTyping(word: WordItem, context: QuestionContext): Typin
   if (!hasKanji && hasCollectedSynonym(word, context)) {
     return null;
   }
+  const variantReadings = hasKanji ? [] : (VARIANT_READINGS[word.jp] ?? []);
   return {
     format: 'typing',
     prompt: {
       japanese: hasKanji ? createPlainText(word.jp) : undefined,
       english: getMeaningLabel(word),
     },
-    acceptedReadings: listWordReadings(word),
+    acceptedReadings: [...listWordReadings(word), ...variantReadings],
     script: isKatakana(word.reading) ? 'katakana' : 'hiragana',
   };
 }
