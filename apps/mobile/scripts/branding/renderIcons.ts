@@ -2,6 +2,7 @@
 import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
 import sharp from 'sharp';
+import { APP_DIRECTORY } from '../system/paths';
 import { runScript } from '../system/runScript';
 import { drawLogo, type LogoOptions } from './drawLogo';
 
@@ -17,7 +18,6 @@ interface AndroidIcon extends LogoOptions {
   sizeDp: number;
 }
 
-const APP_DIRECTORY = path.resolve(__dirname, '../..');
 const IOS_ICON_SET = 'ios/Fudemichi/Images.xcassets/AppIcon.appiconset';
 const ANDROID_DENSITIES = { mdpi: 1, hdpi: 1.5, xhdpi: 2, xxhdpi: 3, xxxhdpi: 4 };
 

@@ -1,11 +1,11 @@
 /** Compiles one city: its map entry, its script, and then the items that the script teaches. */
-import type { City, Ending, Item } from '../../src/data/types';
+import { JLPT_LEVELS, type City, type Ending, type Item } from '../../src/data/types';
 import type { CityTables } from '../../src/data/types/cityData';
 import type { CityContext, TaughtIds } from './context';
 import { compileKana, compileKanji } from './items/compileGlyphs';
 import { compileGrammar } from './items/compileGrammar';
 import { compileWord } from './items/compileWord';
-import { JLPT_LEVELS, type ItemContext } from './items/itemFields';
+import type { ItemContext } from './items/itemFields';
 import { getChildText, parseOption } from './outline/nodes';
 import { parseWrittenForm } from './sentences/splitSentence';
 import type { CitySource } from './sources';

@@ -1,6 +1,7 @@
 /** Reads the content directory, and parses each file against its format. */
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
+import { APP_DIRECTORY } from '../system/paths';
 import * as formats from './formats';
 import { findChild, indexByKey, splitList } from './outline/nodes';
 import {
@@ -41,7 +42,7 @@ export interface ContentSource {
 }
 
 export const CONTENT_PATH_PREFIX = 'content/';
-const CONTENT_DIRECTORY = path.join(__dirname, '../..', CONTENT_PATH_PREFIX);
+const CONTENT_DIRECTORY = path.join(APP_DIRECTORY, CONTENT_PATH_PREFIX);
 
 export function readContentFiles(): ContentFiles {
   const filePaths = readdirSync(CONTENT_DIRECTORY, { recursive: true, encoding: 'utf8' });

@@ -3,8 +3,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { gunzipSync } from 'node:zlib';
 import { requireFile } from '../system/debianPackages';
-
-const APP_DIRECTORY = path.resolve(__dirname, '../..');
+import { APP_DIRECTORY } from '../system/paths';
 
 const CODE_POINT_RANGES = [
   [0x0020, 0x017f], // Latin, with accents and macrons

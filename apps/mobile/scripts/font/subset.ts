@@ -3,10 +3,11 @@ import { copyFileSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import subsetFont from 'subset-font';
 import { requireFile } from '../system/debianPackages';
+import { APP_DIRECTORY } from '../system/paths';
 import { runScript } from '../system/runScript';
 import { buildCharacterSet } from './characterSet';
 
-const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../assets/fonts');
+const OUTPUT_DIRECTORY = path.join(APP_DIRECTORY, 'assets/fonts');
 const JAPANESE_FONT = 'KleeOne-SemiBold.ttf';
 const INTERFACE_FONTS = [
   'Pretendard-Regular.otf',

@@ -2,14 +2,13 @@
 import { isHiragana } from 'wanakana';
 import type { KanaItem } from '../../src/data/types';
 import { toRomaji } from '../../src/game/language';
+import { findFullSizeKana } from '../../src/game/language/smallKana';
 
 export type KanaClassification = Pick<KanaItem, 'script' | 'variant' | 'romaji'>;
 
 const LONG_VOWEL_MARK = 'ー';
 const COMBINING_VOICED_MARK = '\u3099';
 const COMBINING_SEMI_VOICED_MARK = '\u309A';
-const SMALL_KANA = 'ぁぃぅぇぉゃゅょっァィゥェォャュョッ';
-const FULL_SIZE_KANA = 'あいうえおやゆよつアイウエオヤユヨツ';
 
 function getVoicing(glyph: string): KanaItem['variant'] {
   const decomposed = glyph.normalize('NFD');
@@ -25,8 +24,8 @@ export function classifyKana(glyph: string): KanaClassification {
     return { script: 'katakana', variant: 'long-vowel', romaji: 'long vowel' };
   }
   const script = isHiragana(glyph) ? 'hiragana' : 'katakana';
-  if (SMALL_KANA.includes(glyph)) {
-    const fullSizeGlyph = FULL_SIZE_KANA[SMALL_KANA.indexOf(glyph)];
+  const fullSizeGlyph = findFullSizeKana(glyph);
+  if (fullSizeGlyph !== undefined) {
     return { script, variant: 'small', romaji: `small ${toRomaji(fullSizeGlyph)}` };
   }
   return { script, variant: getVoicing(glyph), romaji: toRomaji(glyph) };

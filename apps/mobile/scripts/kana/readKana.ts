@@ -5,6 +5,7 @@ import { isMap, isScalar, LineCounter, parseDocument } from 'yaml';
 import { z } from 'zod';
 import { toRomaji } from '../../src/game/language';
 import { hasPicture } from '../pictures/pictureLibrary';
+import { APP_DIRECTORY } from '../system/paths';
 import { classifyKana, type KanaClassification } from './classifyKana';
 
 export interface KanaEntry extends KanaClassification {
@@ -104,5 +105,5 @@ export function parseKana(source: string): KanaEntry[] {
 
 /** Returns every kana in chart order, hiragana first. */
 export function readKana(): KanaEntry[] {
-  return parseKana(readFileSync(path.resolve(__dirname, '../..', KANA_FILE), 'utf8'));
+  return parseKana(readFileSync(path.join(APP_DIRECTORY, KANA_FILE), 'utf8'));
 }

@@ -5,6 +5,7 @@ import type { Sharp } from 'sharp';
 import type { SceneRect } from '../../src/data/sceneTypes';
 import { cropBitmap, measureBitmap, rasterizeMarkup } from '../art/pipeline/rasterize';
 import { splitIntoTiles } from '../art/pipeline/rects';
+import { APP_DIRECTORY } from '../system/paths';
 import { runScript } from '../system/runScript';
 import { drawHero, HERO_RECT } from './drawHero';
 import { LANDMARK_RECT, LANDMARKS } from './drawLandmarks';
@@ -12,7 +13,7 @@ import { drawMap } from './drawMap';
 import { drawBrushRoad, ROAD_LEGS } from './drawRoad';
 import { MAP_RECT, projectCoordinates, ROUTE } from './geography';
 
-const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../assets/map');
+const OUTPUT_DIRECTORY = path.join(APP_DIRECTORY, 'assets/map');
 const PIXELS_PER_UNIT = 2;
 const LANDMARK_PIXELS_PER_UNIT = 2.4;
 const ROW_OVERLAP = 2;

@@ -2,8 +2,9 @@
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { icons as iconSet } from '@iconify-json/fluent-emoji-flat';
+import { APP_DIRECTORY } from '../system/paths';
 
-const CUSTOM_PICTURE_DIRECTORY = path.resolve(__dirname, '../../content/pictures');
+const CUSTOM_PICTURE_DIRECTORY = path.join(APP_DIRECTORY, 'content/pictures');
 const PICTURE_SIZE = 32;
 
 /** The elements that react-native-svg draws alike on Android and iOS. */

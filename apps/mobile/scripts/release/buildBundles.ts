@@ -4,6 +4,7 @@ import { mkdirSync, readdirSync, readFileSync, rmSync, statSync } from 'node:fs'
 import path from 'node:path';
 import { z } from 'zod';
 import { getSum } from '../../src/lib/math';
+import { APP_DIRECTORY } from '../system/paths';
 import { runScript } from '../system/runScript';
 import { findDevSources } from './findDevSources';
 
@@ -16,8 +17,6 @@ interface OutputPaths {
   bytecode: string;
   assets: string;
 }
-
-const APP_DIRECTORY = path.resolve(__dirname, '../..');
 
 const HERMES_COMPILERS: Partial<Record<typeof process.platform, string>> = {
   darwin: 'osx-bin/hermesc',

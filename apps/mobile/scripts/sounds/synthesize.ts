@@ -2,6 +2,7 @@
 import { execFileSync } from 'node:child_process';
 import path from 'node:path';
 import { requireCommand } from '../system/debianPackages';
+import { APP_DIRECTORY } from '../system/paths';
 import { runScript } from '../system/runScript';
 
 /** `frequencyRatio` and `decayRatio` are relative to the note's frequency and duration. */
@@ -23,7 +24,7 @@ interface Sound {
   peakDb: number;
 }
 
-const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../assets/sounds');
+const OUTPUT_DIRECTORY = path.join(APP_DIRECTORY, 'assets/sounds');
 
 const FUNDAMENTAL: Overtone = { frequencyRatio: 1, amplitude: 1, decayRatio: 1 };
 

@@ -2,6 +2,7 @@
 import { z } from 'zod';
 import { STROKE_ENDINGS } from '../../src/data/types/glyph';
 import type { StrokeEnding } from '../../src/data/types/glyph';
+import { findFullSizeKana } from '../../src/game/language/smallKana';
 import { createLazy } from '../../src/lib/lazy';
 import { readYamlContent } from './readYamlContent';
 
@@ -10,8 +11,6 @@ export interface StrokeAnnotations {
   printedFormNote: string | null;
 }
 
-const SMALL_KANA = 'ぁぃぅぇぉっゃゅょゎゕゖァィゥェォッャュョヮヵヶ';
-const FULL_SIZE_KANA = 'あいうえおつやゆよわかけアイウエオツヤユヨワカケ';
 /** Keyed by the combining dakuten and handakuten. */
 const VOICING_MARK_ENDINGS: Record<string, StrokeEnding[]> = {
   '\u3099': ['stop', 'stop'],
@@ -45,7 +44,7 @@ const readKanaStrokes = createLazy(() =>
 export function readKanaAnnotations(character: string): StrokeAnnotations {
   const { endings, printedForms } = readKanaStrokes();
   const [unvoiced, voicingMark] = character.normalize('NFD');
-  const base = FULL_SIZE_KANA[SMALL_KANA.indexOf(unvoiced)] ?? unvoiced;
+  const base = findFullSizeKana(unvoiced) ?? unvoiced;
   return {
     endings: [...(endings[base] ?? []), ...(VOICING_MARK_ENDINGS[voicingMark] ?? [])],
     printedFormNote: printedForms[base] ?? null,

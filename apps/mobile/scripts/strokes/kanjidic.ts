@@ -3,8 +3,9 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import type { KanjiReference } from '../../src/data/types/glyph';
 import { createLazy } from '../../src/lib/lazy';
+import { APP_DIRECTORY } from '../system/paths';
 
-export const KANJIDIC_EXTRACT_PATH = path.join(__dirname, '../../content/kanjidic.jsonl');
+export const KANJIDIC_EXTRACT_PATH = path.join(APP_DIRECTORY, 'content/kanjidic.jsonl');
 
 /** All jōyō kanji by character, ordered by school grade and frequency. */
 export const readKanjiReferences = createLazy((): Map<string, KanjiReference> => {

@@ -1,12 +1,8 @@
 /** `npm run voice:check`: fails on a missing, stale or unused clip. Needs no synthesizer. */
 import { compileContent } from '../content/compile';
+import { REPOSITORY_ROOT } from '../system/paths';
 import { runScript } from '../system/runScript';
-import {
-  formatClipTotals,
-  listInventoryErrors,
-  readClipInventory,
-  REPOSITORY_ROOT,
-} from './clipInventory';
+import { formatClipTotals, listInventoryErrors, readClipInventory } from './clipInventory';
 
 runScript(() => {
   const inventory = readClipInventory(REPOSITORY_ROOT, compileContent().speechRequests);

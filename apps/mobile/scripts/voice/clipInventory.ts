@@ -13,8 +13,6 @@ interface ClipInventory {
   totalBytes: number;
 }
 
-export const REPOSITORY_ROOT = path.resolve(__dirname, '../../../..');
-
 const MAX_TOTAL_BYTES = 30e6;
 
 /** Returns file sizes by path from `rootDirectory`. */

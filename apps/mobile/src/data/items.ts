@@ -36,10 +36,15 @@ export function getItem(id: string): Item {
 /** Returns undefined for a character that the story does not teach. */
 export function findGlyphItem(glyph: string): KanaItem | KanjiItem | undefined {
   const item = findItem(`kana:${glyph}`) ?? findItem(`kanji:${glyph}`);
-  return item?.kind === 'kana' || item?.kind === 'kanji' ? item : undefined;
+  return item && isGlyphItem(item) ? item : undefined;
 }
 
 /** Lists the lines that use a word or grammar point, in story order: the teaching line is first. */
 export function listLineIdsUsingItem(itemId: string): string[] {
   return getLineIdsByItemId().get(itemId) ?? [];
+}
+
+/** A kana or a kanji: one character that can be written. */
+export function isGlyphItem(item: Item): item is KanaItem | KanjiItem {
+  return item.kind === 'kana' || item.kind === 'kanji';
 }

@@ -3,7 +3,7 @@ import { useWindowDimensions } from 'react-native';
 import { SIZES } from '../theme/tokens';
 
 /** The `px-5` of a screen. */
-const SIDE_PADDING = 20;
+export const SIDE_PADDING = 20;
 
 export function useContentWidth(): number {
   return Math.min(useWindowDimensions().width, SIZES.content) - 2 * SIDE_PADDING;

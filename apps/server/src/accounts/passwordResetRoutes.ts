@@ -24,7 +24,7 @@ export const registerPasswordResetRoutes: RoutePlugin = async (app, context) => 
     if (mailer === null) {
       throw new HttpError(501, 'Password reset is unavailable on this server.');
     }
-    await rateLimiter.consume('resetsPerEmail', request.body.email);
+    await rateLimiter.countRequest('resetsPerEmail', request.body.email);
     const message = await createResetCode(database, request.body.email);
     if (message !== null) {
       // Not awaited: a slow or failed delivery would reveal that the account exists.
@@ -38,7 +38,7 @@ export const registerPasswordResetRoutes: RoutePlugin = async (app, context) => 
     { schema: { body: resetConfirmRequestSchema } },
     async (request, reply) => {
       await confirmReset(database, request.body);
-      await rateLimiter.reset('loginsPerEmail', request.body.email);
+      await rateLimiter.resetCount('loginsPerEmail', request.body.email);
       return reply.code(204).send();
     },
   );

@@ -33,9 +33,9 @@ export const registerAccountRoutes: RoutePlugin = async (app, context) => {
     '/auth/login',
     { onRequest: limitAddress, schema: { body: loginRequestSchema, response } },
     async request => {
-      await rateLimiter.consume('loginsPerEmail', request.body.email);
+      await rateLimiter.countRequest('loginsPerEmail', request.body.email);
       const session = await logIn(database, request.body);
-      await rateLimiter.reset('loginsPerEmail', request.body.email);
+      await rateLimiter.resetCount('loginsPerEmail', request.body.email);
       return session;
     },
   );
@@ -58,7 +58,7 @@ export const registerAccountRoutes: RoutePlugin = async (app, context) => {
     '/account',
     { onRequest: authenticateRequest, schema: { body: deleteAccountRequestSchema } },
     async (request, reply) => {
-      await rateLimiter.consume('deletionsPerAccount', request.accountId);
+      await rateLimiter.countRequest('deletionsPerAccount', request.accountId);
       await deleteAccount(database, request.accountId, request.body.password);
       return reply.code(204).send();
     },

@@ -26,12 +26,12 @@ export function createWriteHook(context: RouteContext): RequestHook {
   const authenticateRequest = createAuthenticationHook(context);
   return async request => {
     await authenticateRequest(request);
-    await context.rateLimiter.consume('writesPerAccount', request.accountId);
+    await context.rateLimiter.countRequest('writesPerAccount', request.accountId);
   };
 }
 
 export function createAddressLimitHook({ rateLimiter }: RouteContext): RequestHook {
-  return request => rateLimiter.consume('authPerAddress', getAddressKey(request.ip));
+  return request => rateLimiter.countRequest('authPerAddress', getAddressKey(request.ip));
 }
 
 /** HTTP clients such as axios set Content-Type on a request with no body, which Fastify rejects. */

@@ -20,8 +20,8 @@ type RateLimitName = keyof RateLimits;
 
 export interface RateLimiter {
   /** Counts one request, and throws a 429 when `key` is over the limit. */
-  consume(name: RateLimitName, key: string): Promise<void>;
-  reset(name: RateLimitName, key: string): Promise<void>;
+  countRequest(name: RateLimitName, key: string): Promise<void>;
+  resetCount(name: RateLimitName, key: string): Promise<void>;
 }
 
 /** One IPv6 subscriber holds a whole /64, so its addresses share a key. */
@@ -57,7 +57,7 @@ export function createRateLimiter(database: Database, limits: RateLimits): RateL
   }
 
   return {
-    async consume(name, key) {
+    async countRequest(name, key) {
       try {
         await getCounter(name).consume(hashKey(key));
       } catch (rejection) {
@@ -69,7 +69,7 @@ export function createRateLimiter(database: Database, limits: RateLimits): RateL
         throw rejection;
       }
     },
-    async reset(name, key) {
+    async resetCount(name, key) {
       await getCounter(name).delete(hashKey(key));
     },
   };

@@ -4,15 +4,15 @@ import path from 'node:path';
 import { create as createFont, type Font } from 'fontkit';
 import type { SceneRect } from '../../../src/data/sceneTypes';
 import { createLazy } from '../../../src/lib/lazy';
+import { JAPANESE_FONT_PATH } from '../../system/paths';
 import type { Markup } from '../types';
 import { COLORS, SHADOW, shadeColor } from './color';
 import { drawCircle, drawRect, placeAt } from './svg';
 
-const FONT_PATH = path.resolve(__dirname, '../../../assets/fonts/KleeOne-SemiBold.ttf');
 /** The height of a full-width glyph's centre above the baseline, in ems. */
 const GLYPH_CENTER = 0.38;
 
-const getFont = createLazy(() => createFont(readFileSync(FONT_PATH)) as Font);
+const getFont = createLazy(() => createFont(readFileSync(JAPANESE_FONT_PATH)) as Font);
 
 interface LetteringOptions {
   /** The centre of the whole text. */

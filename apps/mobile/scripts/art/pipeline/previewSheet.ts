@@ -5,6 +5,7 @@ import type { ScenePoint } from '../../../src/data/sceneTypes';
 import { BODY_TYPES, HAIR_STYLES, OUTFIT_COLORS, OUTFITS } from '../../../src/data/types/look';
 import { clampValue } from '../../../src/lib/math';
 import { pickRandom } from '../../../src/lib/random';
+import { formatSvg } from '../../people/formatSvg';
 import {
   FAR_PARALLAX,
   PERSON_HEIGHT,
@@ -24,7 +25,7 @@ const GAP_PIXELS = 12;
 
 function drawSamplePerson({ x, y }: ScenePoint): Markup {
   const random = createRandomFrom(x, y);
-  const { viewBox, paths } = drawFigure({
+  const drawing = drawFigure({
     body: pickRandom(BODY_TYPES, random),
     skin: 'light',
     face: 'gentle',
@@ -36,12 +37,9 @@ function drawSamplePerson({ x, y }: ScenePoint): Markup {
   });
   const width = PERSON_HEIGHT * FIGURE_ASPECT_RATIO;
   return [
-    `<svg x="${x - width / 2}" y="${y - PERSON_HEIGHT}" width="${width}" height="${PERSON_HEIGHT}" viewBox="${viewBox}" stroke-linecap="round">`,
-    paths.map(
-      ({ d, fill, stroke = 'none', strokeWidth = 0 }) =>
-        `<path d="${d}" fill="${fill}" stroke="${stroke}" stroke-width="${strokeWidth}"/>`,
-    ),
-    '</svg>',
+    `<g transform="translate(${x - width / 2} ${y - PERSON_HEIGHT})">`,
+    formatSvg(drawing, width, PERSON_HEIGHT),
+    '</g>',
   ];
 }
 

@@ -1,5 +1,10 @@
 /** Compiles the card and the drills of a grammar point. */
-import type { ConjugationTable, GapDrill, GrammarItem } from '../../../src/data/types';
+import {
+  JLPT_LEVELS,
+  type ConjugationTable,
+  type GapDrill,
+  type GrammarItem,
+} from '../../../src/data/types';
 import { toPronunciation, toRomaji } from '../../../src/game/language';
 import { readDisplayText } from '../checks/taughtChecks';
 import type { GrammarEntry } from '../lexicon/types';
@@ -14,13 +19,7 @@ import {
 } from '../sentences/renderSentence';
 import { resolveSentence } from '../sentences/resolveSentence';
 import { getWrittenForm, isPunctuation, splitSentence } from '../sentences/splitSentence';
-import {
-  compileExamples,
-  getCardContext,
-  JLPT_LEVELS,
-  splitMeanings,
-  type ItemContext,
-} from './itemFields';
+import { compileExamples, getCardContext, splitMeanings, type ItemContext } from './itemFields';
 
 const ONE_BRACKETED_WORD = /^[^[\]]*\[[^[\]\s+]+\][^[\]]*$/;
 const MIN_DISTRACTOR_COUNT = 2;

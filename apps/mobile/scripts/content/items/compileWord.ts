@@ -1,18 +1,12 @@
 /** Compiles the dictionary entry of a word. */
-import { WORD_TAGS, type WordItem } from '../../../src/data/types';
+import { JLPT_LEVELS, WORD_TAGS, type WordItem } from '../../../src/data/types';
 import { NARRATOR_VOICE } from '../../voice/voices';
 import type { WordEntry } from '../lexicon/types';
 import { parseOption, splitList } from '../outline/nodes';
 import { renderToken, requestSpeech, splitFurigana } from '../sentences/renderSentence';
 import { createToken } from '../sentences/resolvedToken';
 import { parseChunk } from '../sentences/splitSentence';
-import {
-  compileExamples,
-  JLPT_LEVELS,
-  parsePicture,
-  splitMeanings,
-  type ItemContext,
-} from './itemFields';
+import { compileExamples, parsePicture, splitMeanings, type ItemContext } from './itemFields';
 
 export function compileWord(word: WordEntry, context: ItemContext): WordItem {
   const { id, cityId, node, spelling, reading, partOfSpeech, flags } = word;

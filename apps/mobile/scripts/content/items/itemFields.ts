@@ -16,8 +16,6 @@ import {
 import { resolveSentence } from '../sentences/resolveSentence';
 import { listKanji } from '../sentences/splitSentence';
 
-export const JLPT_LEVELS: JlptLevel[] = ['N5', 'N4'];
-
 export interface ItemContext {
   city: CityContext;
   defaultLevel: JlptLevel;

@@ -4,10 +4,11 @@ import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { isGlyphItem } from '../../data/items';
 import type { Item, KanjiItem } from '../../data/types';
 import { getDisplayedSpelling } from '../../game/dialogue/spelling';
 import { toRomaji } from '../../game/language';
-import { expandKanjiReading } from '../../game/language/kanjiReadings';
+import { listMainReadings } from '../../game/language/kanjiReadings';
 import { useTable } from '../../hooks/useSave';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { GlyphText } from '../glyph/GlyphText';
@@ -20,14 +21,12 @@ import { WordPicture } from '../WordPicture';
 const PICTURE_SIZE = 34;
 const THUMBNAIL_CLASSES = 'h-12 w-12 items-center justify-center rounded-button';
 
-function formatMainReadings({ onReadings, kunReadings }: KanjiItem): string {
-  return [...onReadings.slice(0, 1), ...kunReadings.slice(0, 1)]
-    .map(reading => toRomaji(expandKanjiReading(reading)[0]))
-    .join(', ');
+function formatMainReadings(kanji: KanjiItem): string {
+  return listMainReadings(kanji).map(toRomaji).join(', ');
 }
 
 function Thumbnail({ item }: { item: Item }): ReactElement {
-  if (item.kind === 'kana' || item.kind === 'kanji') {
+  if (isGlyphItem(item)) {
     return (
       <View className={`${THUMBNAIL_CLASSES} border border-paper-line bg-paper`}>
         <GlyphText glyph={item.jp} />
@@ -50,7 +49,7 @@ function EntryText({ item }: { item: Item }): ReactElement {
   const { t } = useTranslation('dictionary');
   const progress = useTable('items');
   const meaning = item.meanings.join('; ');
-  if (item.kind === 'kana' || item.kind === 'kanji') {
+  if (isGlyphItem(item)) {
     return (
       <>
         <Typography variant="strong">{meaning}</Typography>

@@ -1,10 +1,10 @@
 /** A word as a row of boxes. Small kana are small because their ink and models are. */
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { hasGlyph } from '../../data/glyphs';
+import { SIDE_PADDING, useContentWidth } from '../../hooks/useContentWidth';
 import { clampValue } from '../../lib/math';
-import { SIZES } from '../../theme/tokens';
 import { usePalette } from '../../theme/usePalette';
 import { JapaneseLabel } from '../JapaneseLabel';
 import { Handwriting } from './Handwriting';
@@ -13,7 +13,6 @@ import { Paper } from './Paper';
 
 const MIN_BOX_SIZE = 30;
 const BOX_GAP = 4;
-const SIDE_PADDING = 20;
 
 const ROW_STYLE = { gap: BOX_GAP, paddingHorizontal: SIDE_PADDING };
 
@@ -45,7 +44,7 @@ export function WordBoxes({
 }: WordBoxesProps): ReactElement {
   const { t } = useTranslation('writing');
   const palette = usePalette();
-  const rowWidth = Math.min(useWindowDimensions().width, SIZES.content) - 2 * SIDE_PADDING;
+  const rowWidth = useContentWidth();
   const fittingSize = Math.floor((rowWidth + BOX_GAP) / characters.length) - BOX_GAP;
   const size = clampValue(fittingSize, MIN_BOX_SIZE, maxBoxSize);
   return (

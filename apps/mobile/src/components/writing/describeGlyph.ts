@@ -3,10 +3,10 @@ import type { TFunction } from 'i18next';
 import { isHiragana, toKatakana, toRomaji } from 'wanakana';
 import { findGlyphItem } from '../../data/items';
 import { findKanjiReference } from '../../data/kanjiReference';
+import { listMainReadings } from '../../game/language/kanjiReadings';
+import { findFullSizeKana } from '../../game/language/smallKana';
 
 const MAX_MEANING_COUNT = 2;
-const SMALL_KANA = 'ぁぃぅぇぉっゃゅょゎゕゖァィゥェォッャュョヮヵヶ';
-const FULL_SIZE_KANA = 'あいうえおつやゆよわかけアイウエオツヤユヨワカケ';
 /** By katakana. */
 const SOUND_OVERRIDES: Record<string, string> = {
   // These sound like ジ, ズ and オ, so they are told apart by how they are typed.
@@ -26,7 +26,7 @@ interface GlyphDescription {
 }
 
 function describeKana(t: TFunction<'writing'>, glyph: string): GlyphDescription {
-  const fullSize = FULL_SIZE_KANA[SMALL_KANA.indexOf(glyph)];
+  const fullSize = findFullSizeKana(glyph);
   const title = fullSize
     ? t('prompt.small', { sound: toRomaji(fullSize) })
     : (SOUND_OVERRIDES[toKatakana(glyph)] ?? toRomaji(glyph));
@@ -45,10 +45,8 @@ export function describeGlyph(t: TFunction<'writing'>, glyph: string): GlyphDesc
   if (!kanji) {
     return describeKana(t, glyph);
   }
-  const readings = [...kanji.onReadings.slice(0, 1), ...kanji.kunReadings.slice(0, 1)];
   return {
     title: kanji.meanings.slice(0, MAX_MEANING_COUNT).join(', '),
-    // KANJIDIC marks okurigana with a dot and affixes with a hyphen.
-    detail: readings.join('・').replace(/[.-]/g, ''),
+    detail: listMainReadings(kanji).join('・'),
   };
 }

@@ -1,7 +1,8 @@
 /** Built form of the collectable items: words, kana, kanji and grammar points. */
 import type { ConjugationForm, RubySegment, Sentence, TilePuzzle } from './sentence';
 
-export type JlptLevel = 'N5' | 'N4';
+export const JLPT_LEVELS = ['N5', 'N4'] as const;
+export type JlptLevel = (typeof JLPT_LEVELS)[number];
 
 export const PARTS_OF_SPEECH = [
   'noun',

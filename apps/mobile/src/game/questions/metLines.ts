@@ -1,5 +1,5 @@
 /** The lines of conversations that the player has finished. */
-import { listLineIdsUsingItem } from '../../data/items';
+import { isGlyphItem, listLineIdsUsingItem } from '../../data/items';
 import { getCityId } from '../../data/recordIds';
 import { getConversation, getLesson, getLine } from '../../data/story';
 import type { DialogueLine, Item } from '../../data/types';
@@ -35,7 +35,7 @@ export function findTeachingLine(
   item: Item,
   finishedConversationIds: ReadonlySet<string>,
 ): DialogueLine | undefined {
-  if (item.kind === 'kana' || item.kind === 'kanji') {
+  if (isGlyphItem(item)) {
     const lineIds = listStoryConversations(item.cityId).flatMap(
       conversation => conversation.lineIds,
     );

@@ -6,7 +6,7 @@ import { findKanjiReference } from '../../data/kanjiReference';
 import type { KanjiItem, WordItem } from '../../data/types';
 import { pickRandom, shuffleArray } from '../../lib/random';
 import { toHiraganaScript, toPronunciation, toRomaji } from '../language';
-import { expandKanjiReading } from '../language/kanjiReadings';
+import { expandKanjiReading, listMainReadings } from '../language/kanjiReadings';
 import { createChoiceBody, createJapaneseChoice, DISTRACTOR_COUNT } from './choices';
 import {
   createPlainText,
@@ -25,10 +25,8 @@ export function listKanjiReadings(kanji: Pick<KanjiItem, 'onReadings' | 'kunRead
 }
 
 /** The first on and kun readings in romaji: "kai · umi". */
-export function getReadingsLabel({ onReadings, kunReadings }: KanjiItem): string {
-  return [...onReadings.slice(0, 1), ...kunReadings.slice(0, 1)]
-    .map(reading => toRomaji(expandKanjiReading(reading)[0]))
-    .join(' · ');
+export function getReadingsLabel(kanji: KanjiItem): string {
+  return listMainReadings(kanji).map(toRomaji).join(' · ');
 }
 
 /** Empty unless `text` is one jōyō kanji. */

@@ -1,5 +1,5 @@
 /** The right answer of a question, as it is shown and spoken afterwards. */
-import { findItem, getItem } from '../../data/items';
+import { findItem, getItem, isGlyphItem } from '../../data/items';
 import { findKanjiReference } from '../../data/kanjiReference';
 import { findLookAlikeTip } from '../../data/lookAlikes';
 import type { Item, RubySegment, Sentence } from '../../data/types';
@@ -83,6 +83,6 @@ export function findConfusionTip(
   item: Item,
   picked: QuestionChoice | undefined,
 ): string | undefined {
-  const isGlyph = item.kind === 'kana' || item.kind === 'kanji';
+  const isGlyph = isGlyphItem(item);
   return isGlyph && picked ? findLookAlikeTip(item.jp, getChoiceGlyph(picked)) : undefined;
 }

@@ -1,7 +1,7 @@
 /** The characters and words of each practice set. */
 import { hasGlyph } from '../../data/glyphs';
-import { getItem, listItems } from '../../data/items';
-import type { Item, KanaItem, KanjiItem } from '../../data/types';
+import { getItem, isGlyphItem, listItems } from '../../data/items';
+import type { KanaItem, KanjiItem } from '../../data/types';
 import { getSum } from '../../lib/math';
 import { shuffleArray, type RandomSource } from '../../lib/random';
 import { getDisplayedSegments } from '../dialogue/spelling';
@@ -17,10 +17,6 @@ export const WORD_SET_SIZE = 5;
 const MAX_WORD_LENGTH = 7;
 /** One missing star, or a missed stroke in every third attempt. */
 const MIN_WEAKNESS = 1 / MAX_STARS;
-
-function isGlyphItem(item: Item): item is KanaItem | KanjiItem {
-  return item.kind === 'kana' || item.kind === 'kanji';
-}
 
 /** The kana and kanji that a city teaches, in teaching order. */
 export function listCityGlyphItems(cityId: string): (KanaItem | KanjiItem)[] {

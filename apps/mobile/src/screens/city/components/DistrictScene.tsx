@@ -56,7 +56,7 @@ export function DistrictScene({
   const panToTarget = useEffectEvent((target: SceneTarget) => {
     const center = getCenter(getTargetRect(target));
     dismissTooltip();
-    avatar.current?.walkTo(center.x, FIGURE_WIDTH);
+    avatar.current?.walkToPosition(center.x, FIGURE_WIDTH);
     camera.centerOnPoint(scalePoint(center, scale));
   });
   useEffect(() => {
@@ -78,11 +78,11 @@ export function DistrictScene({
     setApproachedId(target.id);
     if (object) {
       tapObject(object, camera.left.get());
-      avatar.current?.walkTo(x, FIGURE_WIDTH);
+      avatar.current?.walkToPosition(x, FIGURE_WIDTH);
       onActivate(target);
     } else {
       dismissTooltip();
-      avatar.current?.walkTo(x, FIGURE_WIDTH, () => onActivate(target));
+      avatar.current?.walkToPosition(x, FIGURE_WIDTH, () => onActivate(target));
     }
   }
 
@@ -95,7 +95,7 @@ export function DistrictScene({
       return;
     }
     const x = camera.left.get() + viewportX;
-    avatar.current?.walkTo(x / scale, 0);
+    avatar.current?.walkToPosition(x / scale, 0);
     camera.centerOnPoint({ x, y: 0 });
   }
 

@@ -29,7 +29,7 @@ const STRIDE_DURATION_MS = 130;
 
 export interface AvatarHandle {
   /** Stops `gap` away from `targetX`, in scene units. A later walk cancels `onArrive`. */
-  walkTo(targetX: number, gap: number, onArrive?: () => void): void;
+  walkToPosition(targetX: number, gap: number, onArrive?: () => void): void;
 }
 
 interface WalkingAvatarProps {
@@ -64,7 +64,7 @@ export function WalkingAvatar({
   const [isFirstStride, setIsFirstStride] = useState(true);
 
   useImperativeHandle(ref, () => ({
-    walkTo(targetX, gap, onArrive): void {
+    walkToPosition(targetX, gap, onArrive): void {
       const view = {
         minX: cameraLeft.get() / scale,
         maxX: (cameraLeft.get() + viewportWidth) / scale,

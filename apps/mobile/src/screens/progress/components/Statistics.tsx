@@ -7,7 +7,7 @@ import { FigureRow } from '../../../components/FigureRow';
 import { Section } from '../../../components/Section';
 import { Typography } from '../../../components/Typography';
 import { listItems } from '../../../data/items';
-import type { ItemKind, JlptLevel } from '../../../data/types';
+import { JLPT_LEVELS, type ItemKind } from '../../../data/types';
 import { countLearned, getOverallAccuracy, TREND_DAY_COUNT } from '../../../game/progress/summary';
 import { listDailyAccuracy } from '../../../game/review/statistics';
 import { useNow } from '../../../hooks/useNow';
@@ -18,7 +18,6 @@ import { AccuracyChart } from './AccuracyChart';
 import { LearnedRow } from './LearnedRow';
 
 const ITEM_KINDS: ItemKind[] = ['kana', 'kanji', 'word', 'grammar'];
-const JLPT_LEVELS: JlptLevel[] = ['N5', 'N4'];
 
 export function Statistics(): ReactElement {
   const { t } = useTranslation(['progress', 'common']);

@@ -6,7 +6,7 @@ import { ExampleRow } from '../../../components/japanese/ExampleRow';
 import { Section } from '../../../components/Section';
 import { Typography } from '../../../components/Typography';
 import { StrokeOrderPlayer } from '../../../components/writing/StrokeOrderPlayer';
-import { getExample } from '../../../data/items';
+import { getExample, isGlyphItem } from '../../../data/items';
 import type { DialogueLine, Item } from '../../../data/types';
 import type { Question, QuestionResponse } from '../../../game/questions/types';
 import { AnswerComparison } from './AnswerComparison';
@@ -27,7 +27,7 @@ function Reminder({
 }: { item: Item } & Pick<MissExplanationProps, 'teachingLine'>): ReactElement {
   const { t } = useTranslation('review');
   const line = teachingLine && <TeachingLine line={teachingLine} itemId={item.id} />;
-  if (item.kind === 'kana' || item.kind === 'kanji') {
+  if (isGlyphItem(item)) {
     return (
       <>
         <Section title={t('miss.strokeOrder')}>
