@@ -18,10 +18,10 @@ import {
   pickChoice,
   playConversation,
   submitTiles,
-  tapInDialogue,
 } from '../support/dialogue';
 import { readSave } from '../support/save';
 import { enterCity } from '../support/story';
+import { doubleTap, tapAfterGuard } from '../support/taps';
 import { expect, test } from '../support/test';
 import { writeWord } from '../support/writing';
 
@@ -37,7 +37,7 @@ test('acceptance 2: a word collected in Dialogue is in the Dictionary in box 0, 
   page,
 }) => {
   await openLine(page, FIRST_LINE);
-  await tapInDialogue(getButton(page, getTokenText(FIRST_LINE.value)));
+  await tapAfterGuard(getButton(page, getTokenText(FIRST_LINE.value)));
   await getButton(page, 'Collect').tap();
   await expect(page.getByText('Collected', { exact: true })).toBeVisible();
 
@@ -54,16 +54,7 @@ test('acceptance 2: a word collected in Dialogue is in the Dictionary in box 0, 
 test('a double tap advances one line', async ({ page }) => {
   await page.clock.install();
   await openLine(page, FIRST_LINE);
-  const nextButton = getButton(page, 'Next');
-  await nextButton.hover({ trial: true });
-  const { x, y } = await nextButton.evaluate(button => button.getBoundingClientRect().toJSON());
-  await page.clock.pauseAt(Date.now() + 5000);
-  await page.touchscreen.tap(x + 20, y + 20);
-  await expect(getStep(page, 1, 'line')).toBeVisible();
-  await page.clock.runFor(150);
-  await page.touchscreen.tap(x + 20, y + 20);
-  await page.clock.resume();
-  await expect(page.getByTestId('double-tap-guard')).toHaveCount(0);
+  await doubleTap(getButton(page, 'Next'));
   await expect(getStep(page, 1, 'line')).toBeVisible();
 });
 
@@ -97,7 +88,7 @@ test('a wrong order of tiles gives the hint and can be corrected', async ({ page
   await advanceDialogue(page);
   await submitTiles(page, [firstTileIndex]);
   await expect(page.getByText(hint)).toBeVisible();
-  await tapInDialogue(getButton(page, 'Try again'));
+  await tapAfterGuard(getButton(page, 'Try again'));
   await submitTiles(page, otherTileIndexes);
   await expect(page.getByText('That’s right!')).toBeVisible();
 });

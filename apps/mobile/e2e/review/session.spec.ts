@@ -1,21 +1,16 @@
-import type { Locator, Page } from '@playwright/test';
 import { putInBox } from '../../dev/putInBox';
 import { listLineIdsUsingItem } from '../../src/data/items';
 import { getLine } from '../../src/data/story';
 import { DAY_MS, formatTimestamp, HOUR_MS, MINUTE_MS } from '../../src/lib/time';
 import { answerCorrectly, answerWrongly, readQuestion, typeAnswer } from '../support/questions';
 import { readSave } from '../support/save';
+import { doubleTap } from '../support/taps';
 import { expect, test } from '../support/test';
 import { getButton, readProgress, startCard, startReview, type DueCard } from './reviewPage';
 
 const TYPING_CARD: DueCard = { type: 'word-typing', itemId: 'word:猫', box: 4 };
 const WRITING_CARD: DueCard = { type: 'kana-writing', itemId: 'kana:い', box: 4 };
 const LISTENING_CARD: DueCard = { type: 'kana-listening', itemId: 'kana:ね', box: 1 };
-
-async function doubleTap(page: Page, locator: Locator): Promise<void> {
-  await locator.dblclick();
-  await expect(page.getByTestId('double-tap-guard')).toHaveCount(0);
-}
 
 test('acceptance 3: a right answer in box 2 gives box 3, due in 3 days', async ({ page }) => {
   const now = Date.now() + HOUR_MS;
@@ -123,20 +118,21 @@ test.describe('with broken clips', () => {
 });
 
 test.describe('with two cards', () => {
-  test.beforeEach(({ page }) =>
-    startReview(page, save =>
+  test.beforeEach(async ({ page }) => {
+    await page.clock.install();
+    await startReview(page, save =>
       ['word:すみません', 'word:ありがとう'].forEach(id => putInBox(save, id, 2)),
-    ),
-  );
+    );
+  });
 
   test('a double tap on "I don’t know" stays on the feedback', async ({ page }) => {
-    await doubleTap(page, getButton(page, 'I don’t know'));
+    await doubleTap(getButton(page, 'I don’t know'));
     await expect(page.getByTestId('feedback')).toBeVisible();
   });
 
   test('double taps on a choice and on Continue give one answer', async ({ page }) => {
-    await doubleTap(page, page.getByTestId('correct-choice'));
-    await doubleTap(page, getButton(page, 'Continue'));
+    await doubleTap(page.getByTestId('correct-choice'));
+    await doubleTap(getButton(page, 'Continue'));
     const totals = (await readSave(page)).getTable('dailyTotals');
     expect([...totals.values()]).toEqual([{ correct: 1, wrong: 0 }]);
   });

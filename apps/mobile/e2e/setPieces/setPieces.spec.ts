@@ -11,9 +11,9 @@ import {
   openLine,
   playConversation,
   tapAllInDialogue,
-  tapInDialogue,
 } from '../support/dialogue';
 import { readSave } from '../support/save';
+import { tapAfterGuard } from '../support/taps';
 import { expect, test } from '../support/test';
 
 test.use({ viewport: { width: 320, height: 568 } });
@@ -30,7 +30,7 @@ for (const stage of STAGE_NAMES) {
     await tapAllInDialogue(page, listAnswerTaps(round, 'wrong'));
     await expect(page.getByText(hint)).toBeInViewport();
 
-    await tapInDialogue(page.getByRole('button', { name: 'Try again' }));
+    await tapAfterGuard(page.getByRole('button', { name: 'Try again' }));
     await tapAllInDialogue(page, listRetryTaps(round));
     await advanceDialogue(page);
     await expect(getStep(page, lineIndex + 1, 'line')).toBeVisible();

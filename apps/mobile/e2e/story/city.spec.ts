@@ -17,6 +17,7 @@ import {
   tapTarget,
   travelToDistrict,
 } from '../support/story';
+import { waitForGuardRelease } from '../support/taps';
 import { expect, test } from '../support/test';
 
 const talk = getFirstStep('person');
@@ -71,6 +72,7 @@ test('the avatar walks to what is tapped', async ({ page }) => {
 test('a drag pans the street further than the distance behind it', async ({ page }) => {
   await openCityAt(page, talk.until);
   await expect(page.getByTestId('avatar')).toBeVisible();
+  await waitForGuardRelease(page);
   const [farBefore, streetBefore] = await readLayerOffsets(page);
   const session = await page.context().newCDPSession(page);
   await session.send('Input.dispatchTouchEvent', {

@@ -10,6 +10,7 @@ import { playConversation } from './dialogue';
 import { answerCorrectly, answerWrongly, type ShownQuestion } from './questions';
 import { openAppWithSave, readSave } from './save';
 import { enterCity, followQuestPanel } from './story';
+import { tapAfterGuard, waitForGuardRelease } from './taps';
 
 /** Opens the app on a save that is played up to the castle gate, and goes through the gate. */
 export async function enterCastle(
@@ -49,9 +50,9 @@ export async function answerDuelQuestions(
   for (const isCorrect of results) {
     // By the time the guard is gone, a listening question that has no sound has been replaced.
     await expect(page.getByRole('timer')).toBeVisible();
-    await expect(page.getByTestId('double-tap-guard')).toHaveCount(0);
+    await waitForGuardRelease(page);
     questions.push(await (isCorrect ? answerCorrectly(page) : answerWrongly(page)));
-    await continueButton.tap();
+    await tapAfterGuard(continueButton);
     await expect(continueButton).toBeHidden();
   }
   return questions;

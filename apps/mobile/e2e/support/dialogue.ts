@@ -8,12 +8,11 @@ import type { Choice, DialogueLine } from '../../src/data/types';
 import { hasQuestion } from '../../src/game/dialogue/flow';
 import type { Step } from '../../src/game/dialogue/flowTypes';
 import { saveConversationPosition } from '../../src/store/story';
-import { playLesson } from './lesson';
+import { completeLesson } from './lesson';
 import { openAppWithSave } from './save';
 import { enterCity, followQuestPanel } from './story';
+import { tapAfterGuard, waitForGuardRelease } from './taps';
 import { writeWord } from './writing';
-
-const GUARD_SELECTOR = '[data-testid="double-tap-guard"]';
 
 /** Opens the app on one line of an arrival or a quest conversation. */
 export async function openLine(
@@ -35,26 +34,18 @@ export function getStep(page: Page, lineIndex: number, kind: Step['kind']): Loca
   return page.getByTestId(`line-${lineIndex}-${kind}`).filter({ visible: true });
 }
 
-/** Waits out the double-tap guard by polling each frame. Playwright's own retries take twice as long. */
-export async function tapInDialogue(target: Locator): Promise<void> {
-  await target
-    .page()
-    .waitForFunction(selector => !document.querySelector(selector), GUARD_SELECTOR);
-  await target.tap();
-}
-
 export async function tapAllInDialogue(page: Page, testIds: readonly string[]): Promise<void> {
   for (const testId of testIds) {
-    await tapInDialogue(page.getByTestId(testId));
+    await tapAfterGuard(page.getByTestId(testId));
   }
 }
 
 export function advanceDialogue(page: Page): Promise<void> {
-  return tapInDialogue(page.getByTestId('advance-dialogue'));
+  return tapAfterGuard(page.getByTestId('advance-dialogue'));
 }
 
 export function pickChoice(page: Page, { text }: Choice): Promise<void> {
-  return tapInDialogue(
+  return tapAfterGuard(
     page.getByTestId('choices').getByRole('button', { name: text, exact: true }),
   );
 }
@@ -87,16 +78,13 @@ async function answerQuestion(page: Page, { id, choices, activity }: DialogueLin
   }
 }
 
-/** The card opens only for a point that is not collected. While it is open, the guard stays up. */
+/** The card opens only for a point that is not collected. */
 async function closeNewGrammarCard(page: Page, line: DialogueLine): Promise<void> {
   if (!line.newItemIds.some(itemId => getItem(itemId).kind === 'grammar')) {
     return;
   }
-  const badge = page.getByText('New grammar');
-  await expect
-    .poll(async () => (await page.locator(GUARD_SELECTOR).count()) === 0 || badge.isVisible())
-    .toBe(true);
-  if (await badge.isVisible()) {
+  await waitForGuardRelease(page);
+  if (await page.getByText('New grammar').isVisible()) {
     await page.getByRole('button', { name: 'Close' }).tap();
   }
 }
@@ -107,7 +95,7 @@ async function finishLine(page: Page, dialogue: Locator, lineIndex: number): Pro
   const readTestIds = () => step.evaluateAll(steps => steps.map(({ dataset }) => dataset.testid));
   for (let [testId] = await readTestIds(); testId; [testId] = await readTestIds()) {
     if (testId.endsWith('summary')) {
-      await tapInDialogue(page.getByRole('button', { name: 'Collect all' }));
+      await tapAfterGuard(page.getByRole('button', { name: 'Collect all' }));
     }
     await advanceDialogue(page);
     await expect(dialogue.getByTestId(testId)).toHaveCount(0);
@@ -121,8 +109,8 @@ async function playLine(page: Page, line: DialogueLine, lineIndex: number): Prom
   await expect(lineStep).toBeVisible();
   const lessonButton = page.getByTestId('start-lesson');
   if (line.activity?.kind === 'lesson' && (await lessonButton.isVisible())) {
-    await tapInDialogue(lessonButton);
-    await playLesson(page, line.activity.lessonId);
+    await tapAfterGuard(lessonButton);
+    await completeLesson(page, line.activity.lessonId);
     await expect(lineStep).toHaveCount(0);
   } else if (hasQuestion(line)) {
     await advanceDialogue(page);

@@ -4,6 +4,7 @@ import { getItem } from '../../src/data/items';
 import { getLesson } from '../../src/data/story';
 import type { LessonStep } from '../../src/game/lesson/steps';
 import { answerCorrectly } from './questions';
+import { tapAfterGuard } from './taps';
 import { writeGlyph } from './writing';
 
 interface ShownStep {
@@ -30,13 +31,13 @@ export async function playLessonStep(page: Page, lessonId: string): Promise<Show
   }
   if (kind === 'reading') {
     for (let index = 0; index < getLesson(lessonId).readingWords.length; index++) {
-      await page.getByTestId('lesson-reveal').tap();
+      await tapAfterGuard(page.getByTestId('lesson-reveal'));
     }
   }
   if (kind === 'question') {
     await answerCorrectly(page);
   } else {
-    await page.getByTestId('lesson-next').tap();
+    await tapAfterGuard(page.getByTestId('lesson-next'));
   }
   await expect(locateLessonStep(page, kind, itemId)).toBeHidden();
   return { kind, itemId };
@@ -52,6 +53,12 @@ export async function playLesson(page: Page, lessonId: string): Promise<void> {
 
 /** Quicker than `playLesson`. Needs Normal or Hard. */
 export async function testOutOfLesson(page: Page, lessonId: string): Promise<void> {
-  await page.getByTestId('lesson-test').tap();
+  await tapAfterGuard(page.getByTestId('lesson-test'));
   await playLesson(page, lessonId);
+}
+
+/** Takes the test where the lesson opens by offering it, as on Hard, and studies otherwise. */
+export async function completeLesson(page: Page, lessonId: string): Promise<void> {
+  const { kind } = await readLessonStep(page);
+  await (kind === 'offer' ? testOutOfLesson(page, lessonId) : playLesson(page, lessonId));
 }

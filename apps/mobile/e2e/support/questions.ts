@@ -4,6 +4,7 @@ import { GLYPH_SIZE } from '../../src/data/glyphs';
 import { getItem } from '../../src/data/items';
 import type { GrammarItem, Item } from '../../src/data/types';
 import type { QuestionType } from '../../src/game/questions/questionTypes';
+import { waitForGuardRelease } from './taps';
 import { drawStroke, writeGlyph, writeStrokes } from './writing';
 
 const WRITING_TRY_COUNT = 2;
@@ -57,6 +58,7 @@ async function findTileOrder(page: Page, { id, tileDrills }: GrammarItem): Promi
 
 /** Handles every type but 'grammar-conjugation', whose answer goes through `typeAnswer`. */
 export async function answerCorrectly(page: Page): Promise<ShownQuestion> {
+  await waitForGuardRelease(page);
   const question = await readQuestion(page);
   const { type, item, missingStrokeIndex } = question;
   if (type === 'missing-stroke') {

@@ -7,6 +7,7 @@ import {
   type Point,
   type Stroke,
 } from '../../src/game/strokes';
+import { waitForGuardRelease } from './taps';
 
 /** Each touch event takes a frame, so model strokes are sampled like a quick finger. */
 const SAMPLE_SPACING = 6;
@@ -18,6 +19,7 @@ type TouchType = 'touchStart' | 'touchMove' | 'touchEnd' | 'touchCancel';
 
 export async function connectTouchscreen(page: Page) {
   const canvas = page.getByTestId('writing-canvas').filter({ visible: true });
+  await waitForGuardRelease(page);
   // A trial action waits until the canvas is on screen, at rest and uncovered.
   await canvas.hover({ trial: true });
   const box = await canvas.evaluate(element => element.getBoundingClientRect().toJSON());

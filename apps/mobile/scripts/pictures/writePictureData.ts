@@ -1,6 +1,7 @@
 /** Writes the pictures that the content uses as a module for src/data/pictures.ts. */
-import { mkdirSync, writeFileSync } from 'node:fs';
+import { mkdirSync } from 'node:fs';
 import path from 'node:path';
+import { writeFileIfChanged } from '../system/writeFileIfChanged';
 import { readPictureSvg } from './pictureLibrary';
 
 const OUTPUT_PATH = path.resolve(__dirname, '../../src/data/generated/pictures.ts');
@@ -10,7 +11,7 @@ export function writePictureData(names: Iterable<string>): void {
   const entries = [...new Set(names)].sort().map(name => [name, readPictureSvg(name)]);
   const objectLiteral = JSON.stringify(Object.fromEntries(entries), null, 2);
   mkdirSync(path.dirname(OUTPUT_PATH), { recursive: true });
-  writeFileSync(
+  writeFileIfChanged(
     OUTPUT_PATH,
     `export const PICTURE_SVGS: Record<string, string | undefined> = ${objectLiteral};\n`,
   );

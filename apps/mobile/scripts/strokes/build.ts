@@ -1,9 +1,10 @@
 /** Writes the stroke models, kanji references and look-alikes to src/data/generated/. */
-import { mkdirSync, writeFileSync } from 'node:fs';
+import { mkdirSync } from 'node:fs';
 import path from 'node:path';
 import { openSync } from 'fontkit';
 import type { Font } from 'fontkit';
 import type { PackedGlyph } from '../../src/data/types/glyph';
+import { writeFileIfChanged } from '../system/writeFileIfChanged';
 import { KANA_CHARACTERS, readKanaAnnotations } from './kanaStrokes';
 import { readKanjiReferences } from './kanjidic';
 import { getKanjiEnding } from './kanjiEndings';
@@ -55,7 +56,7 @@ function stringifyAsAscii(value: unknown): string {
 
 /** The values are JSON text, so that importing the file builds no object graph. */
 function writeStringTable(fileName: string, table: Record<string, string>): void {
-  writeFileSync(path.join(OUTPUT_DIRECTORY, fileName), JSON.stringify(table));
+  writeFileIfChanged(path.join(OUTPUT_DIRECTORY, fileName), JSON.stringify(table));
 }
 
 const kanjiReferences = readKanjiReferences();

@@ -1,10 +1,12 @@
 /** A sheet for a decision or a detail. It is open while it is mounted. */
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement, ReactNode } from 'react';
+import { useLayoutEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { activateGuard } from '../store/doubleTapGuard';
 import { ThemeScope } from '../theme/ThemeScope';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { IconButton } from './IconButton';
 import { Typography } from './Typography';
 
@@ -17,6 +19,13 @@ interface BottomSheetProps {
 export function BottomSheet({ title, onClose, children }: BottomSheetProps): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+
+  // A second tap would otherwise close a sheet as it opens, or land behind one as it closes.
+  useLayoutEffect(() => {
+    activateGuard();
+    return activateGuard;
+  }, []);
+
   return (
     <Modal
       transparent
@@ -27,32 +36,34 @@ export function BottomSheet({ title, onClose, children }: BottomSheetProps): Rea
       onRequestClose={onClose}
     >
       <ThemeScope>
-        <KeyboardAvoidingView behavior="padding" className="flex-1 bg-backdrop">
-          <Pressable
-            aria-hidden
-            tabIndex={-1}
-            className="min-h-target grow"
-            style={{ marginTop: insets.top }}
-            onPress={() => onClose()}
-          />
-          <View
-            className="w-full max-w-content shrink self-center rounded-t-sheet bg-raised"
-            style={{ paddingBottom: insets.bottom }}
-          >
-            <View className="flex-row items-center gap-2 pl-5 pr-3 pt-3">
-              <Typography role="heading" variant="subtitle" className="flex-1">
-                {title}
-              </Typography>
-              <IconButton icon={X} label={t('close')} color="muted" onPress={() => onClose()} />
-            </View>
-            <ScrollView
-              contentContainerClassName="gap-3 px-5 pb-5 pt-1"
-              keyboardShouldPersistTaps="handled"
+        <DoubleTapGuard>
+          <KeyboardAvoidingView behavior="padding" className="flex-1 bg-backdrop">
+            <Pressable
+              aria-hidden
+              tabIndex={-1}
+              className="min-h-target grow"
+              style={{ marginTop: insets.top }}
+              onPress={() => onClose()}
+            />
+            <View
+              className="w-full max-w-content shrink self-center rounded-t-sheet bg-raised"
+              style={{ paddingBottom: insets.bottom }}
             >
-              {children}
-            </ScrollView>
-          </View>
-        </KeyboardAvoidingView>
+              <View className="flex-row items-center gap-2 pl-5 pr-3 pt-3">
+                <Typography role="heading" variant="subtitle" className="flex-1">
+                  {title}
+                </Typography>
+                <IconButton icon={X} label={t('close')} color="muted" onPress={() => onClose()} />
+              </View>
+              <ScrollView
+                contentContainerClassName="gap-3 px-5 pb-5 pt-1"
+                keyboardShouldPersistTaps="handled"
+              >
+                {children}
+              </ScrollView>
+            </View>
+          </KeyboardAvoidingView>
+        </DoubleTapGuard>
       </ThemeScope>
     </Modal>
   );

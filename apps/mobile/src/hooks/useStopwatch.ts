@@ -6,11 +6,16 @@ import { useServices } from './useServices';
 export function useStopwatch(isRunning: boolean, resetKey?: unknown): () => number {
   const { clock } = useServices();
   const accumulatedMs = useRef(0);
-  const startedAt = useRef<number | null>(null);
+  const lastReadAt = useRef<number | null>(null);
 
   const getElapsedMs = useCallback((): number => {
-    const runningMs = startedAt.current === null ? 0 : clock.getNow() - startedAt.current;
-    return accumulatedMs.current + Math.max(0, runningMs);
+    // Adding at each read limits the effect of a clock that is set backwards to that one interval.
+    if (lastReadAt.current !== null) {
+      const now = clock.getNow();
+      accumulatedMs.current += Math.max(0, now - lastReadAt.current);
+      lastReadAt.current = now;
+    }
+    return accumulatedMs.current;
   }, [clock]);
 
   useLayoutEffect(() => {
@@ -18,7 +23,7 @@ export function useStopwatch(isRunning: boolean, resetKey?: unknown): () => numb
   }, [resetKey]);
 
   useLayoutEffect(() => {
-    startedAt.current = isRunning ? clock.getNow() : null;
+    lastReadAt.current = isRunning ? clock.getNow() : null;
     return () => {
       accumulatedMs.current = getElapsedMs();
     };

@@ -1,6 +1,7 @@
 /** Renders the root stack in the app's theme. */
 import { createStaticNavigation, DefaultTheme, type Theme } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { DoubleTapGuard } from '../components/DoubleTapGuard';
 import { PALETTES, type ThemeName } from '../theme/tokens';
 import { useThemeName } from '../theme/usePalette';
 import { RootStack } from './RootStack';
@@ -30,10 +31,12 @@ const Navigation = createStaticNavigation(RootStack);
 
 export function RootNavigator(): ReactElement {
   return (
-    <Navigation
-      theme={NAVIGATION_THEMES[useThemeName()]}
-      documentTitle={{ enabled: false }}
-      onStateChange={useIdleTracking()}
-    />
+    <DoubleTapGuard>
+      <Navigation
+        theme={NAVIGATION_THEMES[useThemeName()]}
+        documentTitle={{ enabled: false }}
+        onStateChange={useIdleTracking()}
+      />
+    </DoubleTapGuard>
   );
 }

@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useSaveSelector } from '../hooks/useSave';
 import { AvatarCreatorScreen } from '../screens/onboarding/AvatarCreatorScreen';
 import { WelcomeScreen } from '../screens/onboarding/WelcomeScreen';
+import { activateGuard } from '../store/doubleTapGuard';
 import { hasProfile } from '../store/profile';
 import { MainTabs } from './MainTabs';
 import { ACCOUNT_SCREENS } from './routes/account';
@@ -29,6 +30,7 @@ function useNeedsProfile(): boolean {
 
 export const RootStack = createNativeStackNavigator({
   screenOptions: { headerShown: false, freezeOnBlur: true },
+  screenListeners: { focus: activateGuard },
   groups: {
     Onboarding: {
       if: useNeedsProfile,

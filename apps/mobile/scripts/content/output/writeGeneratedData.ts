@@ -1,9 +1,10 @@
 /** Writes the compiled content to src/data/generated/. */
-import { mkdirSync, writeFileSync } from 'node:fs';
+import { mkdirSync } from 'node:fs';
 import path from 'node:path';
 import type { Item } from '../../../src/data/types';
 import type { SharedTables } from '../../../src/data/types/cityData';
 import { writePictureData } from '../../pictures/writePictureData';
+import { writeFileIfChanged } from '../../system/writeFileIfChanged';
 import { getClipPath } from '../../voice/speechRequest';
 import type { CompiledContent } from '../compileFiles';
 
@@ -66,7 +67,7 @@ export function writeGeneratedData(content: CompiledContent): void {
   };
   mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
   for (const [fileName, text] of Object.entries(modules)) {
-    writeFileSync(path.join(OUTPUT_DIRECTORY, fileName), `${text}\n`);
+    writeFileIfChanged(path.join(OUTPUT_DIRECTORY, fileName), `${text}\n`);
   }
   const items = content.cities.flatMap(({ tables }) => tables.items);
   writePictureData(items.flatMap(item => getPictureName(item) ?? []));

@@ -5,12 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Expression, Look } from '../../data/types';
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { useIsCompact } from '../../hooks/useIsCompact';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { RADII, SIZES } from '../../theme/tokens';
 import { IconButton } from '../IconButton';
 import { Portrait } from '../people';
-import { DoubleTapGuard } from '../questions/DoubleTapGuard';
 import { OverlayBar } from './OverlayBar';
 import { SceneBackdrop } from './SceneBackdrop';
 
@@ -54,6 +54,7 @@ export function CastleLayout({
   );
   // A portrait is slow to draw, so it follows the answer's mark by a frame.
   const shownExpression = useDeferredValue(expression);
+  useDoubleTapGuard();
 
   return (
     <View className="flex-1 bg-page" style={{ paddingBottom: insets.bottom }}>
@@ -84,9 +85,7 @@ export function CastleLayout({
           ) : (
             children
           )}
-          {footer ? (
-            <DoubleTapGuard className="gap-2 px-5 pb-3 pt-2">{footer}</DoubleTapGuard>
-          ) : null}
+          {footer ? <View className="gap-2 px-5 pb-3 pt-2">{footer}</View> : null}
         </View>
       </View>
       <OverlayBar edge="top" inset={insets.top}>

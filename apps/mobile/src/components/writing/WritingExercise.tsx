@@ -10,6 +10,7 @@ import {
   type WritingLevel,
 } from '../../game/writing/progress';
 import { useAudio } from '../../hooks/useAudio';
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { useSave } from '../../hooks/useSave';
 import { recordWritingAttempt } from '../../store/writing';
 import { IconButton } from '../IconButton';
@@ -45,6 +46,7 @@ function BrushExercise({
     }
     onComplete?.(attempt);
   });
+  useDoubleTapGuard(Boolean(session.attempt));
 
   function restartSession(): void {
     setReplayCount(0);

@@ -16,20 +16,19 @@ export interface CityProgress {
 
 type CityProgressTable = ReadonlyMap<string, CityProgress>;
 
-/** Returns the initial progress for a city that has no record yet. */
+/** Returns the initial progress for a city that has no record yet. A reached city is never locked. */
 export function getCityProgress(city: City, table: CityProgressTable): CityProgress {
   const isOpen =
     city.unlockAfterCityId === null || table.get(city.unlockAfterCityId)?.state === 'cleared';
-  return (
-    table.get(city.id) ?? {
-      cityId: city.id,
-      state: isOpen ? 'open' : 'locked',
-      bossAttempts: 0,
-      sealEarned: false,
-      percentDone: 0,
-      districtId: null,
-    }
-  );
+  const progress: CityProgress = table.get(city.id) ?? {
+    cityId: city.id,
+    state: 'locked',
+    bossAttempts: 0,
+    sealEarned: false,
+    percentDone: 0,
+    districtId: null,
+  };
+  return isOpen && progress.state === 'locked' ? { ...progress, state: 'open' } : progress;
 }
 
 export function listReachedCities(table: CityProgressTable): City[] {

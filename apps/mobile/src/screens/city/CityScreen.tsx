@@ -11,6 +11,7 @@ import {
 } from '../../game/story/exploration';
 import { getNextStep, getStepTarget, type SceneTarget } from '../../game/story/nextStep';
 import { isGateOpen, type QuestStatus } from '../../game/story/quests';
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useSave } from '../../hooks/useSave';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
@@ -42,6 +43,7 @@ export function CityScreen({ route }: StaticScreenProps<{ cityId: string }>): Re
   const district = openDistricts.find(({ id }) => id === progress.districtId) ?? openDistricts[0];
   const nextStep = getNextStep(city, facts, progress.state === 'cleared', trackedQuestId);
   const closeSheet = (): void => setSheet(null);
+  useDoubleTapGuard(district.id);
 
   useEffect(() => {
     const conversationId = findPendingArrivalId(city, getCityFacts(save, city.id));
@@ -103,6 +105,8 @@ export function CityScreen({ route }: StaticScreenProps<{ cityId: string }>): Re
   }
 
   function activateTarget({ kind, id }: SceneTarget): void {
+    // A sheet that was opened during the avatar's walk would cover the next screen.
+    closeSheet();
     setGuideTarget(null);
     if (kind === 'person') {
       talkToPerson(id);

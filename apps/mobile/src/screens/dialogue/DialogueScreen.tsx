@@ -6,10 +6,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SceneBackdrop } from '../../components/story/SceneBackdrop';
 import { getConversation } from '../../data/story';
 import { getCurrentUtterance } from '../../game/dialogue/flow';
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { useSentenceVoice } from '../../hooks/useSentenceVoice';
 import { RADII } from '../../theme/tokens';
 import { DialogueFrame } from './components/DialogueFrame';
-import { DoubleTapGuard } from './components/DoubleTapGuard';
 import { Stage } from './components/Stage';
 import { StepPanel } from './components/StepPanel';
 import { useConversationFlow } from './hooks/useConversationFlow';
@@ -32,6 +32,7 @@ export function DialogueScreen({
 
   useNewGrammarCard(utterance);
   useSentenceVoice(utterance.sentence);
+  useDoubleTapGuard(state.stepId);
 
   return (
     <View
@@ -52,7 +53,6 @@ export function DialogueScreen({
       ) : (
         <DialogueFrame state={state} stage={<Stage state={deferredState} height={stage.height} />}>
           <StepPanel flow={flow} />
-          <DoubleTapGuard key={state.stepId} />
         </DialogueFrame>
       )}
     </View>

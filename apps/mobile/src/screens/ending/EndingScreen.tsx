@@ -2,6 +2,7 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { getEnding } from '../../data/story';
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { useSave, useSaveSelector } from '../../hooks/useSave';
 import type { SaveStore } from '../../store/save/SaveStore';
 import { findEndingRecord, isConversationFinished } from '../../store/story';
@@ -27,6 +28,7 @@ export function EndingScreen({ route }: StaticScreenProps<{ isReplay: boolean }>
   const [step, setStep] = useState<Step>(() =>
     route.params.isReplay ? 'letter' : getResumeStep(save),
   );
+  useDoubleTapGuard(step);
 
   if (step === 'letter') {
     return <LetterStep onFinish={() => setStep('reply')} />;

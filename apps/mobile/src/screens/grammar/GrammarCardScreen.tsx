@@ -15,6 +15,7 @@ import { TopBar } from '../../components/TopBar';
 import { Typography } from '../../components/Typography';
 import { getExample, getItem } from '../../data/items';
 import type { GrammarItem, Sentence } from '../../data/types';
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { ConjugationRows } from './components/ConjugationRows';
 
@@ -44,6 +45,7 @@ export function GrammarCardScreen({ route }: GrammarCardScreenProps): ReactEleme
   // The table and the examples are one more part after the last step.
   const [visiblePartCount, setVisiblePartCount] = useState(isNew ? 1 : steps.length + 1);
   const isComplete = visiblePartCount > steps.length;
+  useDoubleTapGuard(visiblePartCount);
 
   function scrollToRevealedPart({ nativeEvent }: LayoutChangeEvent): void {
     if (isNew && visiblePartCount > 1) {

@@ -6,12 +6,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { Meter } from '../../components/Meter';
-import { DoubleTapGuard } from '../../components/questions/DoubleTapGuard';
 import { Screen } from '../../components/Screen';
 import { TopBar } from '../../components/TopBar';
 import { getItem } from '../../data/items';
 import { getLesson } from '../../data/story';
 import { getStepKey } from '../../game/lesson/steps';
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { DerivedStep } from './components/DerivedStep';
 import { ExplanationStep } from './components/ExplanationStep';
 import { IntroductionStep } from './components/IntroductionStep';
@@ -51,6 +51,7 @@ export function LessonScreen({ route }: StaticScreenProps<{ lessonId: string }>)
   const { t } = useTranslation(['lesson', 'writing']);
   const flow = useLessonFlow(getLesson(route.params.lessonId));
   const stepKey = getStepKey(flow.step);
+  useDoubleTapGuard(stepKey);
   const trailing = (
     <View className="w-target">
       {flow.step.kind === 'trace' && (
@@ -72,11 +73,9 @@ export function LessonScreen({ route }: StaticScreenProps<{ lessonId: string }>)
         </TopBar>
       }
     >
-      <DoubleTapGuard key={stepKey} className="flex-1">
-        <View testID={`lesson-step|${stepKey}`} className="flex-1">
-          {renderStep(flow)}
-        </View>
-      </DoubleTapGuard>
+      <View key={stepKey} testID={`lesson-step|${stepKey}`} className="flex-1">
+        {renderStep(flow)}
+      </View>
     </Screen>
   );
 }

@@ -9,6 +9,7 @@ import { TopBar } from '../../components/TopBar';
 import { hasGlyph } from '../../data/glyphs';
 import type { WritingLevel } from '../../game/writing/progress';
 import { addRoundAttempt, advanceRound, createRound } from '../../game/writing/round';
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { useSave } from '../../hooks/useSave';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { setPracticePosition } from '../../store/writing';
@@ -27,6 +28,7 @@ function PracticeRound({ glyphs, title, startIndex = 0 }: PracticeParams): React
   const [round, setRound] = useState(() => createRound(glyphs, startIndex));
   // A level that the player picks holds for the rest of the set.
   const [chosenLevel, setChosenLevel] = useState<WritingLevel>();
+  useDoubleTapGuard(round.index);
 
   useEffect(() => {
     const resumeIndex = round.index % round.glyphs.length;

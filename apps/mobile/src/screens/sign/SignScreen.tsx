@@ -15,6 +15,7 @@ import { WordWriting, type WrittenGlyph } from '../../components/writing/WordWri
 import { getDistrict, getSign } from '../../data/story';
 import { getSignState } from '../../game/story/exploration';
 import { useAudio } from '../../hooks/useAudio';
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { useProfile, useSave } from '../../hooks/useSave';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { repaintSign } from '../../store/story';
@@ -29,6 +30,7 @@ export function SignScreen({ route }: StaticScreenProps<{ signId: string }>): Re
   const sign = getSign(route.params.signId);
   const state = getSignState(sign, useCityFacts(getDistrict(sign.districtId).cityId));
   const [isWriting, setIsWriting] = useState(false);
+  useDoubleTapGuard(isWriting);
 
   function finishPainting(inks: WrittenGlyph[]): void {
     repaintSign(save, sign.id, inks);

@@ -11,6 +11,7 @@ import { Screen } from '../../components/Screen';
 import { TopBar } from '../../components/TopBar';
 import { Typography } from '../../components/Typography';
 import { ORDER_RULES } from '../../game/writing/orderRules';
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { RuleExamples } from './components/RuleExamples';
 
@@ -22,6 +23,7 @@ export function StrokeRulesScreen(): ReactElement {
   const ruleNumber = ruleIndex + 1;
   const isLastRule = ruleNumber === ORDER_RULES.length;
   const position = t('position', { number: ruleNumber, total: ORDER_RULES.length });
+  useDoubleTapGuard(ruleIndex);
 
   function practiceExamples(): void {
     const glyphs = ORDER_RULES.map(rule => rule.examples[0].glyph);

@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import type { WritingLevel } from '../../game/writing/progress';
 import { getSampleText, type SampleWord } from '../../game/writing/sampleWords';
 import { getWordLevel } from '../../game/writing/sets';
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { useSave } from '../../hooks/useSave';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { WordExercise } from './components/WordExercise';
@@ -17,6 +18,7 @@ export function WordPracticeScreen({
   const [wordIndex, setWordIndex] = useState(0);
   // A level that the player picks holds for the rest of the set.
   const [chosenLevel, setChosenLevel] = useState<WritingLevel>();
+  useDoubleTapGuard(wordIndex);
   const { words } = route.params;
   const word = words[wordIndex];
   const glyphLevels = Array.from(

@@ -4,8 +4,8 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import moment from 'moment';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { BottomSheet } from '../../../components/BottomSheet';
-import { DoubleTapGuard } from '../../../components/questions/DoubleTapGuard';
 import { Typography } from '../../../components/Typography';
 import { useAccount } from '../../../hooks/useAccount';
 import { useProfile, useTable } from '../../../hooks/useSave';
@@ -25,8 +25,7 @@ export function ConflictSheet({ conflict }: { conflict: SyncConflict }): ReactEl
   return (
     <BottomSheet title={t('conflict.title')} onClose={() => sync.dismissQuestion()}>
       <Typography color="muted">{t('conflict.message')}</Typography>
-      {/* The sheet can open by itself, under a finger that is aimed at something else. */}
-      <DoubleTapGuard className="flex-row gap-3">
+      <View className="flex-row gap-3">
         <ConflictSide
           icon={Smartphone}
           title={t('conflict.device')}
@@ -45,7 +44,7 @@ export function ConflictSheet({ conflict }: { conflict: SyncConflict }): ReactEl
           actionLabel={t('conflict.useCloud')}
           onChoose={() => sync.answerQuestion(conflict, 'cloud')}
         />
-      </DoubleTapGuard>
+      </View>
       <Typography variant="note" color="muted" className="text-center">
         {t('conflict.cloudTime', { time: cloudTime })}
       </Typography>

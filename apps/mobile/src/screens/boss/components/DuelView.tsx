@@ -1,7 +1,7 @@
 /** The duel: one timed question after another, under the Master's eye. */
 import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { DoubleTapGuard } from '../../../components/questions/DoubleTapGuard';
+import { View } from 'react-native';
 import { QuestionView } from '../../../components/questions/QuestionView';
 import { useCityProgress } from '../../../components/story/useStory';
 import { getCity } from '../../../data/story';
@@ -17,6 +17,7 @@ import {
 import { findRemark } from '../../../game/boss/remarks';
 import { isCorrectResponse } from '../../../game/questions/grading';
 import type { Question, QuestionResponse } from '../../../game/questions/types';
+import { useDoubleTapGuard } from '../../../hooks/useDoubleTapGuard';
 import { useIsForeground } from '../../../hooks/useIsForeground';
 import { useProfile } from '../../../hooks/useSave';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
@@ -53,12 +54,14 @@ export function DuelView({ boss, fight, actions, onFinish }: DuelViewProps): Rea
   const [heardQuestion, setHeardQuestion] = useState<Question | null>(null);
   const question = getCurrentQuestion(fight);
   const response = getCurrentResponse(fight);
+  const questionKey = `${fight.questionIndex} ${question.type}`;
   const score = getScore(fight);
   const isAwaitingClip = question.prompt.clip !== undefined && heardQuestion !== question;
   const isPaused = isAwaitingClip || !isForeground || leaveAction !== null;
   const getElapsedMs = useStopwatch(!isPaused, question);
 
   usePreventRemove(score.outcome === null, ({ data }) => setLeaveAction(data.action));
+  useDoubleTapGuard(questionKey);
 
   function handleResponse(newResponse: QuestionResponse): void {
     actions.answerQuestion(newResponse, getElapsedMs());
@@ -88,14 +91,14 @@ export function DuelView({ boss, fight, actions, onFinish }: DuelViewProps): Rea
       aside={timer}
     >
       <ScoreBar score={score} />
-      <DoubleTapGuard key={`${fight.questionIndex} ${question.type}`} className="flex-1">
+      <View key={questionKey} className="flex-1">
         <QuestionView
           question={question}
           response={response}
           onRespond={handleResponse}
           onClipEnd={handleClipEnd}
         />
-      </DoubleTapGuard>
+      </View>
       <VerdictBar
         question={question}
         response={response}

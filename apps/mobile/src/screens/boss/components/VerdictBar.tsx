@@ -3,11 +3,11 @@ import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
-import { DoubleTapGuard } from '../../../components/questions/DoubleTapGuard';
 import { Typography } from '../../../components/Typography';
 import { isCorrectResponse } from '../../../game/questions/grading';
 import type { Question, QuestionResponse } from '../../../game/questions/types';
 import { useAudio } from '../../../hooks/useAudio';
+import { useDoubleTapGuard } from '../../../hooks/useDoubleTapGuard';
 import { useIsCompact } from '../../../hooks/useIsCompact';
 
 interface VerdictBarProps {
@@ -32,6 +32,7 @@ export function VerdictBar({ question, response, onContinue }: VerdictBarProps):
   const audio = useAudio();
   const isCompact = useIsCompact();
   const verdict = response && getVerdict(question, response);
+  useDoubleTapGuard(verdict);
 
   useEffect(() => {
     if (verdict) {
@@ -43,7 +44,7 @@ export function VerdictBar({ question, response, onContinue }: VerdictBarProps):
   return (
     <View className={`justify-center px-5 ${isCompact ? 'py-1.5' : 'min-h-20'}`}>
       {verdict && (
-        <DoubleTapGuard className="flex-row items-center gap-3">
+        <View className="flex-row items-center gap-3">
           <Typography
             role="alert"
             variant="subtitle"
@@ -58,7 +59,7 @@ export function VerdictBar({ question, response, onContinue }: VerdictBarProps):
             className="flex-1"
             onPress={onContinue}
           />
-        </DoubleTapGuard>
+        </View>
       )}
     </View>
   );

@@ -10,6 +10,7 @@ import { Row } from '../../../components/Row';
 import { Typography } from '../../../components/Typography';
 import { WordPicture } from '../../../components/WordPicture';
 import type { WordItem } from '../../../data/types';
+import { useDoubleTapGuard } from '../../../hooks/useDoubleTapGuard';
 import { useSaveSelector } from '../../../hooks/useSave';
 import { isCollected } from '../../../store/collection';
 import type { ConversationFlow } from '../hooks/useConversationFlow';
@@ -41,6 +42,7 @@ export function SummaryPanel({
   const collect = useCollect();
   const wordIds = words.map(word => word.id);
   const isAllCollected = useSaveSelector(save => wordIds.every(id => isCollected(save, id)));
+  useDoubleTapGuard(isAllCollected);
   const footer = (
     <View className="flex-row gap-2">
       <View className="flex-1">

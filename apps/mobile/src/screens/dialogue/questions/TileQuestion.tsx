@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { TileBoard } from '../../../components/japanese/TileBoard';
 import { getBuiltSentence, isAcceptedOrder, type TileActivity } from '../../../game/dialogue/tiles';
+import { useDoubleTapGuard } from '../../../hooks/useDoubleTapGuard';
 import type { ConversationFlow } from '../hooks/useConversationFlow';
 import { QuestionLayout } from './QuestionLayout';
 
@@ -17,6 +18,7 @@ export function TileQuestion({ flow, activity }: TileQuestionProps): ReactElemen
   const { t } = useTranslation(['dialogue', 'common']);
   const [order, setOrder] = useState<number[]>([]);
   const [result, setResult] = useState<'correct' | 'wrong'>();
+  useDoubleTapGuard(result);
 
   function checkOrder(): void {
     const isCorrect = isAcceptedOrder(puzzle, order);

@@ -5,9 +5,9 @@ import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { ExampleRow } from '../../../components/japanese/ExampleRow';
 import { useEnglishText } from '../../../components/japanese/useEnglishText';
+import { useDoubleTapGuard } from '../../../hooks/useDoubleTapGuard';
 import { AdvanceButton } from '../components/AdvanceButton';
 import { DialogueFrame } from '../components/DialogueFrame';
-import { DoubleTapGuard } from '../components/DoubleTapGuard';
 import { Note } from '../components/Note';
 import { Panel } from '../components/Panel';
 import { Speech } from '../components/Speech';
@@ -39,6 +39,7 @@ export function SetPieceLayout({
   const { line, answers } = flow.state;
   const prompt = useEnglishText({ en: line.prompt ?? defaultPrompt });
   const hasVerdict = attempt?.phase === 'verdict';
+  useDoubleTapGuard(Boolean(attempt));
 
   function retryRound(): void {
     clearAttempt();
@@ -71,7 +72,6 @@ export function SetPieceLayout({
           {answers.length > 0 && <Note kind="hint" text={hint} />}
         </Panel>
       )}
-      <DoubleTapGuard key={attempt ? 'attempt-guard' : 'choice-guard'} />
     </DialogueFrame>
   );
 }

@@ -10,6 +10,7 @@ import { Touchable } from '../../../components/Touchable';
 import { Typography } from '../../../components/Typography';
 import { WordWriting } from '../../../components/writing/WordWriting';
 import { getEnding } from '../../../data/story';
+import { useDoubleTapGuard } from '../../../hooks/useDoubleTapGuard';
 import { useProfile, useSave } from '../../../hooks/useSave';
 import { useSentenceVoice } from '../../../hooks/useSentenceVoice';
 import { recordEnding } from '../../../store/story';
@@ -44,6 +45,7 @@ function ReplyWriting({
 export function ReplyStep(): ReactElement {
   const { t } = useTranslation('ending');
   const [replyIndex, setReplyIndex] = useState<number | null>(null);
+  useDoubleTapGuard(replyIndex);
   if (replyIndex !== null) {
     return <ReplyWriting replyIndex={replyIndex} onBack={() => setReplyIndex(null)} />;
   }

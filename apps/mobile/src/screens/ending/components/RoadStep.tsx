@@ -12,13 +12,13 @@ import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { IconButton } from '../../../components/IconButton';
 import { Meter } from '../../../components/Meter';
-import { DoubleTapGuard } from '../../../components/questions/DoubleTapGuard';
 import { FloatingButton } from '../../../components/story/FloatingButton';
 import { OverlayBar } from '../../../components/story/OverlayBar';
 import { Typography } from '../../../components/Typography';
 import { getCity, getDistrict } from '../../../data/story';
 import type { Sign } from '../../../data/types';
 import { listSignsInReverse } from '../../../game/story/ending';
+import { useDoubleTapGuard } from '../../../hooks/useDoubleTapGuard';
 import { useIsForeground } from '../../../hooks/useIsForeground';
 import { useLayoutSize } from '../../../hooks/useLayoutSize';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
@@ -51,6 +51,7 @@ export function RoadStep(): ReactElement {
   const [position, setPosition] = useState(0);
   const [isPlaying, setIsPlaying] = useState(!useReducedMotion());
   const isFinished = position === signs.length;
+  useDoubleTapGuard(isFinished);
 
   useEffect(() => {
     if (!isPlaying || !isForeground || isFinished) {
@@ -81,9 +82,7 @@ export function RoadStep(): ReactElement {
             <Typography color="muted">
               {t('road.closingMessage', { total: signs.length })}
             </Typography>
-            <DoubleTapGuard>
-              <Button label={t('road.leave')} onPress={() => navigation.popToTop()} />
-            </DoubleTapGuard>
+            <Button label={t('road.leave')} onPress={() => navigation.popToTop()} />
           </Card>
         ) : (
           <Card className="flex-1 gap-2">

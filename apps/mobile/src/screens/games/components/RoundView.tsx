@@ -7,11 +7,11 @@ import { View } from 'react-native';
 import type { Game } from '../../../../../server/src/contract/leaderboard';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
-import { DoubleTapGuard } from '../../../components/questions/DoubleTapGuard';
 import { Screen } from '../../../components/Screen';
 import { TopBar } from '../../../components/TopBar';
 import { EMPTY_TALLY, scoreAnswer, type Tally } from '../../../game/minigames/scoring';
 import { useAudio } from '../../../hooks/useAudio';
+import { useDoubleTapGuard } from '../../../hooks/useDoubleTapGuard';
 import { useIsForeground } from '../../../hooks/useIsForeground';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
 import { useStopwatch } from '../../../hooks/useStopwatch';
@@ -43,6 +43,7 @@ export function RoundView({ game, pool, context, onFinish }: RoundViewProps): Re
     setIsPaused(true);
   }
   usePreventRemove(!isPaused, () => setIsPaused(true));
+  useDoubleTapGuard(isPaused);
 
   function handleAnswer(isCorrect: boolean): void {
     audio.playSound(isCorrect ? 'correct' : 'wrong');
@@ -59,9 +60,9 @@ export function RoundView({ game, pool, context, onFinish }: RoundViewProps): Re
       <ScoreRow tally={tally} />
       {/* Hidden rather than unmounted, so that a pause does not deal a new board. */}
       <View className={isPaused ? 'hidden' : 'flex-1'}>
-        <DoubleTapGuard className="flex-1 px-5 pb-5 pt-3">
+        <View className="flex-1 px-5 pb-5 pt-3">
           <Board pool={pool} context={context} onAnswer={handleAnswer} />
-        </DoubleTapGuard>
+        </View>
       </View>
       {isPaused && (
         <EmptyState icon={Pause} title={t('pause.title')} message={t('pause.message')}>

@@ -1,14 +1,15 @@
 /** One question of the test. A right answer moves on by itself; a wrong one waits to be read. */
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Button } from '../../../components/Button';
-import { DoubleTapGuard } from '../../../components/questions/DoubleTapGuard';
 import { QuestionView } from '../../../components/questions/QuestionView';
 import type { Item } from '../../../data/types';
 import { buildBasicQuestion } from '../../../game/questions/buildQuestion';
 import { createAnswer, isCorrectResponse } from '../../../game/questions/grading';
 import type { QuestionResponse } from '../../../game/questions/types';
 import { useAudio } from '../../../hooks/useAudio';
+import { useDoubleTapGuard } from '../../../hooks/useDoubleTapGuard';
 import { useSave } from '../../../hooks/useSave';
 import { useServices } from '../../../hooks/useServices';
 import { recordTestAnswer } from '../../../store/lesson';
@@ -44,10 +45,11 @@ export function QuestionStep({ flow, item }: StepProps & { item: Item }): ReactE
   }
 
   const isMissed = response !== null && !isCorrect;
+  useDoubleTapGuard(isMissed);
   return (
     <>
       <QuestionView question={question} response={response} onRespond={submitResponse} />
-      <DoubleTapGuard key={String(isMissed)} className="px-5 pb-3 pt-2">
+      <View key={String(isMissed)} className="px-5 pb-3 pt-2">
         {isMissed ? (
           <Button testID="lesson-next" label={t('common:continue')} onPress={advanceStep} />
         ) : (
@@ -58,7 +60,7 @@ export function QuestionStep({ flow, item }: StepProps & { item: Item }): ReactE
             onPress={() => submitResponse({ format: 'none' })}
           />
         )}
-      </DoubleTapGuard>
+      </View>
     </>
   );
 }

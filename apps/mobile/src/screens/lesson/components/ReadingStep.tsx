@@ -7,10 +7,10 @@ import { Button } from '../../../components/Button';
 import { WordRow } from '../../../components/glyph/WordRow';
 import { JapaneseSentence } from '../../../components/japanese/JapaneseSentence';
 import { useFittedSize } from '../../../components/japanese/useFittedSize';
-import { DoubleTapGuard } from '../../../components/questions/DoubleTapGuard';
 import type { Sentence } from '../../../data/types';
 import { createSentenceSample } from '../../../game/writing/sampleWords';
 import { useAudio } from '../../../hooks/useAudio';
+import { useDoubleTapGuard } from '../../../hooks/useDoubleTapGuard';
 import type { StepProps } from '../useLessonFlow';
 import { StepLayout } from './StepLayout';
 
@@ -24,25 +24,22 @@ export function ReadingStep({ flow }: StepProps): ReactElement {
   const { readingWords } = flow.lesson;
   const hiddenWord = readingWords.at(revealedCount);
   const wordSize = useFittedSize('giant', hiddenWord?.jp.length ?? 1, CARD_INSET);
+  useDoubleTapGuard(revealedCount);
 
   function revealWord(word: Sentence): void {
     audio.playClip(word.audio);
     setRevealedCount(revealedCount + 1);
   }
 
-  const action = (
-    <DoubleTapGuard key={revealedCount}>
-      {hiddenWord ? (
-        <Button
-          testID="lesson-reveal"
-          label={t('reading.reveal')}
-          icon={Volume2}
-          onPress={() => revealWord(hiddenWord)}
-        />
-      ) : (
-        <Button testID="lesson-next" label={t('common:continue')} onPress={flow.advanceStep} />
-      )}
-    </DoubleTapGuard>
+  const action = hiddenWord ? (
+    <Button
+      testID="lesson-reveal"
+      label={t('reading.reveal')}
+      icon={Volume2}
+      onPress={() => revealWord(hiddenWord)}
+    />
+  ) : (
+    <Button testID="lesson-next" label={t('common:continue')} onPress={flow.advanceStep} />
   );
   return (
     <StepLayout

@@ -3,13 +3,13 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Meter } from '../../../components/Meter';
-import { DoubleTapGuard } from '../../../components/questions/DoubleTapGuard';
 import { QuestionView } from '../../../components/questions/QuestionView';
 import { Screen } from '../../../components/Screen';
 import { TopBar } from '../../../components/TopBar';
 import { Typography } from '../../../components/Typography';
 import { findTeachingLine } from '../../../game/questions/metLines';
 import type { Question } from '../../../game/questions/types';
+import { useDoubleTapGuard } from '../../../hooks/useDoubleTapGuard';
 import { useSave } from '../../../hooks/useSave';
 import type { ClipOutcome } from '../../../store/audio';
 import { readFinishedConversationIds } from '../../../store/questionContext';
@@ -34,6 +34,8 @@ export function SessionCard({
       isMissed ? findTeachingLine(question.item, readFinishedConversationIds(save)) : undefined,
     [isMissed, question, save],
   );
+  const controlsKey = `${questionCount} ${outcome?.answer.correct}`;
+  useDoubleTapGuard(controlsKey);
 
   function handleClipEnd(clipOutcome: ClipOutcome): void {
     if (clipOutcome === 'failed' || clipOutcome === 'muted') {
@@ -58,20 +60,17 @@ export function SessionCard({
     </TopBar>
   );
   const feedback = outcome && (
-    <DoubleTapGuard key={`${questionCount} ${outcome.answer.correct}`}>
-      <FeedbackPanel
-        question={question}
-        outcome={outcome}
-        teachingLine={teachingLine}
-        canListen={session.capabilities.canListen}
-        applyStep={applyStep}
-      />
-    </DoubleTapGuard>
+    <FeedbackPanel
+      key={controlsKey}
+      question={question}
+      outcome={outcome}
+      teachingLine={teachingLine}
+      canListen={session.capabilities.canListen}
+      applyStep={applyStep}
+    />
   );
   const actions = !outcome && (
-    <DoubleTapGuard key={questionCount}>
-      <QuestionActions question={question} applyStep={applyStep} />
-    </DoubleTapGuard>
+    <QuestionActions key={questionCount} question={question} applyStep={applyStep} />
   );
   // The keyboard leaves a small phone no room for a footer, so the actions scroll with the card.
   const isTyping = question.format === 'typing' && !outcome;

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CircularProgress } from 'react-native-circular-progress';
 import { Button } from '../../../components/Button';
-import { DoubleTapGuard } from '../../../components/questions/DoubleTapGuard';
 import { Screen } from '../../../components/Screen';
 import { Section } from '../../../components/Section';
 import { Typography } from '../../../components/Typography';
@@ -17,6 +16,7 @@ import {
   type SessionMode,
 } from '../../../game/review/sessionCards';
 import { countDue } from '../../../game/review/statistics';
+import { useDoubleTapGuard } from '../../../hooks/useDoubleTapGuard';
 import { useIsCompact } from '../../../hooks/useIsCompact';
 import { useNow } from '../../../hooks/useNow';
 import { useCollection } from '../../../hooks/useReviewStatistics';
@@ -51,8 +51,9 @@ function NextActions({ misses }: { misses: readonly CardResult[] }): ReactElemen
   const { t } = useTranslation(['review', 'common']);
   const navigation = useStackNavigation();
   const size = Math.min(countDue(useCollection(), useNow()), MAX_SESSION_SIZE);
+  useDoubleTapGuard();
   return (
-    <DoubleTapGuard className="gap-2">
+    <View className="gap-2">
       {misses.length > 0 && (
         <Button
           label={t('summary.practiseMisses')}
@@ -80,7 +81,7 @@ function NextActions({ misses }: { misses: readonly CardResult[] }): ReactElemen
           />
         )}
       </View>
-    </DoubleTapGuard>
+    </View>
   );
 }
 
