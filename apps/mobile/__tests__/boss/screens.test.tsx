@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
-import { AppState, type AppStateStatus } from 'react-native';
+import { AppState } from 'react-native';
 import { completeConversation, playStory, type StopPoint } from '../../dev/playStory';
 import { getItem } from '../../src/data/items';
 import { getBoss, getCity, getDistrict } from '../../src/data/story';
@@ -9,6 +9,7 @@ import { getReferencePoints } from '../../src/game/strokes';
 import type { ClipPlayerProps } from '../../src/services/clips';
 import { updateProfile } from '../../src/store/profile';
 import { enterDistrict } from '../../src/store/story';
+import { setAppState } from '../support/appState';
 import { renderApp } from '../support/renderApp';
 import { createTestSave } from '../support/testSave';
 import { drawStroke } from '../writing/drawOnCanvas';
@@ -74,13 +75,6 @@ async function advanceToQuestion({ isListening }: { isListening: boolean }) {
   }
 }
 
-function setAppState(state: AppStateStatus) {
-  AppState.currentState = state;
-  act(() =>
-    jest.mocked(AppState.addEventListener).mock.calls.forEach(([, listener]) => listener(state)),
-  );
-}
-
 test.each([
   ['easy', 20],
   ['normal', 12],
@@ -108,9 +102,9 @@ test('the timer stops while the app is in the background', async () => {
   const { advanceSeconds } = await openDuel({ difficulty: 'normal' });
   await advanceToQuestion({ isListening: false });
   advanceSeconds(2);
-  setAppState('background');
+  await setAppState('background');
   advanceSeconds(600);
-  setAppState('active');
+  await setAppState('active');
   advanceSeconds(1);
   expect(screen.getByLabelText('9 seconds left')).toBeOnTheScreen();
 });

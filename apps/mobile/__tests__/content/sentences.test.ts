@@ -48,20 +48,24 @@ const GRAMMAR_MATCHES = {
 };
 
 function createVocabulary() {
-  const parse = (rows: string[]) => parseOutline('fixture.txt', rows.join('\n'), []);
+  const parseRows = (rows: string[]) => parseOutline('fixture.txt', rows.join('\n'), []);
   const lexicon = parseLexicon({
     id: 'east',
-    node: parse([]),
-    kanji: parse([]),
+    node: parseRows([]),
+    kanji: parseRows([]),
     script: null,
-    names: parse(['name: 花(はな) | Hana', 'filler: えっと | um', 'filler: お | polite prefix']),
-    words: parse([
+    names: parseRows([
+      'name: 花(はな) | Hana',
+      'filler: えっと | um',
+      'filler: お | polite prefix',
+    ]),
+    words: parseRows([
       '何(なん) pronoun:\n  also: 何(なに)',
       ...Object.entries(HEADWORDS).flatMap(([partOfSpeech, words]) =>
         words.split(' ').map(word => `${word} ${partOfSpeech}:`),
       ),
     ]),
-    grammar: parse([
+    grammar: parseRows([
       'grammar noun-clause:',
       'grammar potential:\n  forms: potential | verb',
       'grammar verbs:\n  forms: dictionary negative past polite polite-past te tai progressive | verb',

@@ -6,7 +6,7 @@ import {
   hasFuriganaByDefault,
   needsRomaji,
 } from '../../src/game/difficulty';
-import { buildItemTable, buildWord } from './fixtures';
+import { createProgressTable, createWord } from '../support/items';
 
 test.each([
   ['easy', true, true, 'full'],
@@ -26,7 +26,7 @@ describe('needsRomaji', () => {
   test.each(['easy', 'normal', 'hard'] as const)(
     '%s keeps romaji while one kana is untaught',
     difficulty => {
-      expect(needsRomaji('あか', difficulty, buildItemTable(kanaIds, 5))).toBe(true);
+      expect(needsRomaji('あか', difficulty, createProgressTable(kanaIds, 5))).toBe(true);
     },
   );
 
@@ -36,15 +36,15 @@ describe('needsRomaji', () => {
     ['normal', 0, false],
     ['hard', 0, false],
   ] as const)('%s with every kana in box %i gives %s', (difficulty, box, expected) => {
-    expect(needsRomaji('あお', difficulty, buildItemTable(kanaIds, box))).toBe(expected);
+    expect(needsRomaji('あお', difficulty, createProgressTable(kanaIds, box))).toBe(expected);
   });
 
   test('a small kana must be collected too', () => {
-    expect(needsRomaji('しゃ', 'hard', buildItemTable(['kana:し', 'kana:や']))).toBe(true);
+    expect(needsRomaji('しゃ', 'hard', createProgressTable(['kana:し', 'kana:や']))).toBe(true);
   });
 
   test('hiragana does not stand for katakana', () => {
-    expect(needsRomaji('アオ', 'hard', buildItemTable(kanaIds))).toBe(true);
+    expect(needsRomaji('アオ', 'hard', createProgressTable(kanaIds))).toBe(true);
   });
 });
 
@@ -56,13 +56,13 @@ test.each([
   ['時々', 'ときどき', '時', '時々'],
   ['パン', 'パン', '', 'パン'],
 ])('%s (%s) with the kanji "%s" collected is shown as %s', (jp, reading, kanji, expected) => {
-  const items = buildItemTable(Array.from(kanji, glyph => `kanji:${glyph}`));
-  expect(getDisplayedSpelling(buildWord(jp, reading), items)).toBe(expected);
+  const items = createProgressTable(Array.from(kanji, glyph => `kanji:${glyph}`));
+  expect(getDisplayedSpelling(createWord(jp, reading, ''), items)).toBe(expected);
 });
 
 test.each([
   [['kana:あ', 'kana:い', 'word:青', 'word:赤'], true],
   [['word:青', 'word:赤', 'word:駅'], false],
 ])('word coaching with %j collected is %s', (itemIds, expected) => {
-  expect(needsWordCoaching(buildItemTable(itemIds))).toBe(expected);
+  expect(needsWordCoaching(createProgressTable(itemIds))).toBe(expected);
 });

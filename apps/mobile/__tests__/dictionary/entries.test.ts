@@ -1,7 +1,7 @@
 import { getItem, listItems } from '../../src/data/items';
 import { listEntries, listFilters, listTags } from '../../src/game/dictionary/entries';
 import { createCollectedProgress } from '../../src/game/review/schedule';
-import { createWord } from '../questions/fixtures';
+import { createWord } from '../support/items';
 
 function listEntryIds(collectedTimes: Record<string, number>) {
   const progress = new Map(

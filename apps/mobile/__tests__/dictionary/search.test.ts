@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { getItem, listItems } from '../../src/data/items';
 import { buildDictionaryIndex, searchDictionary } from '../../src/game/dictionary/searchIndex';
 import { conjugate, listFormChains } from '../../src/game/language';
-import { createWord } from '../questions/fixtures';
+import { createWord } from '../support/items';
 
 const FIXTURE_ITEMS = [
   createWord('消しゴム', 'けしゴム', 'eraser'),

@@ -1,14 +1,9 @@
 import fc from 'fast-check';
-import { readKanjiReferences } from '../../scripts/strokes/kanjidic';
+import { readKanjiReadings } from '../../scripts/strokes/kanjidic';
 import { alignFurigana } from '../../src/game/language';
 
-function getKanjiReadings(kanji: string) {
-  const reference = readKanjiReferences().get(kanji);
-  return reference ? [...reference.onReadings, ...reference.kunReadings] : [];
-}
-
 function formatFurigana(spelling: string, reading: string) {
-  return alignFurigana(spelling, reading, getKanjiReadings)
+  return alignFurigana(spelling, reading, readKanjiReadings)
     .map(segment => (segment.reading ? `[${segment.text}|${segment.reading}]` : segment.text))
     .join('');
 }
@@ -70,7 +65,7 @@ test('segments always join back into the spelling and the reading', () => {
     fc.property(fc.array(part, { maxLength: 6 }), parts => {
       const spelling = parts.map(([text]) => text).join('');
       const reading = parts.map(([, kana]) => kana).join('');
-      const segments = alignFurigana(spelling, reading, getKanjiReadings);
+      const segments = alignFurigana(spelling, reading, readKanjiReadings);
       expect(segments.map(segment => segment.text).join('')).toBe(spelling);
       expect(segments.map(segment => segment.reading ?? segment.text).join('')).toBe(reading);
     }),

@@ -10,7 +10,8 @@ import {
 } from '../../src/game/minigames/kanjiMatch';
 import { MIN_POOL_SIZES, selectPool } from '../../src/game/minigames/pool';
 import { createSeededRandom } from '../../src/lib/random';
-import { createContext, createWord, KANA_IDS } from '../questions/fixtures';
+import { createContext, KANA_IDS } from '../questions/fixtures';
+import { createWord } from '../support/items';
 
 const KANJI_IDS = listItems()
   .filter(item => item.kind === 'kanji')

@@ -2,14 +2,8 @@ import { getItem } from '../../src/data/items';
 import { buildBasicQuestion, buildQuestion } from '../../src/game/questions/buildQuestion';
 import { isCorrectResponse } from '../../src/game/questions/grading';
 import { getMeaningLabel } from '../../src/game/questions/meanings';
-import {
-  createConfusion,
-  createContext,
-  createWord,
-  FILLER_WORDS,
-  KANA_IDS,
-  sampleChoices,
-} from './fixtures';
+import { createWord } from '../support/items';
+import { createConfusion, createContext, FILLER_WORDS, KANA_IDS, sampleChoices } from './fixtures';
 
 describe('wrong choices are never also right', () => {
   test.each([

@@ -1,7 +1,8 @@
 import type { ConjugationForm, WordItem } from '../../src/data/types';
 import { buildQuestion } from '../../src/game/questions/buildQuestion';
 import { isCorrectResponse } from '../../src/game/questions/grading';
-import { createContext, createGrammar, createWord, KANA_IDS } from './fixtures';
+import { createWord } from '../support/items';
+import { createContext, createGrammar, KANA_IDS } from './fixtures';
 
 const EAT = createWord('食べる', 'たべる', 'to eat', 'ichidan-verb');
 const GO = createWord('行く', 'いく', 'to go', 'godan-verb');

@@ -1,39 +1,12 @@
 import { listItems } from '../../src/data/items';
-import type { GrammarItem, Item, PartOfSpeech, WordItem } from '../../src/data/types';
-import { alignFurigana, toRomaji } from '../../src/game/language';
+import type { GrammarItem, Item } from '../../src/data/types';
 import { buildQuestion } from '../../src/game/questions/buildQuestion';
 import type { QuestionType } from '../../src/game/questions/questionTypes';
 import type { QuestionContext } from '../../src/game/questions/types';
-import { createCollectedProgress } from '../../src/game/review/schedule';
 import { createSeededRandom } from '../../src/lib/random';
+import { createProgressTable, createWord } from '../support/items';
 
 const SAMPLE_COUNT = 30;
-
-export function createWord(
-  jp: string,
-  reading: string,
-  meanings: string,
-  partOfSpeech: PartOfSpeech = 'noun',
-): WordItem {
-  return {
-    id: `word:${jp}`,
-    kind: 'word',
-    jp,
-    reading,
-    romaji: toRomaji(reading),
-    meanings: meanings.split('; '),
-    tags: ['things'],
-    jlptLevel: 'N5',
-    illustration: null,
-    exampleIds: [],
-    lookAlikeIds: [],
-    conjugation: null,
-    cityId: 'tokyo',
-    audio: `${reading}.mp3`,
-    partOfSpeech,
-    segments: alignFurigana(jp, reading),
-  };
-}
 
 export function createGrammar(fields: Partial<GrammarItem>): GrammarItem {
   return { ...(listItems().find(item => item.kind === 'grammar') as GrammarItem), ...fields };
@@ -55,7 +28,7 @@ export function createContext(
 ): QuestionContext {
   return {
     catalog: listItems(),
-    progress: new Map(collectedIds.map(id => [id, createCollectedProgress(id, 0)])),
+    progress: createProgressTable(collectedIds),
     mistakes: new Map(),
     finishedConversationIds: new Set(),
     difficulty: 'normal',

@@ -3,12 +3,8 @@ import { getItem, listItems } from '../../src/data/items';
 import { buildQuestion } from '../../src/game/questions/buildQuestion';
 import { isCorrectResponse } from '../../src/game/questions/grading';
 import type { QuestionType } from '../../src/game/questions/questionTypes';
-import {
-  compareTexts,
-  convertTypedText,
-  findClosestReading,
-  findTypedReading,
-} from '../../src/game/questions/typedAnswers';
+import { compareTexts, findClosestReading } from '../../src/game/questions/textDifference';
+import { convertTypedText, findTypedReading } from '../../src/game/questions/typedAnswers';
 import { createContext, KANA_IDS } from './fixtures';
 
 test.each([

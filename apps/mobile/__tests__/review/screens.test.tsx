@@ -1,8 +1,9 @@
-import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { playStory } from '../../dev/playStory';
 import { putInBox } from '../../dev/putInBox';
 import { DAY_MS, formatTimestamp } from '../../src/lib/time';
+import { setAppState } from '../support/appState';
 import { pressButton } from '../support/controls';
 import { renderApp } from '../support/renderApp';
 import { createTestSave } from '../support/testSave';
@@ -29,17 +30,12 @@ async function startReview(itemId: string, box: number, skill: string): Promise<
 test('the badge is current after returning to the app', async () => {
   const { save, storage, clock } = createTestSave();
   putInBox(save, 'kana:あ', 2, { dueAt: formatTimestamp(clock.getNow() + DAY_MS) });
-  const addListener = jest.mocked(AppState.addEventListener).mockClear();
-  const setAppState = (state: 'active' | 'background') =>
-    act(() => {
-      AppState.currentState = state;
-      addListener.mock.calls.forEach(([, listener]) => listener(state));
-    });
+  jest.mocked(AppState.addEventListener).mockClear();
   renderApp({ storage, clock });
   await screen.findByText('Review');
-  setAppState('background');
+  await setAppState('background');
   clock.advanceTime(DAY_MS);
-  setAppState('active');
+  await setAppState('active');
   expect(screen.getByTestId('due-badge')).toHaveTextContent('1');
 });
 

@@ -1,14 +1,10 @@
 import type { Token } from '../../src/data/types';
 import { createToken } from '../../src/game/dialogue/spelling';
-import { createCollectedProgress } from '../../src/game/review/schedule';
 import { countLetterWords, isSentenceReadable, isTokenReadable } from '../../src/game/story/letter';
+import { createProgressTable } from '../support/items';
 
 function buildToken(text: string, fields: Partial<Token>): Token {
   return { ...createToken([{ text, reading: null }], ''), ...fields };
-}
-
-function buildItems(...itemIds: string[]) {
-  return new Map(itemIds.map(itemId => [itemId, createCollectedProgress(itemId, 0)]));
 }
 
 const noun = buildToken('ふで', { itemId: 'word:筆' });
@@ -16,23 +12,23 @@ const copula = buildToken('です', { itemId: 'grammar:desu' });
 const sentence = { tokens: [noun, copula, buildToken('。', { kind: 'punctuation' })] };
 
 test('a sentence is readable only when all of its words are collected', () => {
-  expect(isSentenceReadable(sentence, buildItems('word:筆'))).toBe(false);
-  expect(isSentenceReadable(sentence, buildItems('word:筆', 'grammar:desu'))).toBe(true);
+  expect(isSentenceReadable(sentence, createProgressTable(['word:筆']))).toBe(false);
+  expect(isSentenceReadable(sentence, createProgressTable(['word:筆', 'grammar:desu']))).toBe(true);
 });
 
 test('a conjugated word also needs its grammar point', () => {
   const verb = buildToken('よみます', { itemId: 'word:読む', grammarIds: ['grammar:masu'] });
-  expect(isTokenReadable(verb, buildItems('word:読む'))).toBe(false);
+  expect(isTokenReadable(verb, createProgressTable(['word:読む']))).toBe(false);
 });
 
 test('a name needs its kana', () => {
   const name = buildToken('ふみ', { kind: 'name' });
-  expect(isTokenReadable(name, buildItems('kana:ふ'))).toBe(false);
-  expect(isTokenReadable(name, buildItems('kana:ふ', 'kana:み'))).toBe(true);
+  expect(isTokenReadable(name, createProgressTable(['kana:ふ']))).toBe(false);
+  expect(isTokenReadable(name, createProgressTable(['kana:ふ', 'kana:み']))).toBe(true);
 });
 
 test('punctuation is not counted as a word', () => {
-  expect(countLetterWords([sentence], buildItems('word:筆'))).toEqual({
+  expect(countLetterWords([sentence], createProgressTable(['word:筆']))).toEqual({
     readableCount: 1,
     totalCount: 2,
   });

@@ -11,6 +11,7 @@ import {
   WORD_SET_SIZE,
 } from '../../src/game/writing/sets';
 import { createSeededRandom } from '../../src/lib/random';
+import { createProgressTable } from '../support/items';
 
 const FLAWLESS_PROGRESS: GlyphProgress = {
   level: 'memory',
@@ -20,10 +21,6 @@ const FLAWLESS_PROGRESS: GlyphProgress = {
   strokeMissCounts: [],
   practicedAt: '2026-01-01T00:00:00.000Z',
 };
-
-function createItemTable(itemIds: string[]) {
-  return new Map(itemIds.map(itemId => [itemId, createCollectedProgress(itemId, 0)]));
-}
 
 test('the weakest set starts with the worst character and omits a flawless one', () => {
   const glyphProgress = new Map<string, GlyphProgress>([
@@ -47,7 +44,9 @@ test.each([
   [['word:日本'], 'にほん'],
   [['word:日本', 'kanji:日', 'kanji:本'], '日本'],
 ])('with %j collected, the word to write is %s', (itemIds, expectedText) => {
-  expect(listCollectedWords(createItemTable(itemIds)).map(getSampleText)).toEqual([expectedText]);
+  expect(listCollectedWords(createProgressTable(itemIds)).map(getSampleText)).toEqual([
+    expectedText,
+  ]);
 });
 
 test('a word set holds WORD_SET_SIZE different words', () => {

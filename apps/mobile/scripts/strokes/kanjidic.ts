@@ -13,3 +13,9 @@ export const readKanjiReferences = createLazy((): Map<string, KanjiReference> =>
   const references = lines.map((line): KanjiReference => JSON.parse(line));
   return new Map(references.map(reference => [reference.character, reference]));
 });
+
+/** The on and then the kun readings. Empty if the extract lacks `kanji`. */
+export function readKanjiReadings(kanji: string): string[] {
+  const reference = readKanjiReferences().get(kanji);
+  return reference ? [...reference.onReadings, ...reference.kunReadings] : [];
+}

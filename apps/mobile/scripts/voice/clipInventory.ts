@@ -1,6 +1,7 @@
 /** Compares the clips on disk with the clips that the content requests. */
 import { existsSync, readdirSync, statSync } from 'node:fs';
 import path from 'node:path';
+import { joinSpellings } from '../../src/game/language/writtenForm';
 import { getSum } from '../../src/lib/math';
 import { getClipPath, VOICE_DIRECTORY, type SpeechRequest } from './speechRequest';
 
@@ -60,7 +61,7 @@ export function formatClipTotals({ clipCount, totalBytes }: ClipInventory): stri
 export function listInventoryErrors(inventory: ClipInventory): string[] {
   const errors = [
     ...inventory.missingRequests.map(({ source, tokens }) => {
-      const text = tokens.map(token => token.spelling).join('');
+      const text = joinSpellings(tokens);
       return `${source.file}:${source.line}: The clip for "${text}" is missing or stale`;
     }),
     ...inventory.orphanPaths.map(clipPath => `${clipPath}: No content uses this clip`),

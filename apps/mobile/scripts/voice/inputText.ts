@@ -1,6 +1,7 @@
 /** Finds a spelling of a sentence that the synthesizer pronounces as authored. */
 import { toKatakana } from 'wanakana';
 import { toHiraganaScript } from '../../src/game/language';
+import { joinSpellings } from '../../src/game/language/writtenForm';
 import { assertPronunciation, findMisreadToken, listExpectedMoras } from './phonemes';
 import type { SpeechToken } from './speechRequest';
 import type { Trace } from './trace';
@@ -19,10 +20,6 @@ interface Attempt {
  * can be the cause, when the analyzer merges it with the misread token.
  */
 const RETRY_OFFSETS = [[0], [-1], [1], [-1, 0], [0, 1], [-1, 0, 1]];
-
-function joinSpellings(tokens: SpeechToken[]): string {
-  return tokens.map(token => token.spelling).join('');
-}
 
 async function evaluateTokens(tokens: SpeechToken[], analyzeText: TextAnalyzer): Promise<Attempt> {
   const trace = await analyzeText(joinSpellings(tokens));

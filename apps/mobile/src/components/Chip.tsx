@@ -6,15 +6,14 @@ import { Typography } from './Typography';
 interface ChipProps {
   label: string;
   isSelected: boolean;
-  role?: 'radio' | 'checkbox';
   onPress(): void;
 }
 
-export function Chip({ label, isSelected, role = 'radio', onPress }: ChipProps): ReactElement {
+export function Chip({ label, isSelected, onPress }: ChipProps): ReactElement {
   const surface = isSelected ? 'border-accent bg-accent-tint' : 'border-inset bg-inset';
   return (
     <Touchable
-      role={role}
+      role="radio"
       aria-checked={isSelected}
       className={`min-h-target min-w-target items-center justify-center rounded-input border-2 px-3 ${surface}`}
       onPress={() => onPress()}

@@ -1,8 +1,9 @@
 /** Checks that text shows, and that questions need, only what has been taught. */
 import type { Sentence, Token } from '../../../src/data/types';
+import { joinTokenTexts } from '../../../src/game/dialogue/spelling';
 import type { TaughtIds } from '../context';
 import { reportError, type OutlineNode } from '../outline/parseOutline';
-import { getDisplayText, listUntaughtKanji } from '../sentences/renderSentence';
+import { listUntaughtKanji } from '../sentences/renderSentence';
 
 /** `word:猫` gives 猫. */
 export function formatItemIds(itemIds: Iterable<string>): string {
@@ -26,7 +27,7 @@ export function readDisplayText(node: OutlineNode | undefined, taughtIds: Taught
 }
 
 export function checkKanaTaught(node: OutlineNode, tokens: Token[], taughtIds: TaughtIds): void {
-  const kana = new Set(getDisplayText(tokens).match(/[ぁ-ゖァ-ヺー]/g));
+  const kana = new Set(joinTokenTexts(tokens).match(/[ぁ-ゖァ-ヺー]/g));
   const untaughtKana = [...kana].filter(glyph => !taughtIds.has(`kana:${glyph}`));
   if (untaughtKana.length > 0) {
     reportError(node, `The player must read the untaught kana ${untaughtKana.join(', ')} here.`);

@@ -5,18 +5,14 @@ import {
   type GapDrill,
   type GrammarItem,
 } from '../../../src/data/types';
+import { joinTokenTexts } from '../../../src/game/dialogue/spelling';
 import { toPronunciation, toRomaji } from '../../../src/game/language';
 import { readDisplayText } from '../checks/taughtChecks';
 import type { GrammarEntry } from '../lexicon/types';
 import { findChild, listChildren, parseOption } from '../outline/nodes';
 import { reportError, type OutlineNode } from '../outline/parseOutline';
 import { compileTiles, resolveDistractors } from '../sentences/compileTiles';
-import {
-  getDisplayText,
-  renderSentence,
-  renderToken,
-  type SentenceContext,
-} from '../sentences/renderSentence';
+import { renderSentence, renderToken, type SentenceContext } from '../sentences/renderSentence';
 import { resolveSentence } from '../sentences/resolveSentence';
 import { getWrittenForm, isPunctuation, splitSentence } from '../sentences/splitSentence';
 import { compileExamples, getCardContext, splitMeanings, type ItemContext } from './itemFields';
@@ -34,9 +30,9 @@ function compileGapDrill(node: OutlineNode, context: SentenceContext): GapDrill 
   const sentence = renderSentence(node.source, tokens, english, context);
   const gapTokenIndex = splitSentence(japanese.split('[', 1)[0]).length;
   const distractors = resolveDistractors(node, distractorList, context).map(distractor =>
-    getDisplayText(distractor.map(token => renderToken(token, context.taughtIds))),
+    joinTokenTexts(distractor.map(token => renderToken(token, context.taughtIds))),
   );
-  const answer = getDisplayText(sentence.tokens.slice(gapTokenIndex, gapTokenIndex + 1));
+  const answer = joinTokenTexts(sentence.tokens.slice(gapTokenIndex, gapTokenIndex + 1));
   const distinctCount = new Set([answer, ...distractors]).size - 1;
   if (
     distinctCount < Math.max(MIN_DISTRACTOR_COUNT, distractors.length) ||

@@ -1,5 +1,6 @@
 /** Compiles a `tiles` entry: the tiles, their correct orders and the distractors. */
 import type { TilePuzzle } from '../../../src/data/types';
+import { joinSpellings } from '../../../src/game/language/writtenForm';
 import { findChild, listChildren } from '../outline/nodes';
 import { reportError, type OutlineNode } from '../outline/parseOutline';
 import { renderSentence, renderToken, type SentenceContext } from './renderSentence';
@@ -14,10 +15,6 @@ function listWords(japanese: string): string[] {
   return splitSentence(japanese.replaceAll('/', ' '))
     .map(chunk => chunk.text)
     .filter(text => !isPunctuation(text));
-}
-
-function getTileText(tile: ResolvedToken[]): string {
-  return tile.map(token => token.spelling).join('');
 }
 
 /** Each word is a tile, unless slashes in `japanese` mark the tiles. */
@@ -63,7 +60,7 @@ export function compileTiles(node: OutlineNode, context: SentenceContext): TileP
   const [japanese, english] = node.fields;
   const tokens = resolveSentence(node, japanese.replaceAll('/', ' '), context.city.vocabulary);
   const answerTiles = groupTiles(japanese, tokens);
-  const tileTexts = answerTiles.map(getTileText);
+  const tileTexts = answerTiles.map(joinSpellings);
   const alternativeOrders = listChildren(node, 'also').flatMap(child => {
     const orders = listOrders(listWords(child.fields[0]).join(''), tileTexts);
     if (orders.length === 0) {
@@ -73,7 +70,7 @@ export function compileTiles(node: OutlineNode, context: SentenceContext): TileP
   });
   const extraNode = findChild(node, 'extra');
   const distractors = extraNode ? resolveDistractors(extraNode, extraNode.fields[0], context) : [];
-  const repeatedText = distractors.map(getTileText).find(text => tileTexts.includes(text));
+  const repeatedText = distractors.map(joinSpellings).find(text => tileTexts.includes(text));
   if (repeatedText) {
     reportError(node, `The extra tile ${repeatedText} is also a tile of the answer.`);
   }

@@ -1,13 +1,16 @@
 /** Derives the display text, furigana, romaji and speech of resolved tokens. */
 import { createHash } from 'node:crypto';
 import type { RubySegment, Sentence, Token } from '../../../src/data/types';
+import { joinTokenTexts } from '../../../src/game/dialogue/spelling';
 import {
   alignFurigana,
   toPronunciation,
   toRomaji,
   type WrittenForm,
 } from '../../../src/game/language';
-import { readKanjiReferences } from '../../strokes/kanjidic';
+import { joinSegmentTexts } from '../../../src/game/language/segments';
+import { joinSpellings } from '../../../src/game/language/writtenForm';
+import { readKanjiReadings } from '../../strokes/kanjidic';
 import { getClipPath, PAUSE_TOKEN, type SpeechToken } from '../../voice/speechRequest';
 import type { Voice } from '../../voice/voices';
 import type { CityContext, TaughtIds } from '../context';
@@ -24,11 +27,6 @@ export interface SentenceContext {
 
 const HASH_LENGTH = 8;
 
-function listKanjiReadings(kanji: string): string[] {
-  const reference = readKanjiReferences().get(kanji);
-  return reference ? [...reference.onReadings, ...reference.kunReadings] : [];
-}
-
 export function listUntaughtKanji(text: string, taughtIds: TaughtIds): string[] {
   return [...new Set(listKanji(text))].filter(kanji => !taughtIds.has(`kanji:${kanji}`));
 }
@@ -37,7 +35,7 @@ export function splitFurigana({ spelling, reading }: WrittenForm): RubySegment[]
   // Also true of a word with a reported error, which may hold kanji.
   return spelling === reading
     ? [{ text: spelling, reading: null }]
-    : alignFurigana(spelling, reading, listKanjiReadings);
+    : alignFurigana(spelling, reading, readKanjiReadings);
 }
 
 function getPronunciation({ kind, reading, isParticle }: ResolvedToken): string {
@@ -77,7 +75,7 @@ function listDisplaySegments(token: ResolvedToken, taughtIds: TaughtIds): RubySe
   }
   const numeralSegments = splitFurigana(token).slice(0, numeral.length);
   // The numeral has no reading of its own in 二十歳 (はたち).
-  if (numeralSegments.map(segment => segment.text).join('') !== numeral) {
+  if (joinSegmentTexts(numeralSegments) !== numeral) {
     return kanaSegments;
   }
   const numeralReading = numeralSegments.map(segment => segment.reading).join('');
@@ -91,13 +89,9 @@ export function renderToken(token: ResolvedToken, taughtIds: TaughtIds): Token {
   return { kind, segments, reading, romaji, itemId, forms, grammarIds, gloss, startsPhrase };
 }
 
-export function getDisplayText(tokens: Token[]): string {
-  return tokens.flatMap(token => token.segments.map(segment => segment.text)).join('');
-}
-
 /** The characters to write by hand. */
 export function listGlyphs({ tokens }: Sentence): string[] {
-  return Array.from(getDisplayText(tokens.filter(token => token.kind !== 'punctuation')));
+  return Array.from(joinTokenTexts(tokens.filter(token => token.kind !== 'punctuation')));
 }
 
 export function listItemIds(tokens: ResolvedToken[]): string[] {
@@ -107,7 +101,7 @@ export function listItemIds(tokens: ResolvedToken[]): string[] {
 
 /** Depends only on the ordinary spelling, so an id survives moved lines and edited English. */
 export function hashTokens(ownerId: string, tokens: ResolvedToken[]): string {
-  const text = `${ownerId}:${tokens.map(token => token.spelling).join('')}`;
+  const text = `${ownerId}:${joinSpellings(tokens)}`;
   return createHash('sha256').update(text).digest('hex').slice(0, HASH_LENGTH);
 }
 
@@ -124,7 +118,7 @@ export function renderSentence(
       .join('')
       .trim();
   return {
-    jp: joinTokens(token => getDisplayText([token])),
+    jp: joinTokens(token => joinTokenTexts([token])),
     furigana: joinTokens(token => token.reading),
     en: english,
     audio: requestSpeech(source, resolvedTokens, city, voice),

@@ -5,13 +5,13 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { TilePuzzle, Token } from '../../data/types';
-import { getTileText, shuffleTiles } from '../../game/dialogue/tiles';
+import { joinTokenTexts } from '../../game/dialogue/spelling';
+import { shuffleTiles } from '../../game/dialogue/tiles';
 import { useServices } from '../../hooks/useServices';
 import { Icon } from '../Icon';
 import { Touchable, type TouchableProps } from '../Touchable';
 import { Typography } from '../Typography';
 import { JapaneseSentence } from './JapaneseSentence';
-import type { ReadingAids } from './useReadingAids';
 
 const RESULTS = {
   correct: { surface: 'border-accent bg-accent-tint', icon: Check, color: 'accent' },
@@ -20,19 +20,18 @@ const RESULTS = {
 
 interface TileProps extends Pick<TouchableProps, 'disabled' | 'testID' | 'onPress'> {
   tokens: Token[];
-  aids?: ReadingAids;
 }
 
-function Tile({ tokens, aids, ...touchableProps }: TileProps): ReactElement {
+function Tile({ tokens, ...touchableProps }: TileProps): ReactElement {
   const sentence = useMemo(() => ({ tokens, isSpaced: false }), [tokens]);
   return (
     <Touchable
-      aria-label={getTileText(tokens)}
+      aria-label={joinTokenTexts(tokens)}
       accessibilityLanguage="ja"
       className="min-h-target min-w-target max-w-full items-center justify-center rounded-input border border-b-2 border-outline bg-raised px-3 py-1"
       {...touchableProps}
     >
-      <JapaneseSentence sentence={sentence} size="small" aids={aids} isCentered />
+      <JapaneseSentence sentence={sentence} size="small" isCentered />
     </Touchable>
   );
 }
@@ -43,11 +42,10 @@ interface TileBoardProps {
   order: readonly number[];
   /** Marks the answer and locks the tiles. */
   result?: keyof typeof RESULTS;
-  aids?: ReadingAids;
   onChange(order: number[]): void;
 }
 
-export function TileBoard({ puzzle, order, result, aids, onChange }: TileBoardProps): ReactElement {
+export function TileBoard({ puzzle, order, result, onChange }: TileBoardProps): ReactElement {
   const { t } = useTranslation('japanese');
   const { random } = useServices();
   const [bankOrder] = useState(() => shuffleTiles(puzzle, random));
@@ -70,7 +68,6 @@ export function TileBoard({ puzzle, order, result, aids, onChange }: TileBoardPr
             key={tileIndex}
             testID={`placed-tile-${tileIndex}`}
             tokens={puzzle.tiles[tileIndex]}
-            aids={aids}
             disabled={isLocked}
             onPress={() => onChange(order.filter(placedIndex => placedIndex !== tileIndex))}
           />
@@ -91,7 +88,6 @@ export function TileBoard({ puzzle, order, result, aids, onChange }: TileBoardPr
                 <Tile
                   testID={`tile-${tileIndex}`}
                   tokens={puzzle.tiles[tileIndex]}
-                  aids={aids}
                   disabled={isLocked || isPlaced}
                   onPress={() => onChange([...order, tileIndex])}
                 />

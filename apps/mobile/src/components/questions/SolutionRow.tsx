@@ -1,7 +1,7 @@
 /** The right answer with all of its reading aids, its English and its sound. */
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { getTokenText } from '../../game/dialogue/spelling';
+import { joinTokenTexts } from '../../game/dialogue/spelling';
 import type { Solution } from '../../game/questions/solution';
 import { JapaneseSentence } from '../japanese/JapaneseSentence';
 import { useEnglishText } from '../japanese/useEnglishText';
@@ -13,7 +13,7 @@ const MAX_MEDIUM_TEXT_LENGTH = 6;
 export function SolutionRow({ solution }: { solution: Solution }): ReactElement {
   const english = useEnglishText(solution);
   const isSentence = solution.tokens.length > 1;
-  const textLength = solution.tokens.map(getTokenText).join('').length;
+  const textLength = joinTokenTexts(solution.tokens).length;
   return (
     <View testID="solution" className="flex-row items-center gap-2">
       <View className="flex-1 flex-row flex-wrap items-center gap-x-3">

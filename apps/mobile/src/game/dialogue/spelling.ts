@@ -11,6 +11,10 @@ export function getTokenText(token: Token): string {
   return joinSegmentTexts(token.segments);
 }
 
+export function joinTokenTexts(tokens: readonly Token[]): string {
+  return tokens.map(getTokenText).join('');
+}
+
 export function getDisplayedSegments(word: WordItem, items: ProgressTable): RubySegment[] {
   const hasAllKanji = Array.from(word.jp)
     .filter(glyph => isKanji(glyph) && glyph !== ITERATION_MARK)

@@ -1,20 +1,16 @@
 /** Rules of a tile puzzle. An order is a list of indexes into `puzzle.tiles`. */
-import type { Activity, Sentence, TilePuzzle, Token } from '../../data/types';
+import type { Activity, Sentence, TilePuzzle } from '../../data/types';
 import { shuffleArray, type RandomSource } from '../../lib/random';
-import { getTokenText } from './spelling';
+import { joinTokenTexts } from './spelling';
 
 export type TileActivity = Extract<Activity, { kind: 'tiles' }>;
 
 /** Bounds the search, because every order of some puzzles is accepted. */
 const MAX_SHUFFLE_COUNT = 30;
 
-export function getTileText(tile: readonly Token[]): string {
-  return tile.map(getTokenText).join('');
-}
-
 /** Compares by text, so that identical tiles are interchangeable. */
 export function isAcceptedOrder(puzzle: TilePuzzle, order: readonly number[]): boolean {
-  const texts = puzzle.tiles.map(getTileText);
+  const texts = puzzle.tiles.map(joinTokenTexts);
   return puzzle.acceptedOrders.some(
     acceptedOrder =>
       acceptedOrder.length === order.length &&
@@ -27,9 +23,10 @@ export function getBuiltSentence(
   { puzzle, alternatives }: TileActivity,
   order: readonly number[],
 ): Sentence {
-  const builtText = getTileText(order.flatMap(tileIndex => puzzle.tiles[tileIndex]));
+  const builtText = joinTokenTexts(order.flatMap(tileIndex => puzzle.tiles[tileIndex]));
   const alternative = alternatives.find(
-    ({ tokens }) => getTileText(tokens.filter(token => token.kind !== 'punctuation')) === builtText,
+    ({ tokens }) =>
+      joinTokenTexts(tokens.filter(token => token.kind !== 'punctuation')) === builtText,
   );
   return alternative ?? puzzle.sentence;
 }

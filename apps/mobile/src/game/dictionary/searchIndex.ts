@@ -48,7 +48,7 @@ export function searchDictionary(index: DictionaryIndex, input: string): Item[] 
   return [...new Set(searchEntries([...entries, ...formEntries], input))];
 }
 
-/** Works in slices, so that touches and frames get through. */
+/** Yields to the event loop between slices, so that it blocks neither input nor rendering. */
 export async function buildDictionaryIndex(items: readonly Item[]): Promise<DictionaryIndex> {
   const index: DictionaryIndex = {
     entries: [],

@@ -3,3 +3,7 @@ export interface WrittenForm {
   spelling: string;
   reading: string;
 }
+
+export function joinSpellings(forms: readonly Pick<WrittenForm, 'spelling'>[]): string {
+  return forms.map(form => form.spelling).join('');
+}

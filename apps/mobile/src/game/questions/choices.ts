@@ -20,7 +20,7 @@ interface DistractorRule<Candidate> {
 }
 
 /** No two of the result are ambiguous with each other, and none is with `item`. */
-export function pickDistractors<Candidate extends { id: string }>(
+export function selectDistractors<Candidate extends { id: string }>(
   item: Candidate,
   candidates: readonly Candidate[],
   { getSimilarity, isAmbiguous }: DistractorRule<Candidate>,

@@ -8,7 +8,7 @@ import {
   createChoiceBody,
   createJapaneseChoice,
   createMeaningChoice,
-  pickDistractors,
+  selectDistractors,
 } from './choices';
 import {
   createPlainText,
@@ -90,7 +90,7 @@ function isMentionedBy(grammar: GrammarItem, other: GrammarItem): boolean {
 }
 
 export function buildGrammarMeaning(grammar: GrammarItem, context: QuestionContext): ChoiceBody {
-  const distractors = pickDistractors(
+  const distractors = selectDistractors(
     grammar,
     listItemsOfKind('grammar', context),
     {

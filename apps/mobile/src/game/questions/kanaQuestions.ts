@@ -5,7 +5,7 @@ import {
   createChoiceBody,
   createGlyphChoice,
   createJapaneseChoice,
-  pickDistractors,
+  selectDistractors,
 } from './choices';
 import { createPlainText, listItemsOfKind } from './knowledge';
 import type { ChoiceBody, QuestionContext, TypingBody } from './types';
@@ -42,7 +42,7 @@ function listSameScript(kana: KanaItem, context: QuestionContext): KanaItem[] {
 
 /** `kana`, then three that each sound different. */
 function listSoundOptions(kana: KanaItem, context: QuestionContext): KanaItem[] {
-  const distractors = pickDistractors(
+  const distractors = selectDistractors(
     kana,
     listSameScript(kana, context).filter(hasSound),
     {
@@ -97,7 +97,7 @@ export function buildKanaSpelling(kana: KanaItem, context: QuestionContext): Cho
   const getWordSound = (option: KanaItem): string =>
     option === kana ? romaji : toRomaji(spellWord(option));
   const isFullSizeForm = (other: KanaItem): boolean => kana.romaji === `small ${other.romaji}`;
-  const distractors = pickDistractors(
+  const distractors = selectDistractors(
     kana,
     listSameScript(kana, context).filter(other => !hasSound(other) || isFullSizeForm(other)),
     {

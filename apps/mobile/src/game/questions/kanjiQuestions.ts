@@ -8,7 +8,7 @@ import {
   createGlyphChoice,
   createMeaningChoice,
   hasAmbiguousMeaning,
-  pickDistractors,
+  selectDistractors,
 } from './choices';
 import {
   createPlainText,
@@ -36,7 +36,7 @@ function listKanjiOptions(
   context: QuestionContext,
 ): KanjiOption[] {
   const lookAlikes = listLookAlikes(kanji.jp);
-  const distractors = pickDistractors<KanjiOption>(
+  const distractors = selectDistractors<KanjiOption>(
     kanji,
     candidates,
     {

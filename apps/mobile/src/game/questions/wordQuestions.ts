@@ -7,7 +7,7 @@ import {
   createMeaningChoice,
   DISTRACTOR_COUNT,
   hasAmbiguousMeaning,
-  pickDistractors,
+  selectDistractors,
 } from './choices';
 import {
   createPlainText,
@@ -83,7 +83,7 @@ export function pickWordDistractors(
   context: QuestionContext,
 ): WordItem[] {
   const homonyms = listItemsOfKind('word', context).filter(other => isHomonym(word, other));
-  return pickDistractors(
+  return selectDistractors(
     word,
     candidates,
     {

@@ -8,7 +8,7 @@ import { Typography } from '../../../components/Typography';
 import { WordWriting } from '../../../components/writing/WordWriting';
 import type { Sentence } from '../../../data/types';
 import { isSolved } from '../../../game/dialogue/flow';
-import { getTokenText } from '../../../game/dialogue/spelling';
+import { joinTokenTexts } from '../../../game/dialogue/spelling';
 import { useProfile } from '../../../hooks/useSave';
 import { Panel } from '../components/Panel';
 import { UtterancePanel } from '../components/UtterancePanel';
@@ -51,7 +51,7 @@ export function WrittenQuestion({
         <SpeakerButton path={line.isListening ? line.audio : answer.audio} />
       </View>
       <WordWriting
-        text={answer.tokens.map(getTokenText).join('')}
+        text={joinTokenTexts(answer.tokens)}
         level={difficulty === 'easy' ? 'outline' : 'memory'}
         onComplete={() => setIsWritten(true)}
       />

@@ -8,14 +8,11 @@ import { Icon } from '../../../components/Icon';
 import { JapaneseSentence } from '../../../components/japanese/JapaneseSentence';
 import { Typography } from '../../../components/Typography';
 import type { TilePuzzle } from '../../../data/types';
-import { getTokenText } from '../../../game/dialogue/spelling';
+import { joinTokenTexts } from '../../../game/dialogue/spelling';
 import { findPickedChoice } from '../../../game/questions/grading';
 import { describeChoice, findConfusionTip } from '../../../game/questions/solution';
-import {
-  compareTexts,
-  convertTypedText,
-  findClosestReading,
-} from '../../../game/questions/typedAnswers';
+import { compareTexts, findClosestReading } from '../../../game/questions/textDifference';
+import { convertTypedText } from '../../../game/questions/typedAnswers';
 import type { Question, QuestionChoice, QuestionResponse } from '../../../game/questions/types';
 import { useTable } from '../../../hooks/useSave';
 import { TextDifference } from './TextDifference';
@@ -51,7 +48,7 @@ function ChoiceDetail({ choice }: { choice: QuestionChoice }): ReactElement {
   if (!description) {
     return <Typography variant="title">{choice.text}</Typography>;
   }
-  const isGlyph = description.tokens.map(getTokenText).join('').length === 1;
+  const isGlyph = joinTokenTexts(description.tokens).length === 1;
   return (
     <>
       <JapaneseSentence

@@ -4,7 +4,7 @@ import { Text } from 'react-native';
 import { JapaneseLabel } from '../../../components/JapaneseLabel';
 import { Typography } from '../../../components/Typography';
 import { toRomaji } from '../../../game/language';
-import type { TextPart } from '../../../game/questions/typedAnswers';
+import type { TextPart } from '../../../game/questions/textDifference';
 
 interface TextDifferenceProps {
   parts: readonly TextPart[];
