@@ -22,6 +22,7 @@ import { encodeHandwriting } from '../src/game/strokes';
 import { getModelInk } from '../src/game/writing/modelInk';
 import { createSeededRandom, pickRandom, type RandomSource } from '../src/lib/random';
 import { collectItems } from '../src/store/collection';
+import { recordEnding } from '../src/store/ending';
 import type { SaveStore } from '../src/store/save/SaveStore';
 import {
   collectObject,
@@ -31,7 +32,6 @@ import {
   readCityProgress,
   recordBossAttempt,
   recordBossWin,
-  recordEnding,
   repaintSign,
 } from '../src/store/story';
 import type { WrittenGlyphs } from '../src/store/tables/story';

@@ -6,9 +6,9 @@ import { listSignsInReverse } from '../../src/game/story/ending';
 import { isSentenceReadable } from '../../src/game/story/letter';
 import { createSeededRandom } from '../../src/lib/random';
 import { isCollected } from '../../src/store/collection';
-import { getEndingStatus } from '../../src/store/ending';
+import { getEndingStatus, recordEnding } from '../../src/store/ending';
 import { updateProfile } from '../../src/store/profile';
-import { getCityFacts, recordEnding } from '../../src/store/story';
+import { getCityFacts } from '../../src/store/story';
 import { createTestSave } from '../support/testSave';
 import { createRulesPlayer } from './rulesPlayer';
 

@@ -3,16 +3,15 @@ import { createCityTable } from '../../src/data/contentTables';
 import { getConversation } from '../../src/data/story';
 import { encodeHandwriting } from '../../src/game/strokes';
 import { getModelInk } from '../../src/game/writing/modelInk';
+import { findEndingRecord, recordEnding } from '../../src/store/ending';
 import {
   collectObject,
-  findEndingRecord,
   finishConversation,
   finishLesson,
   getConversationPosition,
   readCityProgress,
   recordBossAttempt,
   recordBossWin,
-  recordEnding,
   repaintSign,
   saveConversationPosition,
 } from '../../src/store/story';

@@ -11,6 +11,7 @@ import {
 import { getExample, getItem } from '../../src/data/items';
 import { getTokenText } from '../../src/game/dialogue/spelling';
 import { isConversationFinished } from '../../src/store/story';
+import { getButton } from '../support/controls';
 import {
   advanceDialogue,
   getStep,
@@ -24,10 +25,6 @@ import { enterCity } from '../support/story';
 import { doubleTap, tapAfterGuard } from '../support/taps';
 import { expect, test } from '../support/test';
 import { writeWord } from '../support/writing';
-
-function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 function getSpokenSentence(page: Page) {
   return page.getByTestId('speech').getByTestId('japanese-sentence');

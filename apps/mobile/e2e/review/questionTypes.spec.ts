@@ -1,6 +1,7 @@
+import { getButton } from '../support/controls';
 import { answerCorrectly, readQuestion, typeAnswer } from '../support/questions';
 import { expect, test } from '../support/test';
-import { addDueCard, collectEverything, getButton, startReview, type DueCard } from './reviewPage';
+import { addDueCard, collectEverything, startReview, type DueCard } from './reviewPage';
 
 const CARDS_BY_KIND: Record<string, DueCard[]> = {
   kana: [

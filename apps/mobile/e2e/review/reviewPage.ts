@@ -1,11 +1,12 @@
 /** Saves and steps that the review specs share. */
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import { playStory } from '../../dev/playStory';
 import { putInBox } from '../../dev/putInBox';
 import { listItems } from '../../src/data/items';
 import { SKILLS_BY_QUESTION_TYPE, type QuestionType } from '../../src/game/questions/questionTypes';
 import { DAY_MS, formatTimestamp } from '../../src/lib/time';
 import type { SaveStore } from '../../src/store/save/SaveStore';
+import { getButton } from '../support/controls';
 import { openAppWithSave, readSave } from '../support/save';
 
 const ONLY_VERB_ID = 'word:食べる';
@@ -35,10 +36,6 @@ export function addDueCard(save: SaveStore, { type, itemId, box }: DueCard): voi
     skillWeights: { [SKILLS_BY_QUESTION_TYPE[type]]: 1e9 },
     confusionWeights: {},
   });
-}
-
-export function getButton(page: Page, name: string): Locator {
-  return page.getByRole('button', { name, exact: true });
 }
 
 export function openReviewTab(page: Page): Promise<void> {

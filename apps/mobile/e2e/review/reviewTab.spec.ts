@@ -1,9 +1,10 @@
 import { putInBox } from '../../dev/putInBox';
 import { DAY_MS, formatTimestamp, HOUR_MS } from '../../src/lib/time';
+import { getButton } from '../support/controls';
 import { answerCorrectly } from '../support/questions';
 import { openAppWithSave, readSave } from '../support/save';
 import { expect, test } from '../support/test';
-import { getButton, openReviewTab } from './reviewPage';
+import { openReviewTab } from './reviewPage';
 import type { Page } from '@playwright/test';
 
 const KANA_IDS = Array.from('あいうえお', glyph => `kana:${glyph}`);

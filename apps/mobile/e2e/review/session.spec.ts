@@ -2,11 +2,12 @@ import { putInBox } from '../../dev/putInBox';
 import { listLineIdsUsingItem } from '../../src/data/items';
 import { getLine } from '../../src/data/story';
 import { DAY_MS, formatTimestamp, HOUR_MS, MINUTE_MS } from '../../src/lib/time';
+import { getButton } from '../support/controls';
 import { answerCorrectly, answerWrongly, readQuestion, typeAnswer } from '../support/questions';
 import { readSave } from '../support/save';
 import { doubleTap } from '../support/taps';
 import { expect, test } from '../support/test';
-import { getButton, readProgress, startCard, startReview, type DueCard } from './reviewPage';
+import { readProgress, startCard, startReview, type DueCard } from './reviewPage';
 
 const TYPING_CARD: DueCard = { type: 'word-typing', itemId: 'word:猫', box: 4 };
 const WRITING_CARD: DueCard = { type: 'kana-writing', itemId: 'kana:い', box: 4 };

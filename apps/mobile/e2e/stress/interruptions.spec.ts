@@ -6,7 +6,7 @@ import { ROUND_DURATION_SEC } from '../../src/game/minigames/scoring';
 import { updateProfile } from '../../src/store/profile';
 import { playQuestStep } from '../journey/playQuests';
 import { openLesson } from '../lesson/openLesson';
-import { getButton } from '../review/reviewPage';
+import { getButton } from '../support/controls';
 import { advanceDialogue, getStep, openLine } from '../support/dialogue';
 import { advanceAppClock, finishRound, startRound } from '../support/games';
 import { locateLessonStep, playLessonStep } from '../support/lesson';

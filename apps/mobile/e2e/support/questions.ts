@@ -21,7 +21,7 @@ export interface ShownQuestion {
   missingStrokeIndex: number;
 }
 
-export function locateQuestion(page: Page): Locator {
+function locateQuestion(page: Page): Locator {
   return page.getByTestId(/^question\|/).filter({ visible: true });
 }
 

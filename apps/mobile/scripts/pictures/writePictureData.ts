@@ -1,10 +1,11 @@
 /** Writes the pictures that the content uses as a module for src/data/pictures.ts. */
 import { mkdirSync } from 'node:fs';
 import path from 'node:path';
+import { GENERATED_DATA_DIRECTORY } from '../system/paths';
 import { writeFileIfChanged } from '../system/writeFileIfChanged';
 import { readPictureSvg } from './pictureLibrary';
 
-const OUTPUT_PATH = path.resolve(__dirname, '../../src/data/generated/pictures.ts');
+const OUTPUT_PATH = path.join(GENERATED_DATA_DIRECTORY, 'pictures.ts');
 
 /** Each picture is a string literal, so an SVG is parsed only when it is rendered. */
 export function writePictureData(names: Iterable<string>): void {

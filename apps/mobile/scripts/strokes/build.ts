@@ -4,15 +4,13 @@ import path from 'node:path';
 import { openSync } from 'fontkit';
 import type { Font } from 'fontkit';
 import type { PackedGlyph } from '../../src/data/types/glyph';
+import { GENERATED_DATA_DIRECTORY, JAPANESE_FONT_PATH } from '../system/paths';
 import { writeFileIfChanged } from '../system/writeFileIfChanged';
 import { KANA_CHARACTERS, readKanaAnnotations } from './kanaStrokes';
 import { readKanjiReferences } from './kanjidic';
 import { getKanjiEnding } from './kanjiEndings';
 import { readKanjiVgGlyph } from './kanjivg';
 import { readLookAlikeGroups } from './lookAlikes';
-
-const OUTPUT_DIRECTORY = path.join(__dirname, '../../src/data/generated');
-const JAPANESE_FONT_PATH = path.join(__dirname, '../../assets/fonts/KleeOne-SemiBold.ttf');
 
 const japaneseFont = openSync(JAPANESE_FONT_PATH) as Font;
 
@@ -56,7 +54,7 @@ function stringifyAsAscii(value: unknown): string {
 
 /** The values are JSON text, so that importing the file builds no object graph. */
 function writeStringTable(fileName: string, table: Record<string, string>): void {
-  writeFileIfChanged(path.join(OUTPUT_DIRECTORY, fileName), JSON.stringify(table));
+  writeFileIfChanged(path.join(GENERATED_DATA_DIRECTORY, fileName), JSON.stringify(table));
 }
 
 const kanjiReferences = readKanjiReferences();
@@ -65,7 +63,7 @@ const glyphEntries = [...KANA_CHARACTERS, ...kanjiReferences.keys()].map(charact
   stringifyAsAscii(packGlyph(character)),
 ]);
 
-mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
+mkdirSync(GENERATED_DATA_DIRECTORY, { recursive: true });
 writeStringTable('glyphs.json', Object.fromEntries(glyphEntries));
 writeStringTable('kanjiReferences.json', { json: JSON.stringify([...kanjiReferences.values()]) });
 writeStringTable('lookAlikes.json', { json: JSON.stringify(readLookAlikeGroups()) });

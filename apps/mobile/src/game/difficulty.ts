@@ -2,6 +2,7 @@
 import { hasItem } from '../data/items';
 import type { Difficulty } from '../data/types';
 import { isLearned, type ProgressTable } from './review/schedule';
+import type { WritingLevel } from './writing/progress';
 
 export type LessonMode = 'full' | 'test-optional' | 'test-first';
 
@@ -21,6 +22,11 @@ export function hasEnglishByDefault(difficulty: Difficulty): boolean {
 
 export function getLessonMode(difficulty: Difficulty): LessonMode {
   return LESSON_MODES[difficulty];
+}
+
+/** The guide for text that the story asks the player to write, such as a sign. */
+export function getStoryWritingLevel(difficulty: Difficulty): WritingLevel {
+  return difficulty === 'easy' ? 'trace' : 'outline';
 }
 
 /** A word keeps its romaji until each of its kana is learned (Easy) or collected (Normal, Hard). */

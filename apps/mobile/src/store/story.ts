@@ -4,11 +4,8 @@ import type { District, SceneObject } from '../data/types';
 import { findNextCity, getCityProgress, type CityProgress } from '../game/story/cities';
 import { EMPTY_FACTS, type CityFacts } from '../game/story/facts';
 import { getPercentDone, listQuestStatuses } from '../game/story/quests';
-import { formatTimestamp } from '../lib/time';
 import { collectItems } from './collection';
 import type { SaveStore } from './save/SaveStore';
-import type { TableRecord } from './tables';
-import { SINGLETON_KEY } from './tables/fields';
 import type { WrittenGlyphs } from './tables/story';
 
 /** The result keeps its identity until the city's facts change. */
@@ -130,12 +127,4 @@ export function recordBossWin(save: SaveStore, cityId: string): void {
       updateCityProgress(save, nextCity.id, { state: 'open' });
     }
   });
-}
-
-export function findEndingRecord(save: SaveStore): TableRecord<'ending'> | undefined {
-  return save.getRecord('ending', SINGLETON_KEY);
-}
-
-export function recordEnding(save: SaveStore, replyIndex: number, inks: WrittenGlyphs): void {
-  save.putRecord('ending', SINGLETON_KEY, { replyIndex, inks, at: formatTimestamp(save.getNow()) });
 }

@@ -4,11 +4,11 @@ import path from 'node:path';
 import type { Item } from '../../../src/data/types';
 import type { SharedTables } from '../../../src/data/types/cityData';
 import { writePictureData } from '../../pictures/writePictureData';
+import { GENERATED_DATA_DIRECTORY } from '../../system/paths';
 import { writeFileIfChanged } from '../../system/writeFileIfChanged';
 import { getClipPath } from '../../voice/speechRequest';
 import type { CompiledContent } from '../compileFiles';
 
-const OUTPUT_DIRECTORY = path.join(__dirname, '../../../src/data/generated');
 const OUTPUT_PATH_FROM_ROOT = 'apps/mobile/src/data/generated';
 
 function createSharedTables({ cities, letter }: CompiledContent): SharedTables {
@@ -65,9 +65,9 @@ export function writeGeneratedData(content: CompiledContent): void {
     'clipAssets.js': createClipModule(content),
     'clipAssets.d.ts': 'export const CLIP_ASSETS: Record<string, number>;',
   };
-  mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
+  mkdirSync(GENERATED_DATA_DIRECTORY, { recursive: true });
   for (const [fileName, text] of Object.entries(modules)) {
-    writeFileIfChanged(path.join(OUTPUT_DIRECTORY, fileName), `${text}\n`);
+    writeFileIfChanged(path.join(GENERATED_DATA_DIRECTORY, fileName), `${text}\n`);
   }
   const items = content.cities.flatMap(({ tables }) => tables.items);
   writePictureData(items.flatMap(item => getPictureName(item) ?? []));

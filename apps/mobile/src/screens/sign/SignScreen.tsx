@@ -13,6 +13,7 @@ import { TopBar } from '../../components/TopBar';
 import { Typography } from '../../components/Typography';
 import { WordWriting, type WrittenGlyph } from '../../components/writing/WordWriting';
 import { getDistrict, getSign } from '../../data/story';
+import { getStoryWritingLevel } from '../../game/difficulty';
 import { getSignState } from '../../game/story/exploration';
 import { useAudio } from '../../hooks/useAudio';
 import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
@@ -47,7 +48,7 @@ export function SignScreen({ route }: StaticScreenProps<{ signId: string }>): Re
       >
         <WordWriting
           text={sign.glyphs.join('')}
-          level={difficulty === 'easy' ? 'trace' : 'outline'}
+          level={getStoryWritingLevel(difficulty)}
           onComplete={finishPainting}
         />
       </Screen>

@@ -10,10 +10,11 @@ import { Touchable } from '../../../components/Touchable';
 import { Typography } from '../../../components/Typography';
 import { WordWriting } from '../../../components/writing/WordWriting';
 import { getEnding } from '../../../data/story';
+import { getStoryWritingLevel } from '../../../game/difficulty';
 import { useDoubleTapGuard } from '../../../hooks/useDoubleTapGuard';
 import { useProfile, useSave } from '../../../hooks/useSave';
 import { useSentenceVoice } from '../../../hooks/useSentenceVoice';
-import { recordEnding } from '../../../store/story';
+import { recordEnding } from '../../../store/ending';
 
 function ReplyWriting({
   replyIndex,
@@ -35,7 +36,7 @@ function ReplyWriting({
     >
       <WordWriting
         text={glyphs.join('')}
-        level={difficulty === 'easy' ? 'trace' : 'outline'}
+        level={getStoryWritingLevel(difficulty)}
         onComplete={inks => recordEnding(save, replyIndex, inks)}
       />
     </Screen>

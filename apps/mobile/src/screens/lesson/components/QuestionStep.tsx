@@ -1,5 +1,5 @@
 /** One question of the test. A right answer moves on by itself; a wrong one waits to be read. */
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
@@ -12,6 +12,7 @@ import { useAudio } from '../../../hooks/useAudio';
 import { useDoubleTapGuard } from '../../../hooks/useDoubleTapGuard';
 import { useSave } from '../../../hooks/useSave';
 import { useServices } from '../../../hooks/useServices';
+import { useTimeout } from '../../../hooks/useTimeout';
 import { recordTestAnswer } from '../../../store/lesson';
 import { readQuestionContext } from '../../../store/questionContext';
 import type { StepProps } from '../useLessonFlow';
@@ -29,13 +30,7 @@ export function QuestionStep({ flow, item }: StepProps & { item: Item }): ReactE
   const [response, setResponse] = useState<QuestionResponse | null>(null);
   const isCorrect = response !== null && isCorrectResponse(question, response);
 
-  useEffect(() => {
-    if (!isCorrect) {
-      return;
-    }
-    const timer = setTimeout(advanceStep, CORRECT_RESULT_DURATION_MS);
-    return () => clearTimeout(timer);
-  }, [advanceStep, isCorrect]);
+  useTimeout(advanceStep, isCorrect ? CORRECT_RESULT_DURATION_MS : null);
 
   function submitResponse(newResponse: QuestionResponse): void {
     const answer = createAnswer(question, newResponse, save.getNow() - askedAt);
