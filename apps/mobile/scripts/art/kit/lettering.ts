@@ -1,6 +1,5 @@
 /** Real lettering as outlines of the app's Japanese typeface, and Fumi's blank signboards. */
 import { readFileSync } from 'node:fs';
-import path from 'node:path';
 import { create as createFont, type Font } from 'fontkit';
 import type { SceneRect } from '../../../src/data/sceneTypes';
 import { createLazy } from '../../../src/lib/lazy';
