@@ -341,3 +341,77 @@
   埋: 埋 has 土 on its left.
 - 建: 建 has no person on its left.
   健: 健 has a person on its left.
+- 二: 二 has two bars.
+  三: 三 has three bars.
+- 五: The upright of 五 runs from the top bar to the bottom one.
+  互: 互 has two bent strokes that lock together between its bars.
+- 六: 六 has a plain bar under its dot.
+  穴: 穴 has a roof that turns down at both ends.
+- 下: 下 has one short stroke, on the right of the upright.
+  不: 不 also has a long sweep to the left.
+- 中: 中 has no bar inside its box.
+  申: 申 has a bar inside its box.
+- 口: 口 is an empty box.
+  日: 日 has a bar inside.
+- 川: 川 has no dots.
+  州: 州 has a dot beside each of its three long strokes.
+- 年: 年 has three bars, and a short upright on its left.
+  午: 午 has only two bars.
+- 食: 食 has a roof of two sweeps.
+  良: 良 has only a dot on top.
+- 青: 青 has nothing on its left.
+  晴: 晴 has 日, sun, on its left.
+  清: 清 has three drops of water on its left.
+- 物: The right side of 物 is a hooked stroke with sweeps inside.
+  特: The right side of 特 is 寺, temple.
+- 朝: The left side of 朝 is 日 between two crosses.
+  期: The left side of 期 stands on two short legs.
+- 道: 道 has 首, neck, on its road.
+  週: 週 has a frame around 土 and 口 on its road.
+  通: 通 has a マ shape over 用 on its road.
+- 国: 国 has 玉, jewel, in its box.
+  図: 図 has two dots and a cross in its box.
+- 教: The lower left of 教 is 子, child.
+  数: The lower left of 数 is 女, woman.
+- 頭: The left side of 頭 is 豆, bean.
+  顔: The left side of 顔 ends in three sweeps.
+  題: The left side of 題 ends in a long sweep under the right side.
+- 医: 医 has 矢, arrow, inside.
+  区: 区 has two crossed strokes inside.
+- 病: 病 has a bar over 内 inside.
+  痛: 痛 has a マ shape over 用 inside.
+- 楽: 楽 has nothing above its 白.
+  薬: 薬 has grass, a bar with two short uprights, on top.
+- 音: 音 ends with 日.
+  意: 意 has 心, heart, underneath.
+- 悪: 悪 starts with a level bar, and two uprights run through its box.
+  急: 急 starts with a ク shape over a ヨ shape.
+- 秋: The right side of 秋 is 火, fire.
+  私: The right side of 私 is a ム shape.
+- 紙: 紙 has 糸, thread, on its left.
+  低: 低 has a person on its left, and a bar underneath.
+- 歩: 歩 ends in a long sweep to the left.
+  走: 走 ends in a long sweep to the right.
+- 度: 度 has 又 at the bottom.
+  席: 席 has 巾, cloth, at the bottom.
+- 写: 写 has a cover on top.
+  与: 与 has no cover.
+- 真: 真 has a cross on top and stands on two legs.
+  直: 直 has a cross on top, and an L shape instead of legs.
+  具: 具 stands on two legs and has no cross on top.
+- 場: 場 has 土, earth, on its left.
+  湯: 湯 has three drops of water on its left.
+- 仕: The right side of 仕 is 士, with two bars.
+  任: The right side of 任 has a sweep above its two bars.
+- 重: 重 has a sweep and a bar above its box.
+  里: 里 has nothing above its box.
+- 着: 着 has two dots on top.
+  看: 看 starts with a single flat sweep.
+- 作: 作 has a person on its left.
+  昨: 昨 has 日, sun, on its left.
+- 声: 声 ends in one long sweep down its left side.
+  売: 売 stands on two legs.
+- 味: 味 has 口, mouth, on its left.
+  妹: 妹 has 女, woman, on its left.
+- 始: 始 has 女, woman, on its left.
+  治: 治 has three drops of water on its left.

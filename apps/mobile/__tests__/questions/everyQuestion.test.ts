@@ -67,6 +67,10 @@ function listBareMeanings({ meanings }: Item): string[] {
   return meanings.map(meaning => meaning.replace(/ \(.*\)/, '').toLowerCase());
 }
 
+test('the samples include every question type', () => {
+  expect(new Set(samples.map(({ question }) => question.type))).toEqual(new Set(QUESTION_TYPES));
+});
+
 test('every item has a basic question with four choices, whatever is collected', () => {
   const choiceCounts = listItems().map(
     item => buildBasicQuestion(item, contexts[0]).choices.length,

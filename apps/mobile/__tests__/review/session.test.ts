@@ -49,20 +49,14 @@ describe('the cards of a review', () => {
     ]);
   });
 
-  test.each([
-    [6, 20],
-    [8, 15],
-  ])(
-    'with others %i days overdue, a surplus of weak items takes %i cards',
-    (dayCount, expected) => {
-      const items = collection.map((item, index) => ({
-        ...item,
-        lastResults: index >= 200 ? WEAK_RESULTS : [],
-      }));
-      const cards = selectDueCards(items, dayCount * DAY_MS);
-      expect(cards.filter(card => Number(card.itemId) >= 200)).toHaveLength(expected);
-    },
-  );
+  test('a surplus of weak items fills the session, however overdue the others are', () => {
+    const items = collection.map((item, index) => ({
+      ...item,
+      lastResults: index >= 200 ? WEAK_RESULTS : [],
+    }));
+    const cards = selectDueCards(items, 30 * DAY_MS);
+    expect(cards.filter(card => Number(card.itemId) >= 200)).toHaveLength(20);
+  });
 
   test('a weak item that is not due is left out', () => {
     expect(selectDueCards(collection, 0).map(card => card.itemId)).toEqual(['0']);

@@ -1,17 +1,13 @@
 /** Picks the cards of a session, and sorts its results. */
 import { clampValue } from '../../lib/math';
 import { shuffleArray, type RandomSource } from '../../lib/random';
-import { DAY_MS } from '../../lib/time';
 import { BASIC_TYPES } from '../questions/buildQuestion';
 import type { QuestionType } from '../questions/questionTypes';
 import type { ItemMistakes } from './mistakes';
 import { getRecentAccuracy, isWeak, type ItemProgress } from './schedule';
-import { countDue, listDue, listWeakest } from './statistics';
+import { listDue, listWeakest } from './statistics';
 
 export const MAX_SESSION_SIZE = 20;
-/** Weak items leave this many cards to items that are overdue by `STARVATION_LIMIT_MS`. */
-export const RESERVED_CARD_COUNT = 5;
-export const STARVATION_LIMIT_MS = 7 * DAY_MS;
 const MIN_SMART_TEST_SIZE = 10;
 /** Confused pairs may take this many cards of a smart test, however many items are weak. */
 const MAX_PAIR_CARD_COUNT = 8;
@@ -56,12 +52,7 @@ function compareDueTimes(first: ItemProgress, second: ItemProgress): number {
 export function selectDueCards(collection: readonly ItemProgress[], now: number): ReviewCard[] {
   const dueItems = listDue(collection, now).sort(compareDueTimes);
   const otherItems = dueItems.filter(progress => !isWeak(progress));
-  const reservedCount = countDue(
-    otherItems.slice(0, RESERVED_CARD_COUNT),
-    now - STARVATION_LIMIT_MS,
-  );
-  const weakItems = dueItems.filter(isWeak).slice(0, MAX_SESSION_SIZE - reservedCount);
-  return [...weakItems, ...otherItems]
+  return [...dueItems.filter(isWeak), ...otherItems]
     .slice(0, MAX_SESSION_SIZE)
     .map(({ itemId }) => createCard(itemId));
 }
