@@ -4,6 +4,7 @@ import './app.css';
 import { createRoot } from 'react-dom/client';
 import { createMMKV } from 'react-native-mmkv';
 import { App } from '../App';
+import type { KeyValueStorage } from '../src/services/storage';
 import { applyUrlCommands } from './applyUrlCommands';
 import { createPreviewServices } from './previewServices';
 
@@ -17,9 +18,13 @@ function handlePlayRejection(event: PromiseRejectionEvent): void {
   }
 }
 
-export async function startApp(container: HTMLElement): Promise<void> {
+export function renderApp(container: HTMLElement, storage: KeyValueStorage): void {
   window.addEventListener('unhandledrejection', handlePlayRejection);
+  createRoot(container).render(<App services={createPreviewServices(storage)} />);
+}
+
+export async function startApp(container: HTMLElement): Promise<void> {
   const storage = createMMKV({ id: 'save' });
   await applyUrlCommands(storage);
-  createRoot(container).render(<App services={createPreviewServices(storage)} />);
+  renderApp(container, storage);
 }
