@@ -1,5 +1,5 @@
 /** Provides the audio controller, and mounts a player for whatever it is playing. */
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { AudioControllerContext, useAudio } from '../hooks/useAudio';
 import { useIsForeground } from '../hooks/useIsForeground';
@@ -14,6 +14,8 @@ const PLAYBACK_TIMEOUT_MS = 30_000;
 function AudioChannel({ channel }: { channel: 'voice' | 'sound' }): ReactElement | null {
   const { ClipPlayer } = useServices();
   const playback = useStore(useAudio().state, state => state[channel]);
+  // A player is slow to create, so it mounts after the frame that shows the result of the tap.
+  const deferredPlayback = useDeferredValue(playback);
   const isForeground = useIsForeground();
 
   useEffect(() => {
@@ -27,7 +29,7 @@ function AudioChannel({ channel }: { channel: 'voice' | 'sound' }): ReactElement
     return () => clearTimeout(timeout);
   }, [playback, isForeground]);
 
-  if (!playback) {
+  if (!playback || playback !== deferredPlayback) {
     return null;
   }
   return (

@@ -1,6 +1,6 @@
 /** A Lucide icon in a theme colour. Import each one from 'lucide-react-native/icons/<name>'. */
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { ICON_SIZES, type ColorRole } from '../theme/tokens';
 import { usePalette } from '../theme/usePalette';
 
@@ -13,7 +13,7 @@ interface IconProps {
   fill?: ColorRole;
 }
 
-export function Icon({
+function IconView({
   source: Source,
   size = 'medium',
   color = 'muted',
@@ -29,3 +29,5 @@ export function Icon({
     />
   );
 }
+
+export const Icon = memo(IconView);

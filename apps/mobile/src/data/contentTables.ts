@@ -31,8 +31,8 @@ export function createCityTable<Name extends keyof CityTables>(
 /** Returns a getter for records whose id is `<city>.<key>`. It throws on an unknown id. */
 export function createRecordGetter<Name extends keyof CityTables>(
   name: Name,
+  getTable = createCityTable(name),
 ): (id: string) => CityRecord<Name> {
-  const getTable = createCityTable(name);
   return id => {
     const record = getTable(getCityId(id)).get(id);
     if (!record) {

@@ -4,7 +4,7 @@ import { createCityTable, createRecordGetter, createSharedTable } from './conten
 import { listCities } from './story';
 import type { Item, KanaItem, KanjiItem } from './types';
 
-const getCityItems = createCityTable('items');
+export const getCityItems = createCityTable('items');
 const getCityIdsByItemId = createLazy(() => new Map(createSharedTable('cityIdsByItemId')()));
 const getLineIdsByItemId = createLazy(() => new Map(createSharedTable('lineIdsByItemId')()));
 

@@ -1,5 +1,5 @@
 /** Read-only access to the built story. Every `get` function throws on an unknown id. */
-import { createRecordGetter, createSharedTable } from './contentTables';
+import { createCityTable, createRecordGetter, createSharedTable } from './contentTables';
 import type { City, Ending } from './types';
 
 /** In route order. */
@@ -8,7 +8,8 @@ export const getLetter = createSharedTable('letter');
 export const getDistrict = createRecordGetter('districts');
 export const getCharacter = createRecordGetter('characters');
 export const getConversation = createRecordGetter('conversations');
-export const getLine = createRecordGetter('lines');
+export const getCityLines = createCityTable('lines');
+export const getLine = createRecordGetter('lines', getCityLines);
 export const getLesson = createRecordGetter('lessons');
 export const getSign = createRecordGetter('signs');
 export const getQuest = createRecordGetter('quests');

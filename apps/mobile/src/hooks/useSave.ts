@@ -1,5 +1,5 @@
 /** Reads the save from a component, which renders again when what it read changes. */
-import { createContext, useSyncExternalStore } from 'react';
+import { createContext, useContext, useSyncExternalStore } from 'react';
 import { getProfile } from '../store/profile';
 import type { SaveStore } from '../store/save/SaveStore';
 import type { TableName, TableRecord } from '../store/tables';
@@ -7,6 +7,8 @@ import type { Profile } from '../store/tables/profile';
 import { useRequiredContext } from './useRequiredContext';
 
 export const SaveContext = createContext<SaveStore | null>(null);
+/** Replaces `save.subscribe` inside a screen. */
+export const SaveSubscriptionContext = createContext<SaveStore['subscribe'] | null>(null);
 
 /** The store to pass to actions. Does not subscribe. */
 export function useSave(): SaveStore {
@@ -16,7 +18,8 @@ export function useSave(): SaveStore {
 /** `select` must return a primitive, or a value that keeps its identity until the save changes. */
 export function useSaveSelector<Value>(select: (save: SaveStore) => Value): Value {
   const save = useSave();
-  return useSyncExternalStore(save.subscribe, () => select(save));
+  const subscribe = useContext(SaveSubscriptionContext) ?? save.subscribe;
+  return useSyncExternalStore(subscribe, () => select(save));
 }
 
 export function useRecord<Name extends TableName>(

@@ -1,6 +1,7 @@
 /** Work that follows the open save on every screen. */
 import { useAutoSync } from '../hooks/useAutoSync';
 import { useDailyReminder } from '../hooks/useDailyReminder';
+import { usePreloadedItems } from '../hooks/usePreloadedContent';
 import { useProfileLanguage } from '../hooks/useProfileLanguage';
 import { useSyncToasts } from '../hooks/useSyncToasts';
 
@@ -9,5 +10,6 @@ export function BackgroundTasks(): null {
   useAutoSync();
   useSyncToasts();
   useDailyReminder();
+  usePreloadedItems();
   return null;
 }

@@ -7,10 +7,12 @@ import { GAMES_TABS } from './routes/games';
 import { KANJIDEX_TABS } from './routes/kanjidex';
 import { PROFILE_TABS } from './routes/profile';
 import { REVIEW_TABS } from './routes/review';
+import { renderScreenLayout } from './screenLayout';
 import { createTabOptions } from './tabOptions';
 
 export const MainTabs = createBottomTabNavigator({
   screenOptions: { headerShown: false, freezeOnBlur: true, tabBarLabelPosition: 'below-icon' },
+  screenLayout: renderScreenLayout,
   screens: {
     WorldMap: { screen: WorldMapScreen, options: createTabOptions('map', MapIcon) },
     ...DICTIONARY_TABS,

@@ -5,6 +5,7 @@ import { AvatarCreatorScreen } from '../screens/onboarding/AvatarCreatorScreen';
 import { WelcomeScreen } from '../screens/onboarding/WelcomeScreen';
 import { activateGuard } from '../store/doubleTapGuard';
 import { hasProfile } from '../store/profile';
+import { createLazyRoute } from './lazyRoute';
 import { MainTabs } from './MainTabs';
 import { ACCOUNT_SCREENS } from './routes/account';
 import { BOSS_SCREENS } from './routes/boss';
@@ -19,6 +20,7 @@ import { REVIEW_SCREENS } from './routes/review';
 import { STORY_SCREENS } from './routes/story';
 import { WRITING_SCREENS } from './routes/writing';
 import { WRITING_HUB_SCREENS } from './routes/writingHub';
+import { renderScreenLayout } from './screenLayout';
 
 function useHasProfile(): boolean {
   return useSaveSelector(hasProfile);
@@ -31,10 +33,15 @@ function useNeedsProfile(): boolean {
 export const RootStack = createNativeStackNavigator({
   screenOptions: { headerShown: false, freezeOnBlur: true },
   screenListeners: { focus: activateGuard },
+  screenLayout: renderScreenLayout,
   groups: {
     Onboarding: {
       if: useNeedsProfile,
-      screens: { Welcome: WelcomeScreen, AvatarCreator: AvatarCreatorScreen, ...ACCOUNT_SCREENS },
+      screens: {
+        Welcome: createLazyRoute(() => WelcomeScreen),
+        AvatarCreator: createLazyRoute(() => AvatarCreatorScreen),
+        ...ACCOUNT_SCREENS,
+      },
     },
     Game: {
       if: useHasProfile,

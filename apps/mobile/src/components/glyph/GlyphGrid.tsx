@@ -9,6 +9,8 @@ import { layOutGridRows, listGlyphs, type GridRow, type GridSection } from './gr
 const MIN_CELL_WIDTH = 68;
 /** Without the line of text, which grows with the system's text size. */
 const FIXED_HEIGHTS = { heading: 24, cell: 58 };
+/** The least height that a screen's bars and controls take from the grid. */
+const MIN_BARS_HEIGHT = 160;
 /** In viewport heights. */
 const RENDER_WINDOW_SIZE = 5;
 /** Small batches keep each render within a frame while the list scrolls. */
@@ -91,7 +93,7 @@ export function GlyphGrid({
         length: rows[index].height,
         offset: rows[index].offset,
       })}
-      initialNumToRender={Math.ceil(windowHeight / cellHeight)}
+      initialNumToRender={Math.ceil((windowHeight - MIN_BARS_HEIGHT) / cellHeight)}
       windowSize={RENDER_WINDOW_SIZE}
       maxToRenderPerBatch={ROWS_PER_BATCH}
       updateCellsBatchingPeriod={BATCH_PERIOD_MS}

@@ -2,8 +2,12 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { getLetter } from '../../data/story';
+import { Deferred } from '../Deferred';
 import { JapaneseSentence } from '../japanese/JapaneseSentence';
 import { LetterSentence } from './LetterSentence';
+
+/** About as many as fill a phone's screen. */
+const INITIAL_SENTENCE_COUNT = 5;
 
 /** `isUnaided` shows the bare Japanese: no readings, English, clips or tooltips. */
 export function Letter({ isUnaided = false }: { isUnaided?: boolean }): ReactElement {
@@ -18,7 +22,9 @@ export function Letter({ isUnaided = false }: { isUnaided?: boolean }): ReactEle
             <JapaneseSentence sentence={sentence} size="small" aids="none" />
           </View>
         ) : (
-          <LetterSentence key={index} sentence={sentence} />
+          <Deferred key={index} isImmediate={index < INITIAL_SENTENCE_COUNT}>
+            <LetterSentence sentence={sentence} />
+          </Deferred>
         ),
       )}
     </View>

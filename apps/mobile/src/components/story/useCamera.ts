@@ -20,6 +20,8 @@ export interface Camera {
   /** The position of the viewport's top left corner in the content. */
   left: SharedValue<number>;
   top: SharedValue<number>;
+  /** The first value of `left`. A shared value must not be read during a render. */
+  initialLeft: number;
   centerOnPoint(point: ScenePoint): void;
   /** Like `centerOnPoint`, but only when `point` is outside the viewport. */
   revealPoint(point: ScenePoint): void;
@@ -32,7 +34,8 @@ export function useCamera(viewport: Size, content: Size, initialCenter: ScenePoi
   const maxTop = Math.max(0, content.height - viewport.height);
   const getLeft = (center: ScenePoint): number => clamp(center.x - viewport.width / 2, 0, maxLeft);
   const getTop = (center: ScenePoint): number => clamp(center.y - viewport.height / 2, 0, maxTop);
-  const left = useSharedValue(getLeft(initialCenter));
+  const initialLeft = getLeft(initialCenter);
+  const left = useSharedValue(initialLeft);
   const top = useSharedValue(getTop(initialCenter));
   const dragEndTime = useSharedValue(0);
 
@@ -72,5 +75,5 @@ export function useCamera(viewport: Size, content: Size, initialCenter: ScenePoi
     return Math.abs(Date.now() - dragEndTime.get()) < DRAG_RELEASE_WINDOW_MS;
   }
 
-  return { gesture, left, top, centerOnPoint, revealPoint, isDragRelease };
+  return { gesture, left, top, initialLeft, centerOnPoint, revealPoint, isDragRelease };
 }

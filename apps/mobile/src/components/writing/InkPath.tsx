@@ -1,5 +1,5 @@
 /** Finished strokes as one filled path, for use inside an InkLayer. */
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Path } from 'react-native-svg';
 import { buildOutline, type InkStroke } from '../../game/writing/outline';
 
@@ -17,9 +17,11 @@ interface InkPathProps {
   opacity?: number;
 }
 
-export function InkPath({ strokes, color, opacity = 1 }: InkPathProps): ReactElement | null {
+function InkPathView({ strokes, color, opacity = 1 }: InkPathProps): ReactElement | null {
   if (strokes.length === 0) {
     return null;
   }
   return <Path d={strokes.map(getOutline).join('')} fill={color} fillOpacity={opacity} />;
 }
+
+export const InkPath = memo(InkPathView);

@@ -1,5 +1,5 @@
 /** Ink that changes every frame. It is drawn on the UI thread, in a layer of its own. */
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import Animated, { useAnimatedProps, type DerivedValue } from 'react-native-reanimated';
 import { Path } from 'react-native-svg';
 import { InkLayer } from './InkLayer';
@@ -16,7 +16,7 @@ export interface MovingInkProps {
   testID?: string;
 }
 
-export function MovingInk({ outline, color, opacity = 1, testID }: MovingInkProps): ReactElement {
+function MovingInkView({ outline, color, opacity = 1, testID }: MovingInkProps): ReactElement {
   const animatedProps = useAnimatedProps(() => ({ d: outline.get() || EMPTY_PATH }));
   return (
     <InkLayer testID={testID}>
@@ -24,3 +24,5 @@ export function MovingInk({ outline, color, opacity = 1, testID }: MovingInkProp
     </InkLayer>
   );
 }
+
+export const MovingInk = memo(MovingInkView);

@@ -1,5 +1,5 @@
 /** A square of practice paper with a cross guide. */
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Path } from 'react-native-svg';
 import { GLYPH_SIZE } from '../../data/glyphs';
@@ -10,13 +10,13 @@ const CENTER = GLYPH_SIZE / 2;
 const CROSS_PATH = `M${CENTER} 0V${GLYPH_SIZE}M0 ${CENTER}H${GLYPH_SIZE}`;
 const MIN_LARGE_SIZE = 120;
 
-export function Paper({ size, children }: { size: number; children?: ReactNode }): ReactElement {
+const Background = memo(function BackgroundView({ size }: { size: number }): ReactElement {
   const palette = usePalette();
   const isLarge = size >= MIN_LARGE_SIZE;
   const unitsPerPoint = GLYPH_SIZE / size;
   const dashLength = (isLarge ? 6 : 2) * unitsPerPoint;
   return (
-    <View style={{ width: size, height: size }}>
+    <>
       <View
         className={`absolute h-full w-full border border-paper-line bg-paper ${isLarge ? 'rounded-card' : 'rounded-input'}`}
       />
@@ -28,6 +28,14 @@ export function Paper({ size, children }: { size: number; children?: ReactNode }
           strokeDasharray={[dashLength, dashLength]}
         />
       </InkLayer>
+    </>
+  );
+});
+
+export function Paper({ size, children }: { size: number; children?: ReactNode }): ReactElement {
+  return (
+    <View style={{ width: size, height: size }}>
+      <Background size={size} />
       {children}
     </View>
   );

@@ -4,11 +4,12 @@ import { DeleteAccountScreen } from '../../screens/account/DeleteAccountScreen';
 import { ForgotPasswordScreen } from '../../screens/account/ForgotPasswordScreen';
 import { ResetPasswordScreen } from '../../screens/account/ResetPasswordScreen';
 import { SignInScreen } from '../../screens/account/SignInScreen';
+import { createLazyRoute } from '../lazyRoute';
 
 export const ACCOUNT_SCREENS = {
-  Account: AccountScreen,
-  SignIn: SignInScreen,
-  ForgotPassword: ForgotPasswordScreen,
-  ResetPassword: ResetPasswordScreen,
-  DeleteAccount: DeleteAccountScreen,
+  Account: createLazyRoute(() => AccountScreen),
+  SignIn: createLazyRoute(() => SignInScreen),
+  ForgotPassword: createLazyRoute(() => ForgotPasswordScreen),
+  ResetPassword: createLazyRoute(() => ResetPasswordScreen),
+  DeleteAccount: createLazyRoute(() => DeleteAccountScreen),
 };

@@ -1,4 +1,5 @@
 /** The route of the Boss Fight. */
 import { BossFightScreen } from '../../screens/boss/BossFightScreen';
+import { createLazyRoute } from '../lazyRoute';
 
-export const BOSS_SCREENS = { BossFight: BossFightScreen };
+export const BOSS_SCREENS = { BossFight: createLazyRoute(() => BossFightScreen) };

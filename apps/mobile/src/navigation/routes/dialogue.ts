@@ -2,9 +2,10 @@
 import { DialogueScreen } from '../../screens/dialogue/DialogueScreen';
 import { TranscriptScreen } from '../../screens/dialogue/TranscriptScreen';
 import { GrammarCardScreen } from '../../screens/grammar/GrammarCardScreen';
+import { createLazyRoute } from '../lazyRoute';
 
 export const DIALOGUE_SCREENS = {
-  Dialogue: DialogueScreen,
-  Transcript: TranscriptScreen,
-  GrammarCard: GrammarCardScreen,
+  Dialogue: createLazyRoute(() => DialogueScreen),
+  Transcript: createLazyRoute(() => TranscriptScreen),
+  GrammarCard: createLazyRoute(() => GrammarCardScreen),
 };

@@ -1,4 +1,5 @@
 /** The route of the ending. */
 import { EndingScreen } from '../../screens/ending/EndingScreen';
+import { createLazyRoute } from '../lazyRoute';
 
-export const ENDING_SCREENS = { Ending: EndingScreen };
+export const ENDING_SCREENS = { Ending: createLazyRoute(() => EndingScreen) };

@@ -2,10 +2,11 @@
 import Gamepad2 from 'lucide-react-native/icons/gamepad-2';
 import { GamesScreen } from '../../screens/games/GamesScreen';
 import { MinigameScreen } from '../../screens/games/MinigameScreen';
+import { createLazyRoute } from '../lazyRoute';
 import { createTabOptions } from '../tabOptions';
 
-export const GAMES_SCREENS = { Minigame: MinigameScreen };
+export const GAMES_SCREENS = { Minigame: createLazyRoute(() => MinigameScreen) };
 
 export const GAMES_TABS = {
-  Games: { screen: GamesScreen, options: createTabOptions('games', Gamepad2) },
+  Games: createLazyRoute(() => GamesScreen, createTabOptions('games', Gamepad2)),
 };

@@ -1,4 +1,5 @@
 /** Routes of the journal screens. */
 import { JournalScreen } from '../../screens/journal/JournalScreen';
+import { createLazyRoute } from '../lazyRoute';
 
-export const JOURNAL_SCREENS = { Journal: JournalScreen };
+export const JOURNAL_SCREENS = { Journal: createLazyRoute(() => JournalScreen) };

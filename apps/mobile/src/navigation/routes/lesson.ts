@@ -1,4 +1,5 @@
 /** The route of the Lesson screen. */
 import { LessonScreen } from '../../screens/lesson/LessonScreen';
+import { createLazyRoute } from '../lazyRoute';
 
-export const LESSON_SCREENS = { Lesson: LessonScreen };
+export const LESSON_SCREENS = { Lesson: createLazyRoute(() => LessonScreen) };

@@ -6,16 +6,17 @@ import { CreditsScreen } from '../../screens/profile/CreditsScreen';
 import { EditAvatarScreen } from '../../screens/profile/EditAvatarScreen';
 import { ProfileScreen } from '../../screens/profile/ProfileScreen';
 import { ResetProgressScreen } from '../../screens/profile/ResetProgressScreen';
+import { createLazyRoute } from '../lazyRoute';
 import { createTabOptions } from '../tabOptions';
 
 export const PROFILE_SCREENS = {
-  EditAvatar: EditAvatarScreen,
-  Register: RegisterScreen,
-  Leaderboard: LeaderboardScreen,
-  ResetProgress: ResetProgressScreen,
-  Credits: CreditsScreen,
+  EditAvatar: createLazyRoute(() => EditAvatarScreen),
+  Register: createLazyRoute(() => RegisterScreen),
+  Leaderboard: createLazyRoute(() => LeaderboardScreen),
+  ResetProgress: createLazyRoute(() => ResetProgressScreen),
+  Credits: createLazyRoute(() => CreditsScreen),
 };
 
 export const PROFILE_TABS = {
-  Profile: { screen: ProfileScreen, options: createTabOptions('profile', UserRound) },
+  Profile: createLazyRoute(() => ProfileScreen, createTabOptions('profile', UserRound)),
 };

@@ -4,9 +4,10 @@ import Layers from 'lucide-react-native/icons/layers';
 import { DueBadge } from '../../screens/review/components/DueBadge';
 import { ReviewScreen } from '../../screens/review/ReviewScreen';
 import { ReviewSessionScreen } from '../../screens/review/ReviewSessionScreen';
+import { createLazyRoute } from '../lazyRoute';
 import { createTabOptions } from '../tabOptions';
 
-export const REVIEW_SCREENS = { ReviewSession: ReviewSessionScreen };
+export const REVIEW_SCREENS = { ReviewSession: createLazyRoute(() => ReviewSessionScreen) };
 
 const { tabBarLabel, ...tabOptions } = createTabOptions('review', Layers);
 
@@ -21,4 +22,4 @@ const reviewTabOptions: BottomTabNavigationOptions = {
   ),
 };
 
-export const REVIEW_TABS = { Review: { screen: ReviewScreen, options: reviewTabOptions } };
+export const REVIEW_TABS = { Review: createLazyRoute(() => ReviewScreen, reviewTabOptions) };

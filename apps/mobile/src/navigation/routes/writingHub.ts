@@ -6,13 +6,14 @@ import { NotebookScreen } from '../../screens/writingHub/NotebookScreen';
 import { StrokeRulesScreen } from '../../screens/writingHub/StrokeRulesScreen';
 import { WordPracticeScreen } from '../../screens/writingHub/WordPracticeScreen';
 import { WritingHubScreen } from '../../screens/writingHub/WritingHubScreen';
+import { createLazyRoute } from '../lazyRoute';
 
 export const WRITING_HUB_SCREENS = {
-  WritingHub: WritingHubScreen,
-  Glyph: GlyphScreen,
-  GlyphSearch: GlyphSearchScreen,
-  LookAlikeSets: LookAlikeSetsScreen,
-  Notebook: NotebookScreen,
-  StrokeRules: StrokeRulesScreen,
-  WordPractice: WordPracticeScreen,
+  WritingHub: createLazyRoute(() => WritingHubScreen),
+  Glyph: createLazyRoute(() => GlyphScreen),
+  GlyphSearch: createLazyRoute(() => GlyphSearchScreen),
+  LookAlikeSets: createLazyRoute(() => LookAlikeSetsScreen),
+  Notebook: createLazyRoute(() => NotebookScreen),
+  StrokeRules: createLazyRoute(() => StrokeRulesScreen),
+  WordPractice: createLazyRoute(() => WordPracticeScreen),
 };

@@ -4,6 +4,7 @@ import Brush from 'lucide-react-native/icons/brush';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
+import { Deferred } from '../../components/Deferred';
 import { Mnemonic } from '../../components/glyph/Mnemonic';
 import { ReadingSection } from '../../components/glyph/ReadingSection';
 import { WordRow } from '../../components/glyph/WordRow';
@@ -51,24 +52,26 @@ export function GlyphScreen({ route }: StaticScreenProps<{ glyph: string }>): Re
       {printedFormNote !== null && <Typography color="muted">{printedFormNote}</Typography>}
       {item && <Mnemonic text={item.mnemonic} />}
       {kanji && <ReadingSection onReadings={kanji.onReadings} kunReadings={kanji.kunReadings} />}
-      <ComponentSection glyph={glyph} />
-      {item?.kind === 'kana' && (
-        <Section title={t('exampleWord')}>
-          <WordRow word={createKanaSample(item)} />
-        </Section>
-      )}
-      {item?.kind === 'kanji' && (
-        <Section title={t('storyWords')}>
-          {listKanjiWords(item).map(word => (
-            <WordRow key={word.id} word={createWordSample(word)} />
-          ))}
-        </Section>
-      )}
-      <LookAlikeSection glyph={glyph} />
-      <ProgressSection glyph={glyph} />
-      <Typography variant="note" color="muted">
-        {t('strokeCredit')} {kanji && t('kanjiCredit')}
-      </Typography>
+      <Deferred>
+        <ComponentSection glyph={glyph} />
+        {item?.kind === 'kana' && (
+          <Section title={t('exampleWord')}>
+            <WordRow word={createKanaSample(item)} />
+          </Section>
+        )}
+        {item?.kind === 'kanji' && (
+          <Section title={t('storyWords')}>
+            {listKanjiWords(item).map(word => (
+              <WordRow key={word.id} word={createWordSample(word)} />
+            ))}
+          </Section>
+        )}
+        <LookAlikeSection glyph={glyph} />
+        <ProgressSection glyph={glyph} />
+        <Typography variant="note" color="muted">
+          {t('strokeCredit')} {kanji && t('kanjiCredit')}
+        </Typography>
+      </Deferred>
     </Screen>
   );
 }

@@ -13,6 +13,7 @@ import { getScene, type SceneRect } from '../../../data/scenes';
 import type { District } from '../../../data/types';
 import type { SceneTarget } from '../../../game/story/nextStep';
 import type { Size } from '../../../hooks/useLayoutSize';
+import { usePreloadedLines } from '../../../hooks/usePreloadedContent';
 import { DistrictExits, type StreetEnd } from './DistrictExits';
 import { ObjectTooltip } from './ObjectTooltip';
 import { SceneTargets } from './SceneTargets';
@@ -52,6 +53,13 @@ export function DistrictScene({
   const avatar = useRef<AvatarHandle>(null);
   const [approachedId, setApproachedId] = useState<string | null>(null);
   const { objectTap, tapObject, dismissTooltip } = useObjectTap(district);
+  const initialView = {
+    x: camera.initialLeft / scale,
+    y: 0,
+    width: viewport.width / scale,
+    height: scene.height,
+  };
+  usePreloadedLines(district.cityId);
 
   const panToTarget = useEffectEvent((target: SceneTarget) => {
     const center = getCenter(getTargetRect(target));
@@ -111,6 +119,7 @@ export function DistrictScene({
         <SceneTargets
           district={district}
           scale={scale}
+          initialView={initialView}
           guideTarget={guideTarget}
           approachedId={approachedId}
           objectTap={objectTap}

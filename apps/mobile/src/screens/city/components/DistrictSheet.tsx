@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { BottomSheet } from '../../../components/BottomSheet';
+import { Deferred } from '../../../components/Deferred';
 import { Icon } from '../../../components/Icon';
 import { Row } from '../../../components/Row';
 import { SceneStill } from '../../../components/story/SceneStill';
@@ -34,12 +35,14 @@ function Thumbnail({ districtId, isOpen }: { districtId: string; isOpen: boolean
       style={THUMBNAIL_SIZE}
     >
       {isOpen ? (
-        <SceneStill
-          districtId={districtId}
-          size={THUMBNAIL_SIZE}
-          scale={THUMBNAIL_SCALE}
-          center={{ x: startX, y: height / 2 }}
-        />
+        <Deferred>
+          <SceneStill
+            districtId={districtId}
+            size={THUMBNAIL_SIZE}
+            scale={THUMBNAIL_SCALE}
+            center={{ x: startX, y: height / 2 }}
+          />
+        </Deferred>
       ) : (
         <Icon source={Lock} />
       )}

@@ -2,6 +2,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Deferred } from '../../../components/Deferred';
 import { FIGURE_HEIGHT, getTargetRect } from '../../../components/story/sceneGeometry';
 import { SignLettering } from '../../../components/story/SignLettering';
 import { StandingFigure } from '../../../components/story/StandingFigure';
@@ -17,6 +18,7 @@ import {
 } from '../../../game/story/exploration';
 import type { SceneTarget } from '../../../game/story/nextStep';
 import { isGateOpen } from '../../../game/story/quests';
+import { hasOverlap } from '../../../lib/rects';
 import { ObjectSprite } from './ObjectSprite';
 import type { MarkerKind } from './SceneMarker';
 import { TargetButton } from './TargetButton';
@@ -28,6 +30,8 @@ const CHILD_HEADROOM = 34;
 interface SceneTargetsProps {
   district: District;
   scale: number;
+  /** In scene units. Targets outside it are rendered after the first frame. */
+  initialView: SceneRect;
   guideTarget: SceneTarget | null;
   /** The id of the target that the avatar last walked to. */
   approachedId: string | null;
@@ -49,6 +53,7 @@ const styles = StyleSheet.create({ stack: { zIndex: 0, pointerEvents: 'box-none'
 export function SceneTargets({
   district,
   scale,
+  initialView,
   guideTarget,
   approachedId,
   objectTap,
@@ -70,16 +75,17 @@ export function SceneTargets({
     const rect = getTargetRect(target);
     const isGuided = guideTarget?.kind === kind && guideTarget.id === id;
     return (
-      <TargetButton
-        key={id}
-        {...appearance}
-        testID={`${kind}-${id}`}
-        rect={rect}
-        scale={scale}
-        marker={isGuided ? 'guide' : appearance.marker}
-        onPress={() => onPress(target)}
-        onFocus={() => onFocus(rect)}
-      />
+      <Deferred key={id} isImmediate={hasOverlap(rect, initialView)}>
+        <TargetButton
+          {...appearance}
+          testID={`${kind}-${id}`}
+          rect={rect}
+          scale={scale}
+          marker={isGuided ? 'guide' : appearance.marker}
+          onPress={() => onPress(target)}
+          onFocus={() => onFocus(rect)}
+        />
+      </Deferred>
     );
   }
 

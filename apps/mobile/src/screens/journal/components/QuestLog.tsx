@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Chip } from '../../../components/Chip';
+import { Deferred } from '../../../components/Deferred';
 import { EmptyState } from '../../../components/EmptyState';
 import { QuestRow } from '../../../components/story/QuestRow';
 import { useCityFacts } from '../../../components/story/useStory';
@@ -61,11 +62,13 @@ function CityLog({ cityId }: { cityId: string }): ReactElement {
           {t('quests.secretsLeft', { count: secretCount })}
         </Typography>
       )}
-      <ConversationList
-        title={t('quests.otherConversations')}
-        conversationIds={listPlayedSideConversationIds(city, facts)}
-        onReplay={replayConversation}
-      />
+      <Deferred>
+        <ConversationList
+          title={t('quests.otherConversations')}
+          conversationIds={listPlayedSideConversationIds(city, facts)}
+          onReplay={replayConversation}
+        />
+      </Deferred>
       {selectedStatus && (
         <QuestDetailSheet
           status={selectedStatus}

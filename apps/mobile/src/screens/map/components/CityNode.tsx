@@ -1,7 +1,7 @@
 /** A city on the map: its landmark inside the percent ring, a state badge, and a name plate. */
 import Check from 'lucide-react-native/icons/check';
 import Lock from 'lucide-react-native/icons/lock';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
 import { CircularProgress } from 'react-native-circular-progress';
@@ -44,6 +44,40 @@ const styles = StyleSheet.create({
   locked: { opacity: 0.6 },
 });
 
+const Landmark = memo(function LandmarkView({ city }: { city: City }): ReactElement {
+  const palette = usePalette();
+  const { state, percentDone: percent } = useCityProgress(city);
+  const badge = BADGES[state];
+  return (
+    <View className="rounded-full bg-raised" style={styles.raised}>
+      <CircularProgress
+        size={RING_SIZE}
+        width={RING_WIDTH}
+        fill={percent}
+        rotation={0}
+        lineCap="round"
+        tintColor={state === 'cleared' ? palette.vermilion : palette.accent}
+        backgroundColor={palette.inset}
+      >
+        {() => (
+          <Image
+            aria-hidden
+            source={CITY_ARTWORK[city.id].landmark}
+            style={[styles.landmark, state === 'locked' && styles.locked]}
+          />
+        )}
+      </CircularProgress>
+      {badge && (
+        <View
+          className={`absolute -left-1 -top-1 rounded-full border-2 border-raised p-1 ${badge.surface}`}
+        >
+          <Icon source={badge.icon} size="small" color="page" />
+        </View>
+      )}
+    </View>
+  );
+});
+
 export function CityNode({
   city,
   position,
@@ -52,9 +86,7 @@ export function CityNode({
   onFocus,
 }: CityNodeProps): ReactElement {
   const { t } = useTranslation('map');
-  const palette = usePalette();
   const { state, percentDone: percent } = useCityProgress(city);
-  const badge = BADGES[state];
   return (
     <Touchable
       testID={`city-node-${city.id}`}
@@ -68,32 +100,7 @@ export function CityNode({
       onPress={onPress}
       onFocus={onFocus}
     >
-      <View className="rounded-full bg-raised" style={styles.raised}>
-        <CircularProgress
-          size={RING_SIZE}
-          width={RING_WIDTH}
-          fill={percent}
-          rotation={0}
-          lineCap="round"
-          tintColor={state === 'cleared' ? palette.vermilion : palette.accent}
-          backgroundColor={palette.inset}
-        >
-          {() => (
-            <Image
-              aria-hidden
-              source={CITY_ARTWORK[city.id].landmark}
-              style={[styles.landmark, state === 'locked' && styles.locked]}
-            />
-          )}
-        </CircularProgress>
-        {badge && (
-          <View
-            className={`absolute -left-1 -top-1 rounded-full border-2 border-raised p-1 ${badge.surface}`}
-          >
-            <Icon source={badge.icon} size="small" color="page" />
-          </View>
-        )}
-      </View>
+      <Landmark city={city} />
       <View
         className={`-mt-2 items-center rounded-input px-2 py-0.5 ${isSelected ? 'bg-accent' : 'bg-raised'}`}
         style={styles.raised}

@@ -1,7 +1,8 @@
 /** Teaches a missed item again: the two answers side by side, its line, and its stroke order. */
-import { useDeferredValue, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Deferred } from '../../../components/Deferred';
 import { ExampleRow } from '../../../components/japanese/ExampleRow';
 import { Section } from '../../../components/Section';
 import { Typography } from '../../../components/Typography';
@@ -54,12 +55,12 @@ export function MissExplanation({
   response,
   teachingLine,
 }: MissExplanationProps): ReactElement {
-  // The portrait and the stroke player mount a moment later, so that they never delay the verdict.
-  const isVerdictShown = useDeferredValue(true, false);
   return (
     <View className="gap-2">
       <AnswerComparison question={question} response={response} />
-      {isVerdictShown && <Reminder item={question.item} teachingLine={teachingLine} />}
+      <Deferred>
+        <Reminder item={question.item} teachingLine={teachingLine} />
+      </Deferred>
     </View>
   );
 }

@@ -10,6 +10,7 @@ import { Typography } from '../../../components/Typography';
 import { findTeachingLine } from '../../../game/questions/metLines';
 import type { Question } from '../../../game/questions/types';
 import { useDoubleTapGuard } from '../../../hooks/useDoubleTapGuard';
+import { usePreloadedLines } from '../../../hooks/usePreloadedContent';
 import { useSave } from '../../../hooks/useSave';
 import type { ClipOutcome } from '../../../store/audio';
 import { readFinishedConversationIds } from '../../../store/questionContext';
@@ -34,6 +35,7 @@ export function SessionCard({
       isMissed ? findTeachingLine(question.item, readFinishedConversationIds(save)) : undefined,
     [isMissed, question, save],
   );
+  usePreloadedLines(question.item.cityId);
   const controlsKey = `${questionCount} ${outcome?.answer.correct}`;
   useDoubleTapGuard(controlsKey);
 

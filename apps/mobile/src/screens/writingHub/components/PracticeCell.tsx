@@ -38,7 +38,7 @@ export function PracticeCell({ glyph }: { glyph: string }): ReactElement {
   const description = `${describeGlyph(t, glyph).title}, ${t('stars', { count: starCount })}`;
   return (
     <GlyphCell glyph={glyph} description={description} caption={findGlyphCaption(glyph)}>
-      <View className="h-3">{starCount > 0 && <EarnedStars count={starCount} />}</View>
+      {starCount > 0 ? <EarnedStars count={starCount} /> : <View className="h-3" />}
     </GlyphCell>
   );
 }
