@@ -69,9 +69,9 @@ export function renderInStack(save: SaveStore, content: ReactNode = null) {
             <NavigationContainer ref={navigationRef}>
               <Stack.Navigator screenOptions={{ headerShown: false }}>
                 <Stack.Screen name="Start">{() => content}</Stack.Screen>
-                <Stack.Screen name="Dialogue" component={DIALOGUE_SCREENS.Dialogue} />
-                <Stack.Screen name="Transcript" component={DIALOGUE_SCREENS.Transcript} />
-                <Stack.Screen name="GrammarCard" component={DIALOGUE_SCREENS.GrammarCard} />
+                <Stack.Screen name="Dialogue" component={DIALOGUE_SCREENS.Dialogue.screen} />
+                <Stack.Screen name="Transcript" component={DIALOGUE_SCREENS.Transcript.screen} />
+                <Stack.Screen name="GrammarCard" component={DIALOGUE_SCREENS.GrammarCard.screen} />
                 <Stack.Screen name="Lesson" component={LessonStandIn} />
               </Stack.Navigator>
             </NavigationContainer>
