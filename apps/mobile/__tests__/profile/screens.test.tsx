@@ -9,6 +9,7 @@ import { renderApp } from '../support/renderApp';
 import { createTestSave } from '../support/testSave';
 
 configure({ asyncUtilTimeout: 20_000 });
+jest.useFakeTimers();
 
 beforeEach(() => useNotificationPermission.setState({ isDenied: false }));
 

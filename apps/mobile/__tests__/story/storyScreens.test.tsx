@@ -8,6 +8,8 @@ import { getTokenText } from '../../src/game/dialogue/spelling';
 import { renderApp } from '../support/renderApp';
 import { playUntil } from './playUntil';
 
+jest.useFakeTimers();
+
 function layOutView(testID: string) {
   fireEvent(screen.getByTestId(testID), 'layout', {
     nativeEvent: { layout: { width: 390, height: 800 } },
