@@ -255,7 +255,15 @@ describe('Dialogue', () => {
     expect(save.getTable('items').size).toBe(1);
   });
 
-  test.each(['Done', 'Leave the conversation'])(
+  test('"Collect all" collects every word of the summary', () => {
+    const { save } = openLine(LAST_LINE);
+    pressButton('Next');
+    const wordCount = screen.getAllByRole('button', { name: 'Collect' }).length;
+    pressButton('Collect all');
+    expect(save.getTable('items').size).toBe(wordCount);
+  });
+
+  test.each(['Done', 'Collect all', 'Leave the conversation'])(
     '"%s" on the summary finishes the conversation',
     name => {
       const { save, getRouteName } = openLine(LAST_LINE);

@@ -1,7 +1,8 @@
 import type { Route } from '@playwright/test';
 import { exportSave } from '../../src/store/wholeSave';
-import { openSignIn, submitSignIn, tapButton, test } from '../account/fixtures';
+import { openSignIn, submitSignIn, test } from '../account/fixtures';
 import { registerPlayer } from '../account/server';
+import { tapButton } from '../support/controls';
 import { advanceDialogue, getStep } from '../support/dialogue';
 import { openProfile } from '../support/profile';
 import { openAppWithSave, readSave } from '../support/save';

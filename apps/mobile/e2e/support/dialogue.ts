@@ -96,8 +96,9 @@ async function finishLine(page: Page, dialogue: Locator, lineIndex: number): Pro
   for (let [testId] = await readTestIds(); testId; [testId] = await readTestIds()) {
     if (testId.endsWith('summary')) {
       await tapAfterGuard(page.getByRole('button', { name: 'Collect all' }));
+    } else {
+      await advanceDialogue(page);
     }
-    await advanceDialogue(page);
     await expect(dialogue.getByTestId(testId)).toHaveCount(0);
   }
 }

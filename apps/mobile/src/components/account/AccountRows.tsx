@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { useAccount, useSession } from '../../hooks/useAccount';
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { useServices } from '../../hooks/useServices';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { signOut } from '../../store/account/actions';
@@ -23,6 +24,7 @@ export function AccountRows(): ReactElement {
   const account = useAccount();
   const session = useSession();
   const hasExpired = useStore(account.sessions.state, state => state.hasExpired);
+  useDoubleTapGuard(session === null);
 
   if (!backend) {
     return (

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Game } from '../../../../server/src/contract/leaderboard';
 import { useAccount, useSession, useSyncState } from '../../hooks/useAccount';
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { useRecord, useSaveSelector } from '../../hooks/useSave';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { findQueuedScore, queueBestScore } from '../../store/scores';
@@ -30,6 +31,7 @@ export function PostScoreButton({ game }: { game: Game }): ReactElement | null {
   const best = useRecord('scores', game);
   const queuedId = useSaveSelector(current => findQueuedScore(current, game)?.id);
   const [isPromptOpen, setIsPromptOpen] = useState(false);
+  useDoubleTapGuard(best?.posted);
 
   function postBestScore(): void {
     queueBestScore(save, game);

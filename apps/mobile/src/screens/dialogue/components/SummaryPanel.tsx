@@ -10,9 +10,9 @@ import { Row } from '../../../components/Row';
 import { Typography } from '../../../components/Typography';
 import { WordPicture } from '../../../components/WordPicture';
 import type { WordItem } from '../../../data/types';
-import { useDoubleTapGuard } from '../../../hooks/useDoubleTapGuard';
 import { useSaveSelector } from '../../../hooks/useSave';
 import { isCollected } from '../../../store/collection';
+import { postToast } from '../../../store/toast';
 import type { ConversationFlow } from '../hooks/useConversationFlow';
 import { AdvanceButton } from './AdvanceButton';
 import { Panel } from './Panel';
@@ -38,11 +38,17 @@ export function SummaryPanel({
   flow: ConversationFlow;
   words: WordItem[];
 }): ReactElement {
-  const { t } = useTranslation(['dialogue', 'common']);
+  const { t } = useTranslation(['dialogue', 'common', 'japanese']);
   const collect = useCollect();
   const wordIds = words.map(word => word.id);
   const isAllCollected = useSaveSelector(save => wordIds.every(id => isCollected(save, id)));
-  useDoubleTapGuard(isAllCollected);
+
+  function collectAndFinish(): void {
+    collect(wordIds);
+    postToast(t('japanese:collected'));
+    flow.advanceStep();
+  }
+
   const footer = (
     <View className="flex-row gap-2">
       <View className="flex-1">
@@ -54,7 +60,7 @@ export function SummaryPanel({
       </View>
       {!isAllCollected && (
         <View className="w-3/5">
-          <Button label={t('summary.collectAll')} onPress={() => collect(wordIds)} />
+          <Button label={t('summary.collectAll')} onPress={collectAndFinish} />
         </View>
       )}
     </View>
