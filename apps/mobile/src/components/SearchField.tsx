@@ -26,6 +26,7 @@ interface SearchFieldProps {
 export function SearchField({ label, ...inputProps }: SearchFieldProps): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
+  const hasClearButton = inputProps.value !== '';
   return (
     <View className="justify-center">
       <TextInput
@@ -38,14 +39,14 @@ export function SearchField({ label, ...inputProps }: SearchFieldProps): ReactEl
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={palette.muted}
         selectionColor={palette.accent}
-        className="min-h-target rounded-input border border-line bg-inset pl-10 pr-11 text-ink"
+        className={`min-h-target rounded-input border border-line bg-inset pl-10 text-ink ${hasClearButton ? 'pr-11' : 'pr-3'}`}
         style={INPUT_STYLE}
         {...inputProps}
       />
       <View className="absolute left-2.5" style={ICON_STYLE}>
         <Icon source={Search} />
       </View>
-      {inputProps.value !== '' && (
+      {hasClearButton && (
         <View className="absolute right-0">
           <IconButton
             icon={X}
