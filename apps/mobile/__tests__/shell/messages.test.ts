@@ -18,3 +18,8 @@ test.each(['es', 'fr'])('each %s message has the placeholders of the English one
       .sort();
   expect(listAll(locale)).toEqual(listAll('en'));
 });
+
+test('a space beside punctuation is non-breaking', () => {
+  const breakingSpaces = JSON.stringify(namespaces).match(/.{20}( [?!:;»%]|« )/g);
+  expect(breakingSpaces).toBeNull();
+});

@@ -19,7 +19,9 @@ export function FigureRow({ figures }: { figures: readonly Figure[] }): ReactEle
           aria-label={`${label}: ${value}`}
           className={`flex-1 items-center border-line px-1 ${index > 0 ? 'border-l' : ''}`}
         >
-          <Typography variant="title">{value}</Typography>
+          <Typography variant="title" className="text-center">
+            {value}
+          </Typography>
           <Typography variant="note" color="muted" className="text-center">
             {label}
           </Typography>

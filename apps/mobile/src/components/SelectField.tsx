@@ -1,15 +1,16 @@
-/** A labelled dropdown. */
+/** A labelled dropdown. The library's touchables have no role or state, so ours cover them. */
 import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { StatusBar, StyleSheet, View } from 'react-native';
-import { Dropdown } from 'react-native-element-dropdown';
+import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_FONT_SCALE, RADII, SHADOWS, SIZES, TEXT_STYLES } from '../theme/tokens';
 import { usePalette } from '../theme/usePalette';
 import { Field, type FieldProps } from './Field';
 import { Icon } from './Icon';
 import type { Option } from './SegmentedControl';
+import { Touchable } from './Touchable';
 import { Typography } from './Typography';
 
 interface SelectFieldProps<Value> extends FieldProps {
@@ -34,22 +35,8 @@ const styles = StyleSheet.create({
   },
 });
 
-function renderOption({ label }: Option<unknown>, isSelected?: boolean): ReactElement {
-  return (
-    <View className="min-h-control flex-row items-center justify-between px-3.5">
-      <Typography>{label}</Typography>
-      {isSelected && <Icon source={Check} color="accent" />}
-    </View>
-  );
-}
-
-/** Its height stretches the library's touch target over the whole control. */
 function renderChevron(): ReactElement {
-  return (
-    <View className="h-control justify-center">
-      <Icon source={ChevronDown} />
-    </View>
-  );
+  return <Icon source={ChevronDown} />;
 }
 
 export function SelectField<Value extends string>({
@@ -60,31 +47,63 @@ export function SelectField<Value extends string>({
 }: SelectFieldProps<Value>): ReactElement {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
+  const dropdownRef = useRef<IDropdownRef>(null);
+  const selectedLabel = options.find(option => option.value === value)?.label;
+
+  function selectOption(option: Option<Value>): void {
+    dropdownRef.current?.close();
+    onChange(option.value);
+  }
+
+  function renderOption(option: Option<Value>): ReactElement {
+    const isSelected = option.value === value;
+    return (
+      <Touchable
+        role="radio"
+        aria-checked={isSelected}
+        feedback="dim"
+        className="min-h-control flex-row items-center justify-between px-3.5"
+        onPress={() => selectOption(option)}
+      >
+        <Typography>{option.label}</Typography>
+        {isSelected && <Icon source={Check} color="accent" />}
+      </Touchable>
+    );
+  }
+
   return (
     <Field {...fieldProps}>
-      <Dropdown
-        accessibilityLabel={fieldProps.label}
-        data={options}
-        labelField="label"
-        valueField="value"
-        value={value}
-        autoScroll={false}
-        activeColor={palette['accent-tint']}
-        style={[styles.control, { backgroundColor: palette.inset, borderColor: palette.line }]}
-        containerStyle={[
-          styles.menu,
-          {
-            marginBottom: insets.bottom,
-            backgroundColor: palette.raised,
-            borderColor: palette.line,
-          },
-        ]}
-        selectedTextStyle={[TEXT_STYLES.body, { color: palette.ink }]}
-        selectedTextProps={{ maxFontSizeMultiplier: MAX_FONT_SCALE }}
-        renderItem={renderOption}
-        renderRightIcon={renderChevron}
-        onChange={(option: Option<Value>) => onChange(option.value)}
-      />
+      <View>
+        <Dropdown
+          ref={dropdownRef}
+          data={options}
+          labelField="label"
+          valueField="value"
+          value={value}
+          autoScroll={false}
+          activeColor={palette['accent-tint']}
+          style={[styles.control, { backgroundColor: palette.inset, borderColor: palette.line }]}
+          containerStyle={[
+            styles.menu,
+            {
+              marginBottom: insets.bottom,
+              backgroundColor: palette.raised,
+              borderColor: palette.line,
+            },
+          ]}
+          selectedTextStyle={[TEXT_STYLES.body, { color: palette.ink }]}
+          selectedTextProps={{ 'aria-hidden': true, maxFontSizeMultiplier: MAX_FONT_SCALE }}
+          flatListProps={{ role: 'radiogroup', accessibilityLabel: fieldProps.label }}
+          renderItem={renderOption}
+          renderRightIcon={renderChevron}
+          onChange={selectOption}
+        />
+        <Touchable
+          aria-label={`${fieldProps.label}, ${selectedLabel}`}
+          className="absolute inset-0"
+          onPress={() => dropdownRef.current?.open()}
+        />
+      </View>
     </Field>
   );
 }

@@ -2,6 +2,7 @@
 import type { BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform, View } from 'react-native';
 import { Icon, type IconSource } from '../components/Icon';
 import { Typography } from '../components/Typography';
 
@@ -9,15 +10,19 @@ type TabName = 'map' | 'dictionary' | 'kanjidex' | 'review' | 'games' | 'profile
 
 function TabLabel({ name, isFocused }: { name: TabName; isFocused: boolean }): ReactElement {
   const { t } = useTranslation();
+  const label = t(`tabs.${name}`);
+  // iOS gets the role of a button, and React Navigation adds "tab" only to a plain string label.
+  const spokenLabel = Platform.select({ ios: t('spokenTab', { label }) });
   return (
     // Six labels share 320 points, so each takes back its button's padding and keeps its size.
     <Typography
+      aria-label={spokenLabel}
       variant="tab"
       color={isFocused ? 'accent' : 'muted'}
       allowFontScaling={false}
       className="-mx-1.5"
     >
-      {t(`tabs.${name}`)}
+      {label}
     </Typography>
   );
 }
@@ -25,11 +30,11 @@ function TabLabel({ name, isFocused }: { name: TabName; isFocused: boolean }): R
 export function createTabOptions(name: TabName, icon: IconSource): BottomTabNavigationOptions {
   return {
     tabBarIcon: ({ focused }) => (
-      <Icon
-        source={icon}
-        color={focused ? 'accent' : 'muted'}
-        fill={focused ? 'accent-tint' : undefined}
-      />
+      <View
+        className={`min-w-target items-center rounded-full py-0.5 ${focused ? 'bg-accent-tint' : 'bg-transparent'}`}
+      >
+        <Icon source={icon} color={focused ? 'accent' : 'muted'} />
+      </View>
     ),
     tabBarLabel: ({ focused }) => <TabLabel name={name} isFocused={focused} />,
   };

@@ -5,7 +5,7 @@ const LIGHT_COLORS = {
   raised: '#FFFFFF',
   inset: '#F3F4F2',
   line: '#E1E4E1',
-  outline: '#8A938F',
+  outline: '#838C88',
   ink: '#1B1F1E',
   muted: '#5C6461',
   accent: '#14714B',
@@ -20,6 +20,7 @@ const LIGHT_COLORS = {
   vermilion: '#CC3D17',
   paper: '#FCFAF4',
   'paper-line': '#E2DAC6',
+  'faded-ink': '#84704F',
   backdrop: 'rgba(12, 16, 14, 0.55)',
 };
 
@@ -46,6 +47,7 @@ const DARK_COLORS: Palette = {
   vermilion: '#FF8A63',
   paper: '#23221E',
   'paper-line': '#47443A',
+  'faded-ink': '#97876A',
   backdrop: 'rgba(0, 0, 0, 0.65)',
 };
 

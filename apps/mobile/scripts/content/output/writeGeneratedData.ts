@@ -8,6 +8,7 @@ import { GENERATED_DATA_DIRECTORY } from '../../system/paths';
 import { writeFileIfChanged } from '../../system/writeFileIfChanged';
 import { getClipPath } from '../../voice/speechRequest';
 import type { CompiledContent } from '../compileFiles';
+import { curlProseQuotes } from './curlQuotes';
 
 const OUTPUT_PATH_FROM_ROOT = 'apps/mobile/src/data/generated';
 
@@ -31,7 +32,7 @@ function createSharedTables({ cities, letter }: CompiledContent): SharedTables {
 /** Each table becomes a JSON string, so that importing the module builds no object graph. */
 function stringifyTables(tables: object): Record<string, string> {
   return Object.fromEntries(
-    Object.entries(tables).map(([name, table]) => [name, JSON.stringify(table)]),
+    Object.entries(tables).map(([name, table]) => [name, JSON.stringify(table, curlProseQuotes)]),
   );
 }
 

@@ -8,16 +8,16 @@ import {
   MAX_DISPLAY_NAME_LENGTH,
   normalizeDisplayName,
 } from '../../../../server/src/contract/displayName';
-import { getAvatarLook, type Avatar } from '../../data/avatar';
+import type { Avatar } from '../../data/avatar';
 import { useIsCompact } from '../../hooks/useIsCompact';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { FONTS } from '../../theme/tokens';
 import { Button } from '../Button';
-import { PersonFigure } from '../people';
 import { Screen } from '../Screen';
 import { TextField } from '../TextField';
 import { TopBar } from '../TopBar';
 import { AvatarPartPicker } from './AvatarPartPicker';
+import { AvatarPreview } from './AvatarPreview';
 
 const PREVIEW_HEIGHTS = { compact: 130, regular: 210 };
 // A name can be Japanese, for which a system font may show Chinese forms.
@@ -72,12 +72,10 @@ export function AvatarForm({
       footer={<Button label={submitLabel} isBusy={form.isSubmitting} onPress={form.submitForm} />}
     >
       <View className={`gap-3 px-5 pb-1 ${isCompact ? 'flex-row items-center' : ''}`}>
-        <View className="items-center rounded-card bg-accent-tint px-4 py-2">
-          <PersonFigure
-            look={getAvatarLook(form.values.avatar)}
-            height={PREVIEW_HEIGHTS[isCompact ? 'compact' : 'regular']}
-          />
-        </View>
+        <AvatarPreview
+          avatar={form.values.avatar}
+          figureHeight={PREVIEW_HEIGHTS[isCompact ? 'compact' : 'regular']}
+        />
         <View className={isCompact ? 'flex-1' : ''}>
           <TextField
             label={t('avatar.name')}

@@ -12,7 +12,7 @@ import { Handwriting } from '../writing/Handwriting';
 import { Paper } from '../writing/Paper';
 import { StarRating } from '../writing/StarRating';
 
-const STAR_SIZE = 13;
+const STAR_SIZE = 12;
 
 interface SampleViewProps {
   label: string;

@@ -39,9 +39,11 @@ export function SpokenPrompt({
         <Typography role="heading" variant={isCompact ? 'subtitle' : 'title'} numberOfLines={2}>
           {title}
         </Typography>
-        <Typography color="muted" numberOfLines={1}>
-          {detail}
-        </Typography>
+        {detail !== title && (
+          <Typography variant={isCompact ? 'note' : 'body'} color="muted" numberOfLines={1}>
+            {detail}
+          </Typography>
+        )}
       </View>
       {clipPath !== null && <SpeakerButton path={clipPath} />}
     </View>

@@ -109,7 +109,7 @@ export const JapaneseSentence = memo(function JapaneseSentenceView({
         hasFurigana={hasFurigana}
         romaji={hasRomajiRow ? romajiTexts[tokenIndex] : null}
         size={size}
-        color={isTokenFaint?.(token) ? 'outline' : color}
+        color={isTokenFaint?.(token) ? 'faded-ink' : color}
         emphasis={getEmphasis(token)}
         isStartAligned={tokens.length === 1 && !isCentered}
         onPress={onPressToken && hasTooltip(token) ? () => onPressToken(token) : undefined}

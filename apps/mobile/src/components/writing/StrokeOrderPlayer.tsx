@@ -19,7 +19,7 @@ interface StrokeOrderPlayerProps {
   glyph: string;
   /** Drawn in vermilion, such as the strokes of one component. */
   highlightedStrokeIndices?: readonly number[];
-  /** Without it the player fills its parent's height. */
+  /** Without it the player grows to its parent's height, from a legible minimum. */
   paperSize?: number;
 }
 
@@ -43,13 +43,13 @@ function GlyphPlayer({
   const { strokeIndex, status, runId } = playback;
   const inkedCount = status === 'idle' ? strokeIndex + 1 : strokeIndex;
   const size = paperSize ?? (area && Math.floor(Math.min(area.width, area.height)));
-  const growth = paperSize === undefined ? 'flex-1' : '';
+  const isFlexible = paperSize === undefined;
   return (
-    <View className={`gap-2 ${growth}`}>
+    <View className={`gap-2 ${isFlexible ? 'grow' : ''}`}>
       <StrokeCaption glyph={glyph} strokeIndex={strokeIndex} />
       <View
         testID="paper-area"
-        className={`items-center justify-center ${growth}`}
+        className={`items-center justify-center ${isFlexible ? 'h-52 grow' : ''}`}
         onLayout={handleLayout}
       >
         {size !== null && (

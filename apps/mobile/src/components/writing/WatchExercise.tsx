@@ -2,7 +2,7 @@
 import Brush from 'lucide-react-native/icons/brush';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { getGlyph } from '../../data/glyphs';
 import { Button } from '../Button';
 import { Typography } from '../Typography';
@@ -18,12 +18,14 @@ export function WatchExercise({ glyph, onWatched }: WatchExerciseProps): ReactEl
   const { printedFormNote } = getGlyph(glyph);
   return (
     <View className="flex-1 gap-2 px-5 pb-3 pt-2">
-      <StrokeOrderPlayer glyph={glyph} />
-      {printedFormNote !== null && (
-        <Typography variant="note" color="muted" className="text-center">
-          {printedFormNote}
-        </Typography>
-      )}
+      <ScrollView className="flex-1" contentContainerClassName="grow gap-2">
+        <StrokeOrderPlayer glyph={glyph} />
+        {printedFormNote !== null && (
+          <Typography variant="note" color="muted" className="text-center">
+            {printedFormNote}
+          </Typography>
+        )}
+      </ScrollView>
       {onWatched && <Button label={t('startTracing')} icon={Brush} onPress={() => onWatched()} />}
     </View>
   );

@@ -32,7 +32,9 @@ export function WritingLayout({
   const paperSize =
     area && Math.min(area.width, Math.max(area.height - noteHeight, area.height * MIN_PAPER_SHARE));
   return (
-    <View className={`flex-1 px-5 ${isCompact ? 'pb-2' : 'gap-2 pb-3'}`}>
+    <View
+      className={`flex-1 px-5 ${isCompact ? 'pb-2' : 'pb-3'} ${isCompact && marks ? 'gap-0' : 'gap-2'}`}
+    >
       <View
         testID="paper-area"
         className={`flex-1 ${marks || toolbar ? 'justify-end' : 'justify-center'}`}

@@ -24,7 +24,7 @@ export const boss = defineMessages({
       secondsLeft_other: '{{count}} seconds left',
       progress: 'Right answers: {{correctCount}} of {{total}}',
     },
-    verdicts: { correct: 'Right!', wrong: 'Not quite', timeout: 'Time is up' },
+    verdicts: { correct: 'Correct', wrong: 'Not quite', timeout: 'Time is up' },
     leave: {
       title: 'Leave the duel?',
       message: 'It counts as an attempt, and the next one starts from the first question.',
@@ -38,7 +38,6 @@ export const boss = defineMessages({
       write: 'Practise writing {{glyph}}',
       openGrammar: 'Open the grammar card',
     },
-    practice: { position: 'Practice {{number}} of {{total}} · no clock' },
     victory: {
       title: '{{name}}’s respect',
       seal: 'Seal {{number}} of {{total}} · {{reading}} “{{meaning}}”',
@@ -74,7 +73,7 @@ export const boss = defineMessages({
       secondsLeft_other: 'Quedan {{count}} segundos',
       progress: 'Aciertos: {{correctCount}} de {{total}}',
     },
-    verdicts: { correct: '¡Correcto!', wrong: 'No es eso', timeout: 'Tiempo agotado' },
+    verdicts: { correct: 'Correcto', wrong: 'No es eso', timeout: 'Tiempo agotado' },
     leave: {
       title: '¿Abandonar el duelo?',
       message: 'Cuenta como un intento, y el siguiente empieza desde la primera pregunta.',
@@ -88,7 +87,6 @@ export const boss = defineMessages({
       write: 'Practicar la escritura de {{glyph}}',
       openGrammar: 'Abrir la ficha de gramática',
     },
-    practice: { position: 'Práctica {{number}} de {{total}} · sin reloj' },
     victory: {
       title: 'El respeto de {{name}}',
       seal: 'Sello {{number}} de {{total}} · {{reading}} «{{meaning}}»',
@@ -125,11 +123,11 @@ export const boss = defineMessages({
       lives_other: '{{count}} vies restantes',
       secondsLeft_one: '{{count}} seconde restante',
       secondsLeft_other: '{{count}} secondes restantes',
-      progress: 'Bonnes réponses : {{correctCount}} sur {{total}}',
+      progress: 'Bonnes réponses : {{correctCount}} sur {{total}}',
     },
-    verdicts: { correct: 'Exact !', wrong: 'Pas tout à fait', timeout: 'Temps écoulé' },
+    verdicts: { correct: 'Correct', wrong: 'Pas tout à fait', timeout: 'Temps écoulé' },
     leave: {
-      title: 'Quitter le duel ?',
+      title: 'Quitter le duel ?',
       message: 'Il compte comme une tentative, et la suivante repart de la première question.',
       stay: 'Poursuivre',
       confirm: 'Quitter',
@@ -141,10 +139,9 @@ export const boss = defineMessages({
       write: 'S’entraîner à écrire {{glyph}}',
       openGrammar: 'Ouvrir la fiche de grammaire',
     },
-    practice: { position: 'Exercice {{number}} sur {{total}} · sans chrono' },
     victory: {
       title: '{{name}} vous respecte',
-      seal: 'Sceau {{number}} sur {{total}} · {{reading}} « {{meaning}} »',
+      seal: 'Sceau {{number}} sur {{total}} · {{reading}} « {{meaning}} »',
       story: {
         message: '{{name}} a quelque chose à vous dire sur Fumi.',
         action: 'Écouter son récit',

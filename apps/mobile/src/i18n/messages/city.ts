@@ -108,7 +108,7 @@ export const city = defineMessages({
       },
       busy: '{{name}} no puede hablar ahora. Vuelve cuando avances en tu misión.',
     },
-    object: { new: 'Palabra nueva', collected: 'Ya la tienes' },
+    object: { new: 'Palabra nueva', collected: 'Coleccionada' },
     gate: {
       open: 'Puerta del castillo, abierta',
       closed: 'Puerta del castillo, cerrada',
@@ -144,7 +144,7 @@ export const city = defineMessages({
       walkTo: 'Aller à {{name}}',
       current: 'Vous êtes ici',
       nextStep: 'Votre quête continue ici',
-      locked: 'La quête « {{quest}} » mène ici',
+      locked: 'La quête « {{quest}} » mène ici',
       news_one: '{{count}} personne a du nouveau',
       news_other: '{{count}} personnes ont du nouveau',
       noNews: 'Rien de nouveau pour le moment',
@@ -160,8 +160,8 @@ export const city = defineMessages({
     },
     quests: {
       title: 'Quêtes en cours',
-      finished: 'Quête terminée : {{title}}',
-      empty: 'Aucune quête en cours. Continuez à discuter : un bavardage peut cacher un secret.',
+      finished: 'Quête terminée : {{title}}',
+      empty: 'Aucune quête en cours. Continuez à discuter : un bavardage peut cacher un secret.',
       secret: 'Secret',
       showWay: 'Montrer le chemin',
       replayClue: 'Réécouter l’indice',
@@ -179,7 +179,7 @@ export const city = defineMessages({
       },
       busy: '{{name}} n’est pas disponible. Revenez plus tard dans votre quête.',
     },
-    object: { new: 'Nouveau mot', collected: 'Déjà obtenu' },
+    object: { new: 'Nouveau mot', collected: 'Collecté' },
     gate: {
       open: 'Porte du château, ouverte',
       closed: 'Porte du château, fermée',

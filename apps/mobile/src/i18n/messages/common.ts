@@ -4,7 +4,6 @@ export const common = defineMessages({
   en: {
     back: 'Back',
     close: 'Close',
-    cancel: 'Cancel',
     continue: 'Continue',
     done: 'Done',
     next: 'Next',
@@ -13,6 +12,7 @@ export const common = defineMessages({
     check: 'Check',
     pickTime: 'Choose a time',
     clearSearch: 'Clear the search',
+    spokenTab: '{{label}}, tab',
     tabs: {
       map: 'Map',
       dictionary: 'Dictionary',
@@ -42,7 +42,6 @@ export const common = defineMessages({
   es: {
     back: 'Atrás',
     close: 'Cerrar',
-    cancel: 'Cancelar',
     continue: 'Continuar',
     done: 'Listo',
     next: 'Siguiente',
@@ -51,6 +50,7 @@ export const common = defineMessages({
     check: 'Comprobar',
     pickTime: 'Elige una hora',
     clearSearch: 'Borrar la búsqueda',
+    spokenTab: '{{label}}, pestaña',
     tabs: {
       map: 'Mapa',
       dictionary: 'Diccionario',
@@ -89,7 +89,6 @@ export const common = defineMessages({
   fr: {
     back: 'Retour',
     close: 'Fermer',
-    cancel: 'Annuler',
     continue: 'Continuer',
     done: 'Terminé',
     next: 'Suivant',
@@ -98,6 +97,7 @@ export const common = defineMessages({
     check: 'Vérifier',
     pickTime: 'Choisissez une heure',
     clearSearch: 'Effacer la recherche',
+    spokenTab: '{{label}}, onglet',
     tabs: {
       map: 'Carte',
       dictionary: 'Lexique',
@@ -120,7 +120,7 @@ export const common = defineMessages({
       label: 'Difficulté',
       easy: {
         name: 'Facile',
-        note: 'Vous débutez ? La prononciation et la traduction restent affichées.',
+        note: 'Vous débutez ? La prononciation et la traduction restent affichées.',
       },
       normal: {
         name: 'Normal',

@@ -43,7 +43,7 @@ export const dialogue = defineMessages({
   },
   es: {
     leave: 'Salir de la conversación',
-    progress: 'Avance de la conversación',
+    progress: 'Progreso de la conversación',
     transcript: 'Frases anteriores',
     you: 'tú',
     showEnglish: 'Ver en inglés',
@@ -83,7 +83,7 @@ export const dialogue = defineMessages({
   },
   fr: {
     leave: 'Quitter la conversation',
-    progress: 'Avancée de la conversation',
+    progress: 'Progression de la conversation',
     transcript: 'Répliques précédentes',
     you: 'vous',
     showEnglish: 'Voir l’anglais',
@@ -91,17 +91,17 @@ export const dialogue = defineMessages({
     showText: 'Voir le texte',
     tapWordTip: 'Touchez un mot jaune.',
     answer: 'Répondre',
-    correct: 'C’est juste !',
-    startLesson: 'Apprendre : {{title}}',
+    correct: 'C’est juste !',
+    startLesson: 'Apprendre : {{title}}',
     prompts: {
       choice: 'Choisissez votre réponse.',
-      tiles: 'Dites : « {{english}} »',
-      write: 'Écrivez « {{english}} ».',
+      tiles: 'Dites : « {{english}} »',
+      write: 'Écrivez « {{english}} ».',
     },
     summary: {
       title_one: 'Un mot à emporter',
       title_other: '{{count}} mots à emporter',
-      note: 'Les mots collectés rejoignent votre dictionnaire et vos révisions.',
+      note: 'Les mots collectés rejoignent votre lexique et vos révisions.',
       collectAll: 'Tout collecter',
     },
     keepsakes: {

@@ -118,7 +118,7 @@ export const dictionary = defineMessages({
       nature: 'Naturaleza',
       weather: 'Clima',
       places: 'Lugares',
-      directions: 'Direcciones',
+      directions: 'Indicaciones',
       travel: 'Viajes',
       home: 'Hogar',
       things: 'Objetos',
@@ -140,12 +140,12 @@ export const dictionary = defineMessages({
     entryCount_other: '{{count}} entrées',
     filters: 'Filtrer par étiquette',
     search: {
-      label: 'Chercher dans le dictionnaire',
+      label: 'Chercher dans le lexique',
       placeholder: 'Japonais, romaji ou anglais',
       loading: 'Recherche en cours',
     },
     empty: {
-      title: 'Votre dictionnaire est vide',
+      title: 'Votre lexique est vide',
       message:
         'Touchez des mots dans les conversations et des objets dans la rue pour les collecter. Ils arrivent tous ici.',
     },

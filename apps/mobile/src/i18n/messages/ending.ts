@@ -105,14 +105,14 @@ export const ending = defineMessages({
     seals: { title: 'Les huit sceaux' },
     reply: {
       title: 'Votre réponse',
-      question: 'Que direz-vous à Fumi ?',
+      question: 'Que direz-vous à Fumi ?',
       instruction:
         'Le neuvième cahier est vierge. Choisissez sa première ligne et écrivez-la avec son pinceau.',
     },
     title: {
       name: '{{name}}, Grand Maître',
-      seal: 'Le neuvième sceau · みち « route »',
-      reply: 'Votre réponse, écrite de votre main : {{text}}',
+      seal: 'Le neuvième sceau · みち « route »',
+      reply: 'Votre réponse, écrite de votre main : {{text}}',
       travel: 'Prendre le chemin du retour',
     },
     road: {

@@ -33,9 +33,9 @@ export const journal = defineMessages({
     tabs: { letter: 'Carta', seals: 'Sellos', quests: 'Misiones' },
     letter: {
       progress: 'Puedes leer {{readableCount}} de las {{totalCount}} palabras de Fumi',
-      help: 'Cada palabra que consigues recupera su tinta. Reúne una frase entera para saber qué dice.',
+      help: 'Cada palabra que coleccionas recupera su tinta. Reúne una frase entera para saber qué dice.',
       complete: 'Todas las palabras han recuperado su tinta.',
-      wordAhead: 'Puedes conseguirla en {{name}}.',
+      wordAhead: 'Puedes coleccionarla en {{name}}.',
     },
     seals: {
       progress: '{{earnedCount}} de {{totalCount}} sellos de Respeto',
@@ -61,12 +61,12 @@ export const journal = defineMessages({
     tabs: { letter: 'Lettre', seals: 'Sceaux', quests: 'Quêtes' },
     letter: {
       progress: 'Vous savez lire {{readableCount}} des {{totalCount}} mots de Fumi',
-      help: 'Chaque mot obtenu retrouve son encre. Réunissez une phrase entière pour en connaître le sens.',
+      help: 'Chaque mot collecté retrouve son encre. Réunissez une phrase entière pour en connaître le sens.',
       complete: 'Tous les mots ont retrouvé leur encre.',
-      wordAhead: 'Vous pourrez l’obtenir à {{name}}.',
+      wordAhead: 'Vous pourrez le collecter à {{name}}.',
     },
     seals: {
-      progress: 'Sceaux de Respect : {{earnedCount}} sur {{totalCount}}',
+      progress: 'Sceaux de Respect : {{earnedCount}} sur {{totalCount}}',
       empty:
         'Terminez les quêtes d’une ville, puis gagnez le duel au château pour obtenir un sceau.',
       help: 'Touchez un sceau pour réécouter son histoire.',

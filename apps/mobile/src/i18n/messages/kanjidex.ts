@@ -8,15 +8,15 @@ export const kanjidex = defineMessages({
     empty: 'No kanji yet. Your first ones are waiting in {{city}}. Tap any to look ahead.',
   },
   es: {
-    progress: 'Kanji conseguidos',
+    progress: 'Kanji coleccionados',
     collectedCount: 'Tienes {{collected}} de {{total}}',
-    notCollected: 'sin conseguir',
+    notCollected: 'sin coleccionar',
     empty: 'Aún no tienes kanji. Los primeros te esperan en {{city}}. Toca uno para verlo ya.',
   },
   fr: {
-    progress: 'Kanji obtenus',
-    collectedCount: 'Obtenus : {{collected}} sur {{total}}',
-    notCollected: 'pas encore obtenu',
+    progress: 'Kanji collectés',
+    collectedCount: 'Collectés : {{collected}} sur {{total}}',
+    notCollected: 'pas encore collecté',
     empty:
       'Pas encore de kanji. Les premiers vous attendent à {{city}}. Touchez-en un pour le découvrir.',
   },

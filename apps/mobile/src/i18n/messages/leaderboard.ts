@@ -55,7 +55,7 @@ export const leaderboard = defineMessages({
     loading: 'Chargement du classement',
     you: 'Vous',
     ownRank: 'Votre meilleur rang : {{rank}}',
-    unranked: 'Jouez une partie et publiez votre score pour y figurer.',
+    unranked: 'Jouez une manche et publiez votre score pour y figurer.',
     signIn: 'Se connecter pour voir son rang',
     empty: { title: 'Pas encore de score', message: 'La première place vous attend.' },
     offline: {

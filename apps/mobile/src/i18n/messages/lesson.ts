@@ -70,8 +70,8 @@ export const lesson = defineMessages({
     },
     summary: {
       title: 'Lección completada',
-      collected_one: '{{count}} carácter conseguido',
-      collected_other: '{{count}} caracteres conseguidos',
+      collected_one: '{{count}} carácter coleccionado',
+      collected_other: '{{count}} caracteres coleccionados',
       close: 'Volver a la historia',
     },
   },
@@ -107,8 +107,8 @@ export const lesson = defineMessages({
     },
     summary: {
       title: 'Leçon terminée',
-      collected_one: '{{count}} caractère obtenu',
-      collected_other: '{{count}} caractères obtenus',
+      collected_one: '{{count}} caractère collecté',
+      collected_other: '{{count}} caractères collectés',
       close: 'Retour à l’histoire',
     },
   },

@@ -12,9 +12,9 @@ export const map = defineMessages({
     locked: 'Earn the seal of {{name}} to open this road.',
   },
   es: {
-    node: '{{name}}, {{state}}, JLPT {{level}}, {{percent}} % completado',
+    node: '{{name}}, {{state}}, JLPT {{level}}, {{percent}} % completado',
     states: { locked: 'bloqueada', open: 'abierta', cleared: 'superada' },
-    percent: '{{percent}} %',
+    percent: '{{percent}} %',
     position: 'Ciudad {{number}} de {{total}} · JLPT {{level}}',
     previous: 'Ciudad anterior',
     next: 'Ciudad siguiente',
@@ -22,9 +22,9 @@ export const map = defineMessages({
     locked: 'Consigue el sello de {{name}} para abrir este camino.',
   },
   fr: {
-    node: '{{name}}, {{state}}, JLPT {{level}}, terminée à {{percent}} %',
+    node: '{{name}}, {{state}}, JLPT {{level}}, terminée à {{percent}} %',
     states: { locked: 'verrouillée', open: 'ouverte', cleared: 'réussie' },
-    percent: '{{percent}} %',
+    percent: '{{percent}} %',
     position: 'Ville {{number}} sur {{total}} · JLPT {{level}}',
     previous: 'Ville précédente',
     next: 'Ville suivante',

@@ -70,7 +70,7 @@ export const profile = defineMessages({
     },
     volume: {
       label: 'Volumen de las voces',
-      off: 'No',
+      off: 'Mudo',
       mutedNote: 'Las preguntas de escucha pasan a ser de lectura.',
     },
     reminder: {
@@ -121,7 +121,7 @@ export const profile = defineMessages({
   },
   fr: {
     travellingSince: 'En route depuis {{date}}',
-    editAvatar: 'Modifier l’avatar et le nom',
+    editAvatar: 'Modifier le personnage et le nom',
     settings: 'Réglages',
     more: 'Plus',
     furigana: {
@@ -134,7 +134,7 @@ export const profile = defineMessages({
     },
     volume: {
       label: 'Volume des voix',
-      off: 'Non',
+      off: 'Muet',
       mutedNote: 'Les questions d’écoute deviennent des questions de lecture.',
     },
     reminder: {
@@ -164,7 +164,7 @@ export const profile = defineMessages({
     credits: {
       title: 'Crédits',
       intro:
-        'L’histoire, les rues, les personnages et les sons ont été créés pour Fudemichi. Le jeu s’appuie aussi sur ces ressources libres, que nous remercions.',
+        'L’histoire, les rues, les personnages et les sons ont été créés pour Fudemichi. Le jeu s’appuie aussi sur ces ressources libres, dont nous remercions les auteurs.',
       voices: 'Les voix sont synthétisées, et non enregistrées par des comédiens.',
       linkFailed: 'Impossible d’ouvrir {{url}}',
       usage: {

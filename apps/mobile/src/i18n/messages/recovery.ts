@@ -68,7 +68,7 @@ export const recovery = defineMessages({
   },
   fr: {
     damaged: {
-      title: 'Fichier de progression endommagé — recommencer ?',
+      title: 'Fichier de progression endommagé — recommencer ?',
       message:
         'Votre progression est illisible sur cet appareil. Une copie du fichier sera conservée.',
       startAgain: 'Recommencer',
@@ -92,7 +92,7 @@ export const recovery = defineMessages({
     crash: {
       title: 'Un problème est survenu',
       message:
-        'Votre progression est enregistrée au fil du jeu : vous pouvez reprendre là où vous étiez.',
+        'Votre progression est enregistrée au fil du jeu : vous pouvez reprendre là où vous étiez.',
       action: 'Revenir au jeu',
     },
     'write-failed':

@@ -99,7 +99,7 @@ export const review = defineMessages({
     empty: {
       title: 'Aún no hay nada que repasar',
       message:
-        'Cada palabra y carácter que recojas en tu viaje volverá aquí, justo antes de que lo olvides.',
+        'Cada palabra y carácter que colecciones en tu viaje volverá aquí, justo antes de que lo olvides.',
       action: 'Ir al mapa',
     },
     due: {
@@ -112,8 +112,8 @@ export const review = defineMessages({
     },
     nothingDue: 'Nada pendiente — próximo repaso: {{time}}',
     smartTest: {
-      start: 'Hacer un test a medida',
-      note: 'Un test breve de tus puntos débiles y de los pares que confundes. No cambia ninguna caja.',
+      start: 'Hacer una prueba a medida',
+      note: 'Una prueba breve de tus puntos débiles y de los pares que confundes. No cambia ninguna caja.',
     },
     forecast: {
       title: 'Próximos siete días',
@@ -132,7 +132,7 @@ export const review = defineMessages({
       cantWrite: 'No puedo escribir',
       listeningOff: 'No habrá más audio en esta sesión',
       writingOff: 'No habrá más escritura en esta sesión',
-      clipFailed: 'El audio ha fallado, así que esta toca leerla',
+      clipFailed: 'El audio ha fallado: lee esta pregunta',
     },
     feedback: {
       correct: 'Correcto',
@@ -151,15 +151,15 @@ export const review = defineMessages({
       saidByPlayer: 'Lo dijiste tú',
       example: 'En una frase',
       mnemonic: 'Para recordarlo',
-      strokeOrder: 'Orden de los trazos',
+      strokeOrder: 'Orden de trazos',
     },
     summary: {
       title: {
         review: 'Repaso terminado',
-        'smart-test': 'Test terminado',
+        'smart-test': 'Prueba terminada',
         practice: 'Práctica terminada',
       },
-      percent: '{{percent}} %',
+      percent: '{{percent}} %',
       score: 'Aciertos: {{correct}} de {{total}}',
       groups: {
         demoted: 'De vuelta a la caja 1',
@@ -218,7 +218,7 @@ export const review = defineMessages({
       cantWrite: 'Écriture impossible',
       listeningOff: 'Plus d’écoute pendant cette séance',
       writingOff: 'Plus d’écriture pendant cette séance',
-      clipFailed: 'Le son n’a pas pu être joué\u00a0: lisez celui-ci',
+      clipFailed: 'Le son n’a pas pu être joué : lisez cette question',
     },
     feedback: {
       correct: 'Correct',
@@ -232,7 +232,7 @@ export const review = defineMessages({
     miss: {
       chosen: 'Votre choix',
       typed: 'Votre réponse',
-      expected: 'La bonne réponse',
+      expected: 'La réponse',
       taughtBy: 'Vous l’avez appris avec {{name}}',
       saidByPlayer: 'Vous l’avez dit vous-même',
       example: 'Dans une phrase',
@@ -245,8 +245,8 @@ export const review = defineMessages({
         'smart-test': 'Test terminé',
         practice: 'Entraînement terminé',
       },
-      percent: '{{percent}}\u00a0%',
-      score: 'Bonnes réponses\u00a0: {{correct}} sur {{total}}',
+      percent: '{{percent}} %',
+      score: 'Bonnes réponses : {{correct}} sur {{total}}',
       groups: {
         demoted: 'Retour en boîte 1',
         missed: 'Erreurs',

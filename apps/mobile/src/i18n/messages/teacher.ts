@@ -140,9 +140,9 @@ export const teacher = defineMessages({
     strokeCount_one: '{{count}} trait',
     strokeCount_other: '{{count}} traits',
     endings: {
-      stop: 'Fin en arrêt : posez, puis levez.',
-      hook: 'Fin en crochet : freinez, puis relevez.',
-      sweep: 'Fin en pointe : levez en avançant.',
+      stop: 'Fin en arrêt : posez, puis levez.',
+      hook: 'Fin en crochet : freinez, puis relevez.',
+      sweep: 'Fin en pointe : levez en avançant.',
     },
     fromMemory: 'Écrivez-le de mémoire',
     afterMiss: 'Partez du point et suivez la flèche.',
@@ -150,11 +150,11 @@ export const teacher = defineMessages({
     afterRetry: 'Le trait {{number}} a été repris. Réussissez-le d’emblée pour trois étoiles.',
     afterHint: 'Écrivez-le sans indice pour trois étoiles.',
     passedWithNote: 'Tous les traits sont acceptés, mais les étoiles exigent la forme.',
-    nothingToImprove: 'Ordre, forme, équilibre : tout y est.',
-    praise: { stars1: 'Correct', stars2: 'Bien écrit', stars3: 'Superbe !' },
+    nothingToImprove: 'Ordre, forme, équilibre : tout y est.',
+    praise: { stars1: 'Correct', stars2: 'Bien écrit', stars3: 'Superbe !' },
     comparison: {
-      written: 'Ce que vous avez écrit : {{glyph}}',
-      expected: 'Ce qu’il faut écrire : {{glyph}}',
+      written: 'Ce que vous avez écrit : {{glyph}}',
+      expected: 'Ce qu’il faut écrire : {{glyph}}',
     },
     question: {
       missingStroke: 'Il manque un trait',

@@ -93,7 +93,7 @@ export const writingHub = defineMessages({
       hiraganaWords: 'Palabras en hiragana',
       katakanaWords: 'Palabras en katakana',
       collectedWords: 'Mi colección de palabras',
-      wordsEmpty: 'Aún no hay. Consigue palabras en la historia.',
+      wordsEmpty: 'Aún no hay. Colecciona palabras en la historia.',
       wordCount_one: '{{count}} palabra',
       wordCount_other: '{{count}} palabras',
       cities: 'Los caracteres de una ciudad',
@@ -105,7 +105,7 @@ export const writingHub = defineMessages({
     },
     notebook: {
       title: 'Cuaderno',
-      first: 'Inicial',
+      first: 'Primero',
       best: 'Mejor',
       emptyTitle: 'Tu cuaderno está en blanco',
       emptyMessage: 'Escribe bien un carácter y tu primer intento quedará aquí junto al mejor.',
@@ -158,8 +158,8 @@ export const writingHub = defineMessages({
     words: { position: 'Mot {{number}} sur {{total}}', skip: 'Passer ce mot', next: 'Mot suivant' },
     notebook: {
       title: 'Cahier',
-      first: 'Début',
-      best: 'Record',
+      first: 'Premier',
+      best: 'Meilleur',
       emptyTitle: 'Votre cahier est vierge',
       emptyMessage:
         'Écrivez un caractère sans faute : votre premier essai restera ici, à côté du meilleur.',

@@ -66,7 +66,7 @@ export const CREDITS: readonly Credit[] = [
   },
   {
     usage: 'levels',
-    name: 'kanji (npm package)',
+    name: 'The “kanji” project',
     owner: '© its contributors',
     license: 'MPL 2.0',
     url: 'https://www.npmjs.com/package/kanji',

@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { JapaneseSentence } from '../../../components/japanese/JapaneseSentence';
 import { useEnglishText } from '../../../components/japanese/useEnglishText';
-import { JapaneseLabel } from '../../../components/JapaneseLabel';
 import { Typography } from '../../../components/Typography';
 import type { DialogueLine } from '../../../data/types';
 import { useSentenceVoice } from '../../../hooks/useSentenceVoice';
@@ -18,12 +17,8 @@ export function Remark({ line, isDense = false }: RemarkProps): ReactElement {
   const english = useEnglishText(line);
   useSentenceVoice(line);
   return (
-    <View className={isDense ? 'px-2 py-1' : 'px-3 py-2'}>
-      {isDense ? (
-        <JapaneseLabel size="small">{line.jp}</JapaneseLabel>
-      ) : (
-        <JapaneseSentence sentence={line} size="small" />
-      )}
+    <View className={isDense ? 'px-2 py-0.5' : 'px-3 py-2'}>
+      <JapaneseSentence sentence={line} size="small" aids={isDense ? 'none' : 'profile'} />
       <Typography variant="note" color="muted">
         {english}
       </Typography>

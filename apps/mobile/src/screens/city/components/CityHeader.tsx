@@ -33,7 +33,7 @@ export function CityHeader({ district, onOpenDistricts }: CityHeaderProps): Reac
         aria-label={t('districts.change', { name: district.name })}
         onPress={onOpenDistricts}
       >
-        <Typography variant="strong" numberOfLines={1} className="shrink">
+        <Typography variant="strong" numberOfLines={1} adjustsFontSizeToFit className="shrink">
           {district.name}
         </Typography>
         <Icon source={ChevronDown} size="small" />

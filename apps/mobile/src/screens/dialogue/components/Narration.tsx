@@ -8,7 +8,11 @@ import { useIsCompact } from '../../../hooks/useIsCompact';
 export function Narration({ text }: { text: string }): ReactElement {
   const english = useEnglishText({ en: text });
   if (useIsCompact()) {
-    return <Typography color="muted">{english}</Typography>;
+    return (
+      <Typography variant="note" color="muted">
+        {english}
+      </Typography>
+    );
   }
   return (
     <View className="rounded-input border border-paper-line bg-paper px-3 py-2">

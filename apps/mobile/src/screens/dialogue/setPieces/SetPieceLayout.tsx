@@ -22,6 +22,8 @@ interface SetPieceLayoutProps {
   outcomeText: string;
   /** Shown at the bottom of the sheet while the player is choosing. */
   controls?: ReactNode;
+  /** Choices that would hide the line if they were pinned like `controls`. They scroll with it. */
+  cards?: ReactNode;
   onRetry?(): void;
   /** The contents of the canvas. */
   children: ReactNode;
@@ -32,6 +34,7 @@ export function SetPieceLayout({
   defaultPrompt,
   outcomeText,
   controls,
+  cards,
   onRetry,
   children,
 }: SetPieceLayoutProps): ReactElement {
@@ -70,6 +73,7 @@ export function SetPieceLayout({
         <Panel key="choice" footer={controls}>
           {speech}
           {answers.length > 0 && <Note kind="hint" text={hint} />}
+          {cards ? <View className="mt-auto">{cards}</View> : null}
         </Panel>
       )}
     </DialogueFrame>

@@ -24,7 +24,7 @@ export function ResultRow({ result }: { result: CardResult }): ReactElement {
   return (
     <Row
       title={<JapaneseSentence sentence={description} size="small" aids="none" />}
-      detail={[description.tokens[0].romaji, description.en].filter(Boolean).join(' · ')}
+      detail={[description.tokens[0].romaji, description.en].filter(Boolean).join(' — ')}
       trailing={<Badge label={label} tone={TONES[getResultGroup(result)]} />}
       onPress={() => navigation.navigate('Entry', { itemId })}
     />

@@ -10,7 +10,7 @@ import { describeGlyph } from '../../../components/writing/describeGlyph';
 import { useContentWidth } from '../../../hooks/useContentWidth';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
 
-const PAPER_WIDTH_SHARE = 0.31;
+const PAPER_WIDTH_SHARE = 0.34;
 
 export function NotebookRow({ glyph }: { glyph: string }): ReactElement {
   const { t } = useTranslation('writing');

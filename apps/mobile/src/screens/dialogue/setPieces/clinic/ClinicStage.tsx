@@ -43,7 +43,7 @@ export function ClinicStage(props: StageProps<'clinic'>): ReactElement {
         name,
         part: t(`clinic.parts.${shownAnswer?.part ?? expectedPart}`),
       })}
-      controls={
+      cards={
         <SentenceCards
           sentences={complaints.map(({ sentence }) => sentence)}
           onPress={sayComplaint}

@@ -19,7 +19,7 @@ export function ComedyStage(props: StageProps<'comedy'>): ReactElement {
       controller={controller}
       defaultPrompt={t('comedy.prompt')}
       outcomeText={t(outcome === 'correct' ? 'comedy.correct' : 'comedy.wrong')}
-      controls={
+      cards={
         <SentenceCards
           sentences={cards}
           onPress={cardIndex => controller.startAttempt({ cardIndex }, cards[cardIndex])}

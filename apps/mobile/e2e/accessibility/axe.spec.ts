@@ -1,0 +1,31 @@
+import AxeBuilder from '@axe-core/playwright';
+import type { Page } from '@playwright/test';
+import { expect, test } from '../support/test';
+import { TOURS } from './tours';
+
+const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'];
+
+// The save recovery tour damages its save, which the app reports.
+test.use({ expectedProblem: /^Crash report \(save\)/ });
+
+async function listSeriousViolations(page: Page): Promise<string[]> {
+  // Legacy mode skips the extra page that axe opens for iframes, of which the app has none.
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .withTags(WCAG_TAGS)
+    .options({ resultTypes: ['violations'] })
+    .analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map(node => `${id}: ${node.html}`));
+}
+
+for (const [tourName, runTour] of Object.entries(TOURS)) {
+  test(`${tourName}: axe finds nothing serious or critical`, async ({ page }) => {
+    await runTour(page, async (screenName, landmark) => {
+      await expect(landmark.filter({ visible: true }).first(), screenName).toBeVisible();
+      // Polling lets a fade-in end, during which text has less than its final contrast.
+      await expect.poll(() => listSeriousViolations(page), screenName).toEqual([]);
+    });
+  });
+}
