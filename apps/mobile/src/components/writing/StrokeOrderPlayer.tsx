@@ -17,17 +17,11 @@ import { StrokeStrip } from './StrokeStrip';
 
 interface StrokeOrderPlayerProps {
   glyph: string;
-  /** Drawn in vermilion, such as the strokes of one component. */
-  highlightedStrokeIndices?: readonly number[];
   /** Without it the player grows to its parent's height, from a legible minimum. */
   paperSize?: number;
 }
 
-function GlyphPlayer({
-  glyph,
-  highlightedStrokeIndices,
-  paperSize,
-}: StrokeOrderPlayerProps): ReactElement {
+function GlyphPlayer({ glyph, paperSize }: StrokeOrderPlayerProps): ReactElement {
   const palette = usePalette();
   const strokes = getModelInk(glyph);
   const initialPlayback = createPlayback(strokes.length, !useReducedMotion());
@@ -54,24 +48,14 @@ function GlyphPlayer({
       >
         {size !== null && (
           <Paper size={size}>
-            <ModelGuide
-              glyph={glyph}
-              tint={{ strokeIndices: highlightedStrokeIndices ?? [], color: 'vermilion' }}
-            />
-            <ModelGlyph
-              glyph={glyph}
-              size={size}
-              strokeCount={inkedCount}
-              highlightedStrokeIndices={highlightedStrokeIndices}
-            />
+            <ModelGuide glyph={glyph} />
+            <ModelGlyph glyph={glyph} size={size} strokeCount={inkedCount} />
             {status !== 'idle' && (
               <AnimatedStroke
                 key={runId}
                 testID="model-stroke"
                 stroke={strokes[strokeIndex]}
-                color={
-                  highlightedStrokeIndices?.includes(strokeIndex) ? palette.vermilion : palette.ink
-                }
+                color={palette.ink}
                 speed={speed}
                 isPaused={status === 'paused'}
                 onEnd={handleStrokeEnd}
