@@ -3,6 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 import { getPictureSvg } from '../data/pictures';
+import { Deferred } from './Deferred';
 
 interface WordPictureProps {
   name: string;
@@ -12,8 +13,11 @@ interface WordPictureProps {
 
 function WordPictureView({ name, size }: WordPictureProps): ReactElement {
   return (
-    <View aria-hidden>
-      <SvgXml xml={getPictureSvg(name)} width={size} height={size} />
+    <View aria-hidden style={{ width: size, height: size }}>
+      {/* Parsing the SVG is slow, so the picture follows the text around it. */}
+      <Deferred>
+        <SvgXml xml={getPictureSvg(name)} width={size} height={size} />
+      </Deferred>
     </View>
   );
 }

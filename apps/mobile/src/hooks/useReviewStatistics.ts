@@ -1,4 +1,5 @@
 /** The player's collection and history of answers, for screens that report on them. */
+import moment from 'moment';
 import { useMemo } from 'react';
 import type { ItemProgress } from '../game/review/schedule';
 import { getStreak, listCollected } from '../game/review/statistics';
@@ -13,6 +14,10 @@ export function useCollection(): ItemProgress[] {
 export function useStreak(): number {
   const answerDates = useSave().getKeys('dailyTotals');
   // The key set keeps its identity, so its size is what signals a new date.
-  useSaveSelector(() => answerDates.size);
-  return getStreak(answerDates, useNow());
+  const dateCount = useSaveSelector(() => answerDates.size);
+  const dayStart = moment(useNow()).startOf('day').valueOf();
+  return useMemo(
+    () => (dateCount === 0 ? 0 : getStreak(answerDates, dayStart)),
+    [answerDates, dateCount, dayStart],
+  );
 }
