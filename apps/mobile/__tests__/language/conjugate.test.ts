@@ -22,15 +22,30 @@ describe('conjugate', () => {
     ['食べる', 'たべる', 'ichidan-verb', 'potential', '食べられる', 'たべられる'],
     ['きれい', 'きれい', 'na-adjective', 'negative', 'きれいじゃない', 'きれいじゃない'],
     ['静か', 'しずか', 'na-adjective', 'attributive', '静かな', 'しずかな'],
-  ] as const)('%s (%s, %s) in the %s form is %s', (spelling, reading, partOfSpeech, form, expectedSpelling, expectedReading) => {
-    expect(conjugate({ spelling, reading, partOfSpeech }, [form])).toEqual({ spelling: expectedSpelling, reading: expectedReading });
-  });
+  ] as const)(
+    '%s (%s, %s) in the %s form is %s',
+    (spelling, reading, partOfSpeech, form, expectedSpelling, expectedReading) => {
+      expect(conjugate({ spelling, reading, partOfSpeech }, [form])).toEqual({
+        spelling: expectedSpelling,
+        reading: expectedReading,
+      });
+    },
+  );
 
   test.each([
-    ['かう', 'かった'], ['かく', 'かいた'], ['およぐ', 'およいだ'], ['はなす', 'はなした'], ['まつ', 'まった'],
-    ['しぬ', 'しんだ'], ['あそぶ', 'あそんだ'], ['のむ', 'のんだ'], ['とる', 'とった'],
+    ['かう', 'かった'],
+    ['かく', 'かいた'],
+    ['およぐ', 'およいだ'],
+    ['はなす', 'はなした'],
+    ['まつ', 'まった'],
+    ['しぬ', 'しんだ'],
+    ['あそぶ', 'あそんだ'],
+    ['のむ', 'のんだ'],
+    ['とる', 'とった'],
   ])('the past of the godan verb %s is %s', (verb, expected) => {
-    expect(conjugate({ spelling: verb, reading: verb, partOfSpeech: 'godan-verb' }, ['past']).reading).toBe(expected);
+    expect(
+      conjugate({ spelling: verb, reading: verb, partOfSpeech: 'godan-verb' }, ['past']).reading,
+    ).toBe(expected);
   });
 
   const yomu = { spelling: '読む', reading: 'よむ', partOfSpeech: 'godan-verb' } as const;
@@ -49,7 +64,9 @@ describe('conjugate', () => {
   });
 
   test('rejects a word whose ending does not fit its class', () => {
-    expect(() => conjugate({ ...yomu, partOfSpeech: 'ichidan-verb' }, ['te'])).toThrow('expected the ending る');
+    expect(() => conjugate({ ...yomu, partOfSpeech: 'ichidan-verb' }, ['te'])).toThrow(
+      'expected the ending る',
+    );
   });
 });
 
@@ -59,13 +76,20 @@ describe('listFormChains', () => {
   });
 
   test.each([
-    ['godan-verb', 'む'], ['ichidan-verb', 'べる'], ['suru-verb', 'する'], ['kuru-verb', 'くる'], ['i-adjective', 'しい'], ['na-adjective', 'か'],
+    ['godan-verb', 'む'],
+    ['ichidan-verb', 'べる'],
+    ['suru-verb', 'する'],
+    ['kuru-verb', 'くる'],
+    ['i-adjective', 'しい'],
+    ['na-adjective', 'か'],
   ] as const)('every chain of a %s gives a different text', (partOfSpeech, ending) => {
     const chains = listFormChains(partOfSpeech);
     fc.assert(
       fc.property(fc.stringMatching(/^[か-も]{1,3}$/), root => {
         const word = { spelling: root + ending, reading: root + ending, partOfSpeech };
-        expect(new Set(chains.map(forms => conjugate(word, forms).reading)).size).toBe(chains.length);
+        expect(new Set(chains.map(forms => conjugate(word, forms).reading)).size).toBe(
+          chains.length,
+        );
       }),
       { seed: 1, numRuns: 20 },
     );

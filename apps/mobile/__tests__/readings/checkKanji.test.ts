@@ -10,7 +10,9 @@ test('accepts a subset of the listed readings, without affix hyphens', () => {
 });
 
 test('rejects a kun reading that is given as an on reading', () => {
-  expect(checkReadings('山', ['ヤマ'], [])).toEqual([expect.stringContaining('no on reading ヤマ')]);
+  expect(checkReadings('山', ['ヤマ'], [])).toEqual([
+    expect.stringContaining('no on reading ヤマ'),
+  ]);
 });
 
 test('rejects a misplaced okurigana dot', () => {

@@ -25,7 +25,7 @@ test('the command grades a relative path, and continues past a malformed line', 
   writeFileSync(path.join(directory, 'samples.jsonl'), `{broken\n${formatLine('一')}\n`);
   const result = spawnSync(
     'npm',
-    ['run', '-s', 'grade', '--prefix', path.join(__dirname, '../..'), '--', 'samples.jsonl'],
+    ['run', '-s', 'grade', '--prefix', path.join(__dirname, '../../../..'), '--', 'samples.jsonl'],
     { cwd: directory, encoding: 'utf8' },
   );
   rmSync(directory, { recursive: true });

@@ -16,11 +16,15 @@ const request: SpeechRequest = {
 
 describe('getClipPath', () => {
   test('gives a valid Android resource name in the directory of the city', () => {
-    expect(getClipPath(request)).toMatch(/^apps\/mobile\/assets\/voice\/tokyo\/[a-z][a-z0-9]+\.mp3$/);
+    expect(getClipPath(request)).toMatch(
+      /^apps\/mobile\/assets\/voice\/tokyo\/[a-z][a-z0-9]+\.mp3$/,
+    );
   });
 
   test('does not depend on the source location', () => {
-    expect(getClipPath({ ...request, source: { file: 'other.txt', line: 1 } })).toBe(getClipPath(request));
+    expect(getClipPath({ ...request, source: { file: 'other.txt', line: 1 } })).toBe(
+      getClipPath(request),
+    );
   });
 
   test.each([
@@ -59,7 +63,9 @@ describe('clip inventory', () => {
   });
 
   test('reports a missing clip with its file and line', () => {
-    expect(listErrors([request])).toEqual(['content/words.txt:7: The clip for "日本" is missing or stale']);
+    expect(listErrors([request])).toEqual([
+      'content/words.txt:7: The clip for "日本" is missing or stale',
+    ]);
   });
 
   test('treats an empty file as missing', () => {

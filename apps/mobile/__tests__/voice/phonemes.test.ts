@@ -1,9 +1,16 @@
-import { assertPronunciation, findMisreadToken, listExpectedMoras } from '../../scripts/voice/phonemes';
+import {
+  assertPronunciation,
+  findMisreadToken,
+  listExpectedMoras,
+} from '../../scripts/voice/phonemes';
 import { getRecordedTrace, parseTokens } from './fixtures';
 
 function findMisreadSpelling(authoredText: string) {
   const tokens = parseTokens(authoredText);
-  const index = findMisreadToken(tokens, getRecordedTrace(tokens.map(token => token.spelling).join('')));
+  const index = findMisreadToken(
+    tokens,
+    getRecordedTrace(tokens.map(token => token.spelling).join('')),
+  );
   return index === null ? null : tokens[index].spelling;
 }
 
@@ -12,7 +19,9 @@ test('devoiced vowels match their voiced spelling', () => {
 });
 
 test('ou and ei match the long vowels that are spoken', () => {
-  expect(findMisreadSpelling('先生:せんせい は:わ 東京:とうきょう へ:え 行く:いく と 言う:いう')).toBeNull();
+  expect(
+    findMisreadSpelling('先生:せんせい は:わ 東京:とうきょう へ:え 行く:いく と 言う:いう'),
+  ).toBeNull();
 });
 
 test('ー, っ and loanword syllables match', () => {

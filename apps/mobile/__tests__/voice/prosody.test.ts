@@ -25,7 +25,9 @@ test('the final す of a question is prolonged, so that it is voiced', () => {
 
 test('a question gets a rise unless it ends in か', () => {
   const { moras } = getRecordedTrace('本当？これですか？');
-  expect(listQuestionEndings(parseTokens('本当:ほんとう ？ これ です か ？'), moras)).toEqual([moras[3]]);
+  expect(listQuestionEndings(parseTokens('本当:ほんとう ？ これ です か ？'), moras)).toEqual([
+    moras[3],
+  ]);
 });
 
 test('the question rise shortens the pitch period from the measured one', () => {
@@ -37,8 +39,12 @@ test('the question rise shortens the pitch period from the measured one', () => 
   applyQuestionRise(samples, 0.1, 300);
 
   const pulseIndices = [...samples.keys()].filter(index => samples[index] > 0);
-  const periods = pulseIndices.slice(1).map((pulseIndex, index) => pulseIndex - pulseIndices[index]);
-  expect(periods.every((current, index) => index === 0 || Math.abs(current - periods[index - 1]) < 5)).toBe(true);
+  const periods = pulseIndices
+    .slice(1)
+    .map((pulseIndex, index) => pulseIndex - pulseIndices[index]);
+  expect(
+    periods.every((current, index) => index === 0 || Math.abs(current - periods[index - 1]) < 5),
+  ).toBe(true);
   expect(12 * Math.log2(period / periods[periods.length - 1])).toBeGreaterThan(7);
 });
 
@@ -46,5 +52,8 @@ test('silence is inserted for the name of the player', () => {
   const tokens = [...parseTokens('私:わたし は:わ'), PAUSE_TOKEN, ...parseTokens('です')];
   const { moras } = getRecordedTrace('私は\u3000です');
   const pauseStartSec = (moras[4].startSec - moras[0].startSec).toFixed(3);
-  expect(buildSoxEffects(tokens, moras)).toContainEqual(['pad', `${AUDIO_SETTINGS.namePauseSec}@${pauseStartSec}`]);
+  expect(buildSoxEffects(tokens, moras)).toContainEqual([
+    'pad',
+    `${AUDIO_SETTINGS.namePauseSec}@${pauseStartSec}`,
+  ]);
 });

@@ -14,11 +14,17 @@ function normalizeReading(reading: string): string {
 function checkReadingList(label: string, authored: string[], listed: string[]): string[] {
   return authored
     .filter(reading => !listed.map(normalizeReading).includes(normalizeReading(reading)))
-    .map(reading => `${label} ${reading} in KANJIDIC, which lists: ${listed.join(', ') || 'none'}.`);
+    .map(
+      reading => `${label} ${reading} in KANJIDIC, which lists: ${listed.join(', ') || 'none'}.`,
+    );
 }
 
 /** Returns one error message for each reading of `glyph` that `reference` lacks. */
-export function checkKanji(glyph: string, authored: KanjiReadings, reference: KanjiReadings | undefined): string[] {
+export function checkKanji(
+  glyph: string,
+  authored: KanjiReadings,
+  reference: KanjiReadings | undefined,
+): string[] {
   if (reference === undefined) {
     return [`${glyph} is not a jōyō kanji.`];
   }

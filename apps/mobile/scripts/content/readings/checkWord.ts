@@ -33,7 +33,9 @@ function listSuruVerbEntries(spelling: string, lookUp: EdictLookup): EdictEntry[
 
 function findClassError(partOfSpeech: PartOfSpeech, tags: string[]): string | null {
   const hasTag = (pattern: RegExp): boolean => tags.some(tag => pattern.test(tag));
-  const listedClasses = [...CONJUGATING_TAGS].filter(([, pattern]) => hasTag(pattern)).map(([name]) => name);
+  const listedClasses = [...CONJUGATING_TAGS]
+    .filter(([, pattern]) => hasTag(pattern))
+    .map(([name]) => name);
   const isConsistent = CONJUGATING_TAGS.has(partOfSpeech)
     ? listedClasses.includes(partOfSpeech)
     : listedClasses.length === 0 || hasTag(INVARIABLE_TAG) || partOfSpeech === 'expression';
@@ -43,7 +45,9 @@ function findClassError(partOfSpeech: PartOfSpeech, tags: string[]): string | nu
 }
 
 function describeMismatch(word: AuthoredWord, entries: EdictEntry[]): string | null {
-  const matches = entries.filter(entry => toHiraganaScript(entry.reading) === toHiraganaScript(word.reading));
+  const matches = entries.filter(
+    entry => toHiraganaScript(entry.reading) === toHiraganaScript(word.reading),
+  );
   if (word.isUnlisted) {
     return matches.length > 0 ? 'is in EDICT. Remove its "unlisted" flag.' : null;
   }
