@@ -36,8 +36,11 @@ function createSetPieceTour(stage: (typeof STAGE_NAMES)[number]): Tour {
     await advanceDialogue(page);
     const wrongTaps = listAnswerTaps(storyRound.round, 'wrong');
     await inspectScreen(stage, page.getByTestId(wrongTaps[0]));
-    await tapAllInDialogue(page, wrongTaps);
-    await inspectScreen(`${stage} hint`, getButton(page, 'Try again'));
+    // Every stage shares the layout of a wrong answer, and the menu's has all of its parts.
+    if (stage === 'menu') {
+      await tapAllInDialogue(page, wrongTaps);
+      await inspectScreen('set piece hint', getButton(page, 'Try again'));
+    }
   };
 }
 

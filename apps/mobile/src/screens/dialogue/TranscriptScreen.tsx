@@ -18,7 +18,7 @@ function TranscriptEntry({ utterance }: { utterance: Utterance }): ReactElement 
   const { speakerId, expression, narration, sentence } = utterance;
   const { look } = useSpeaker(speakerId);
   return (
-    <View className="gap-2 border-b border-line py-4">
+    <View className="gap-2.5 border-b border-line py-4">
       {narration !== null && <Narration text={narration} />}
       <SpeakerRow
         utterance={utterance}

@@ -18,12 +18,14 @@ import { Translation } from './Translation';
 
 /** The most characters that fit one row at the large size, on a phone that is not compact. */
 const MAX_LARGE_LENGTH = 8;
+/** The most characters that leave room for the English at the medium size, on a compact phone. */
+const MAX_COMPACT_MEDIUM_LENGTH = 16;
 
 function getSentenceSize({ jp }: Sentence, isCompact: boolean, isQuestion: boolean): JapaneseSize {
-  if (isQuestion) {
-    return isCompact ? 'small' : 'medium';
+  if (isCompact) {
+    return !isQuestion && jp.length <= MAX_COMPACT_MEDIUM_LENGTH ? 'medium' : 'small';
   }
-  return !isCompact && jp.length <= MAX_LARGE_LENGTH ? 'large' : 'medium';
+  return !isQuestion && jp.length <= MAX_LARGE_LENGTH ? 'large' : 'medium';
 }
 
 interface SpeechProps {
