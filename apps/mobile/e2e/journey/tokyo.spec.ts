@@ -16,7 +16,10 @@ async function arriveInCity(page: Page, cityId: string): Promise<void> {
 }
 
 // Reduced motion skips the camera's pans. Reanimated reports the setting in a development build.
-test.use({ contextOptions: { reducedMotion: 'reduce' }, expectedProblem: /Reduced motion setting is enabled/ });
+test.use({
+  contextOptions: { reducedMotion: 'reduce' },
+  expectedProblem: /Reduced motion setting is enabled/,
+});
 
 test('Tokyo is played on Hard from Welcome to the seal, and the road leads to Odawara', async ({
   page,

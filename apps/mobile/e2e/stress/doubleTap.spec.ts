@@ -30,6 +30,13 @@ test('a double tap on "Begin the journey" does not submit the avatar form', asyn
   await expect(page.getByText('Enter a name.')).toBeHidden();
 });
 
+test('a double tap on an option of a dropdown presses nothing behind it', async ({ page }) => {
+  await page.goto('/');
+  await page.getByLabel('Difficulty').tap();
+  await doubleTap(page.getByText('Normal', { exact: true }));
+  await expect(getButton(page, 'Begin the journey')).toBeVisible();
+});
+
 test('a double tap on "Save and set off" stays on the World Map', async ({ page }) => {
   await page.goto('/');
   await getButton(page, 'Begin the journey').tap();

@@ -5,6 +5,7 @@ import { useRef, type ReactElement } from 'react';
 import { StatusBar, StyleSheet, View } from 'react-native';
 import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { activateGuard } from '../store/doubleTapGuard';
 import { MAX_FONT_SCALE, RADII, SHADOWS, SIZES, TEXT_STYLES } from '../theme/tokens';
 import { usePalette } from '../theme/usePalette';
 import { Field, type FieldProps } from './Field';
@@ -51,6 +52,8 @@ export function SelectField<Value extends string>({
   const selectedLabel = options.find(option => option.value === value)?.label;
 
   function selectOption(option: Option<Value>): void {
+    // The menu closes over other controls, which a second tap would press.
+    activateGuard();
     dropdownRef.current?.close();
     onChange(option.value);
   }

@@ -44,18 +44,32 @@ function rankItemIds(
   return new Set([...priorityIds, ...shuffledIds]);
 }
 
+/** Falls back to a basic question when the collection allows none of `kind`, as without kanji. */
+function buildFirstQuestion(
+  itemIds: Set<string>,
+  kind: QuestionKind,
+  context: QuestionContext,
+): Question {
+  for (const itemId of itemIds) {
+    const question = buildQuestion(getItem(itemId), TIMED_QUESTION_TYPES[kind], context);
+    if (question) {
+      return question;
+    }
+  }
+  const [firstItemId] = itemIds;
+  return buildBasicQuestion(getItem(firstItemId), context);
+}
+
 /** Ten questions, each on a different item. */
 export function drawQuestions(boss: Boss, context: QuestionContext): Question[] {
   const unusedItemIds = rankItemIds(boss.itemPool, context);
+  if (unusedItemIds.size < QUESTION_COUNT) {
+    throw new RangeError(`drawQuestions: itemPool of "${boss.id}" has too few items`);
+  }
   return drawKinds(context.random).map(kind => {
-    for (const itemId of unusedItemIds) {
-      const question = buildQuestion(getItem(itemId), TIMED_QUESTION_TYPES[kind], context);
-      if (question) {
-        unusedItemIds.delete(itemId);
-        return question;
-      }
-    }
-    throw new RangeError(`drawQuestions: itemPool of "${boss.id}" has too few ${kind} items`);
+    const question = buildFirstQuestion(unusedItemIds, kind, context);
+    unusedItemIds.delete(question.item.id);
+    return question;
   });
 }
 
