@@ -1,6 +1,6 @@
 /** A conversation: the speaker stands before their district, above a sheet with the current step. */
 import type { StaticScreenProps } from '@react-navigation/native';
-import { useDeferredValue, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SceneBackdrop } from '../../components/story/SceneBackdrop';
@@ -27,8 +27,6 @@ export function DialogueScreen({
   const stage = useStageHeights(state);
   const { activity } = state.line;
   const utterance = getCurrentUtterance(state);
-  // A portrait is slow to draw, so it follows the text by a frame.
-  const deferredState = useDeferredValue(state);
 
   useNewGrammarCard(utterance);
   useSentenceVoice(utterance.sentence);
@@ -51,7 +49,7 @@ export function DialogueScreen({
       {state.step.kind === 'question' && activity?.kind === 'set-piece' ? (
         <SetPiece flow={flow} round={activity.round} hint={activity.hint} />
       ) : (
-        <DialogueFrame state={state} stage={<Stage state={deferredState} height={stage.height} />}>
+        <DialogueFrame state={state} stage={<Stage state={state} height={stage.height} />}>
           <StepPanel flow={flow} />
         </DialogueFrame>
       )}

@@ -1,5 +1,5 @@
 /** The part of the screen above the sheet: the speaker's portrait, or a keepsake. */
-import { memo, type ReactElement } from 'react';
+import { memo, useDeferredValue, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Animated, { FadeInLeft, FadeInRight, ZoomIn } from 'react-native-reanimated';
 import { Portrait } from '../../../components/people';
@@ -15,7 +15,12 @@ const CHARACTER_ENTRANCE = FadeInLeft.duration(MOTION.shortMs);
 const PLAYER_ENTRANCE = FadeInRight.duration(MOTION.shortMs);
 const KEEPSAKE_ENTRANCE = ZoomIn.duration(MOTION.mediumMs);
 
-function StageView({ state, height }: { state: FlowState; height: number }): ReactElement {
+interface StageProps {
+  state: FlowState;
+  height: number;
+}
+
+function StageView({ state, height }: StageProps): ReactElement {
   const { speakerId, expression } = getCurrentUtterance(state);
   const { look } = useSpeaker(speakerId);
   const size = Math.round(height * FIGURE_HEIGHT_RATIO);
@@ -40,4 +45,9 @@ function StageView({ state, height }: { state: FlowState; height: number }): Rea
   );
 }
 
-export const Stage = memo(StageView);
+const MemoizedStage = memo(StageView);
+
+/** A portrait is slow to draw, so it follows the text by a frame. */
+export function Stage({ state, height }: StageProps): ReactElement {
+  return <MemoizedStage state={useDeferredValue(state)} height={height} />;
+}
