@@ -1,6 +1,7 @@
 /** Parses the generated JSON one table at a time, so that start-up parses only what it shows. */
 import { createLazy } from '../lib/lazy';
-import { CITY_JSON, SHARED_JSON } from './generated/content';
+import { CITY_JSON, SHARED_JSON, TOKEN_JSON } from './generated/content';
+import { parseTable } from './parseTable';
 import { getCityId } from './recordIds';
 import type { CityTables, SharedTables } from './types/cityData';
 
@@ -9,7 +10,7 @@ type CityRecord<Name extends keyof CityTables> = CityTables[Name][number];
 export function createSharedTable<Name extends keyof SharedTables>(
   name: Name,
 ): () => SharedTables[Name] {
-  return createLazy(() => JSON.parse(SHARED_JSON[name]));
+  return createLazy(() => parseTable(SHARED_JSON[name], TOKEN_JSON));
 }
 
 /** Returns a function that gives one city's records by id. An unknown city has none. */
@@ -20,7 +21,7 @@ export function createCityTable<Name extends keyof CityTables>(
   return cityId => {
     let table = tablesByCityId.get(cityId);
     if (!table) {
-      const records: CityRecord<Name>[] = JSON.parse(CITY_JSON[cityId]?.[name] ?? '[]');
+      const records = parseTable<CityRecord<Name>[]>(CITY_JSON[cityId]?.[name] ?? '[]', TOKEN_JSON);
       table = new Map(records.map(record => [record.id, record]));
       tablesByCityId.set(cityId, table);
     }

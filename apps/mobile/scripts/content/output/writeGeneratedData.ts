@@ -8,7 +8,7 @@ import { GENERATED_DATA_DIRECTORY } from '../../system/paths';
 import { writeFileIfChanged } from '../../system/writeFileIfChanged';
 import { getClipPath } from '../../voice/speechRequest';
 import type { CompiledContent } from '../compileFiles';
-import { curlProseQuotes } from './curlQuotes';
+import { TableSerializer } from './TableSerializer';
 
 const OUTPUT_PATH_FROM_ROOT = 'apps/mobile/src/data/generated';
 
@@ -30,21 +30,17 @@ function createSharedTables({ cities, letter }: CompiledContent): SharedTables {
 }
 
 /** Each table becomes a JSON string, so that importing the module builds no object graph. */
-function stringifyTables(tables: object): Record<string, string> {
-  return Object.fromEntries(
-    Object.entries(tables).map(([name, table]) => [name, JSON.stringify(table, curlProseQuotes)]),
-  );
-}
-
 function createContentModule(content: CompiledContent): string {
-  const sharedJson = stringifyTables(createSharedTables(content));
+  const serializer = new TableSerializer();
+  const sharedJson = serializer.stringifyTables(createSharedTables(content));
   const cityJson = Object.fromEntries(
-    content.cities.map(({ city, tables }) => [city.id, stringifyTables(tables)]),
+    content.cities.map(({ city, tables }) => [city.id, serializer.stringifyTables(tables)]),
   );
   return [
     'type JsonTables = Record<string, string>;',
     `export const SHARED_JSON: JsonTables = ${JSON.stringify(sharedJson, null, 2)};`,
     `export const CITY_JSON: Record<string, JsonTables | undefined> = ${JSON.stringify(cityJson, null, 2)};`,
+    `export const TOKEN_JSON: string[] = ${JSON.stringify(serializer.listTokenJson(), null, 2)};`,
   ].join('\n');
 }
 
