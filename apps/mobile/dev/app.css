@@ -1,15 +1,15 @@
 /* What the native projects give the app: its fonts and a full-screen root view. */
 @font-face {
-  font-family: 'Pretendard-Regular';
-  src: url('../assets/fonts/Pretendard-Regular.otf');
+  font-family: 'PretendardStd-Regular';
+  src: url('../assets/fonts/PretendardStd-Regular.otf');
 }
 @font-face {
-  font-family: 'Pretendard-SemiBold';
-  src: url('../assets/fonts/Pretendard-SemiBold.otf');
+  font-family: 'PretendardStd-SemiBold';
+  src: url('../assets/fonts/PretendardStd-SemiBold.otf');
 }
 @font-face {
-  font-family: 'Pretendard-Bold';
-  src: url('../assets/fonts/Pretendard-Bold.otf');
+  font-family: 'PretendardStd-Bold';
+  src: url('../assets/fonts/PretendardStd-Bold.otf');
 }
 @font-face {
   font-family: 'KleeOne-SemiBold';

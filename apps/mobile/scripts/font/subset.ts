@@ -10,9 +10,9 @@ import { buildCharacterSet } from './characterSet';
 const OUTPUT_DIRECTORY = path.join(APP_DIRECTORY, 'assets/fonts');
 const JAPANESE_FONT = 'KleeOne-SemiBold.ttf';
 const INTERFACE_FONTS = [
-  'Pretendard-Regular.otf',
-  'Pretendard-SemiBold.otf',
-  'Pretendard-Bold.otf',
+  'PretendardStd-Regular.otf',
+  'PretendardStd-SemiBold.otf',
+  'PretendardStd-Bold.otf',
 ];
 
 async function writeJapaneseFont(): Promise<void> {
@@ -26,11 +26,11 @@ async function writeJapaneseFont(): Promise<void> {
   console.log(`${JAPANESE_FONT}: ${(subset.length / 1e6).toFixed(1)} MB`);
 }
 
-/** Pretendard is a reserved font name, so its files must not be subset. */
+/** Pretendard is a reserved font name, so its Latin edition ships in place of a subset. */
 function copyInterfaceFonts(): void {
   for (const fileName of INTERFACE_FONTS) {
     copyFileSync(
-      require.resolve(`pretendard/dist/public/static/${fileName}`),
+      require.resolve(`pretendard-std/dist/public/static/${fileName}`),
       path.join(OUTPUT_DIRECTORY, fileName),
     );
   }

@@ -76,9 +76,9 @@ export const MOTION = { pressScale: 0.97, shortMs: 160, mediumMs: 280 };
 
 /** Android selects a weight by family name, so each weight is its own family. */
 export const FONTS = {
-  regular: 'Pretendard-Regular',
-  semibold: 'Pretendard-SemiBold',
-  bold: 'Pretendard-Bold',
+  regular: 'PretendardStd-Regular',
+  semibold: 'PretendardStd-SemiBold',
+  bold: 'PretendardStd-Bold',
   japanese: 'KleeOne-SemiBold',
 };
 
