@@ -68,8 +68,9 @@ function assertNoDevSources(sourceMapPath: string): void {
 
 function compileBytecode(output: OutputPaths): void {
   const compiler = require.resolve(`hermes-compiler/hermesc/${HERMES_COMPILERS[process.platform]}`);
-  // -w, as in React Native's Gradle plugin: Hermes warns about every global of the runtime.
-  execFileSync(compiler, ['-w', '-O', '-emit-binary', '-out', output.bytecode, output.bundle], {
+  // The flags of React Native's Gradle plugin, which moves debug information to a source map.
+  const flags = ['-w', '-O', '-output-source-map', '-emit-binary'];
+  execFileSync(compiler, [...flags, '-out', output.bytecode, output.bundle], {
     stdio: 'inherit',
   });
 }

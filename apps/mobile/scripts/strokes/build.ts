@@ -5,6 +5,7 @@ import { openSync } from 'fontkit';
 import type { Font } from 'fontkit';
 import type { PackedGlyph } from '../../src/data/types/glyph';
 import { GENERATED_DATA_DIRECTORY, JAPANESE_FONT_PATH } from '../system/paths';
+import { stringifyAsAscii } from '../system/stringifyAsAscii';
 import { writeFileIfChanged } from '../system/writeFileIfChanged';
 import { KANA_CHARACTERS, readKanaAnnotations } from './kanaStrokes';
 import { readKanjiReferences } from './kanjidic';
@@ -42,14 +43,6 @@ function packGlyph(character: string): PackedGlyph {
     isKana ? [] : components.map(({ element, strokeIndices }) => [element, strokeIndices]),
     printedFormNote,
   ];
-}
-
-/** Hermes stores a string with any non-ASCII character as UTF-16, at twice the size. */
-function stringifyAsAscii(value: unknown): string {
-  return JSON.stringify(value).replace(
-    /[^ -~]/g,
-    codeUnit => `\\u${codeUnit.charCodeAt(0).toString(16).padStart(4, '0')}`,
-  );
 }
 
 /** The values are JSON text, so that importing the file builds no object graph. */
