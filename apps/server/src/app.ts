@@ -1,4 +1,5 @@
 // The app factory. Entry points hand in the settings and whatever differs between environments.
+import { createGunzip } from 'node:zlib';
 import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import fastify, { type FastifyInstance } from 'fastify';
@@ -58,7 +59,12 @@ export async function createApp(options: AppOptions): Promise<FastifyInstance> {
     exposedHeaders: ['Retry-After'],
     maxAge: PREFLIGHT_CACHE_SECONDS,
   });
-  await app.register(compress, { encodings: ['gzip'], requestEncodings: ['gzip', 'identity'] });
+  await app.register(compress, {
+    encodings: ['gzip'],
+    requestEncodings: ['gzip', 'identity'],
+    // Each chunk is a round trip to the thread pool, and the default of 16 KiB makes a save take many.
+    zlib: { createGunzip: () => createGunzip({ chunkSize: 256 * 1024 }) },
+  });
 
   const context = { database, mailer, rateLimiter: createRateLimiter(database, rateLimits) };
   await app.register(registerHealthRoutes, context);

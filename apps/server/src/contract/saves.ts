@@ -10,7 +10,16 @@ function isWithinDepth(value: unknown, maxDepth: number): boolean {
   if (typeof value !== 'object' || value === null) {
     return true;
   }
-  return maxDepth > 0 && Object.values(value).every(child => isWithinDepth(child, maxDepth - 1));
+  if (maxDepth === 0) {
+    return false;
+  }
+  // A loop, because a save has thousands of objects and Object.values would copy each of them.
+  for (const key in value) {
+    if (!isWithinDepth(value[key as keyof object], maxDepth - 1)) {
+      return false;
+    }
+  }
+  return true;
 }
 
 const saveDataSchema = z.record(z.string(), z.unknown());
