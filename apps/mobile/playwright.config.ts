@@ -1,4 +1,5 @@
 import { defineConfig } from '@playwright/test';
+import { availableParallelism } from 'node:os';
 import { getChromiumLaunchOptions, PHONE_CONTEXT_OPTIONS } from './e2e/support/chromium';
 
 const port = Number(process.env.E2E_PORT ?? 5180);
@@ -8,7 +9,7 @@ export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
   forbidOnly: true,
-  workers: 2,
+  workers: Math.min(Math.max(availableParallelism() - 1, 2), 4),
   timeout: 120_000,
   expect: { timeout: 15_000 },
   reporter: 'list',

@@ -2,7 +2,7 @@
 import Snail from 'lucide-react-native/icons/snail';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import VolumeOff from 'lucide-react-native/icons/volume-off';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAudio, useClipStatus } from '../hooks/useAudio';
 import { IconButton } from './IconButton';
@@ -15,7 +15,7 @@ interface SpeakerButtonProps {
   isLarge?: boolean;
 }
 
-export function SpeakerButton({
+function SpeakerButtonView({
   path,
   label: clipLabel,
   isSlow = false,
@@ -40,3 +40,5 @@ export function SpeakerButton({
     />
   );
 }
+
+export const SpeakerButton = memo(SpeakerButtonView);

@@ -1,5 +1,5 @@
 /** The one component that shows a Japanese sentence. Rows break only between words. */
-import { memo, type ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { RubySegment, Sentence, Token } from '../../data/types';
@@ -66,6 +66,10 @@ export const JapaneseSentence = memo(function JapaneseSentenceView({
   onPressToken,
 }: JapaneseSentenceProps): ReactElement {
   const { t } = useTranslation('japanese');
+  const [wordHint, highlightedWordHint] = useMemo(
+    () => [t('wordHint'), t('highlightedWordHint')],
+    [t],
+  );
   const { displayName } = useProfile();
   const { hasFurigana, romajiTexts } = useReadingAids(tokens, aids);
   const size = useFittedSize(maxSize, getLongestClusterLength(tokens));
@@ -102,6 +106,7 @@ export const JapaneseSentence = memo(function JapaneseSentenceView({
         </View>
       );
     }
+    const emphasis = getEmphasis(token);
     return (
       <SentenceToken
         key={tokenIndex}
@@ -110,7 +115,8 @@ export const JapaneseSentence = memo(function JapaneseSentenceView({
         romaji={hasRomajiRow ? romajiTexts[tokenIndex] : null}
         size={size}
         color={isTokenFaint?.(token) ? 'faded-ink' : color}
-        emphasis={getEmphasis(token)}
+        emphasis={emphasis}
+        pressHint={emphasis === 'highlighted' ? highlightedWordHint : wordHint}
         isStartAligned={tokens.length === 1 && !isCentered}
         onPress={onPressToken && hasTooltip(token) ? () => onPressToken(token) : undefined}
       />

@@ -1,6 +1,5 @@
 /** One token of a sentence, with its underline or highlight and its tap target. */
 import type { ComponentProps, ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { joinSegmentTexts } from '../../game/language/segments';
 import { SIZES, type ColorRole } from '../../theme/tokens';
@@ -19,6 +18,8 @@ const EMPHASIS_COLORS: Record<TokenEmphasis, { underline?: ColorRole; fill?: Col
 
 interface SentenceTokenProps extends Omit<ComponentProps<typeof RubyText>, 'wordStyle'> {
   emphasis: TokenEmphasis;
+  /** What a screen reader says of `onPress`. */
+  pressHint?: string;
   onPress?(): void;
 }
 
@@ -29,10 +30,10 @@ const styles = StyleSheet.create({
 
 export function SentenceToken({
   emphasis,
+  pressHint,
   onPress,
   ...rubyProps
 }: SentenceTokenProps): ReactElement {
-  const { t } = useTranslation('japanese');
   const palette = usePalette();
   const { underline, fill } = EMPHASIS_COLORS[emphasis];
   const colors = {
@@ -48,7 +49,7 @@ export function SentenceToken({
     <Touchable
       aria-label={text}
       accessibilityLanguage="ja"
-      accessibilityHint={t(emphasis === 'highlighted' ? 'highlightedWordHint' : 'wordHint')}
+      accessibilityHint={pressHint}
       feedback="dim"
       style={styles.target}
       onPress={onPress}

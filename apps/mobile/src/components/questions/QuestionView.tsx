@@ -7,6 +7,7 @@ import type { Question, QuestionResponse } from '../../game/questions/types';
 import { useAudio } from '../../hooks/useAudio';
 import { useLayoutSize, type Size } from '../../hooks/useLayoutSize';
 import type { ClipOutcome } from '../../store/audio';
+import { Deferred } from '../Deferred';
 import { WritingQuestion } from '../writing/WritingQuestion';
 import { ChoiceGrid } from './ChoiceGrid';
 import { QuestionPrompt } from './QuestionPrompt';
@@ -140,9 +141,11 @@ export function QuestionView({
     >
       {renderQuestion()}
       {explanation ? (
-        <View className="px-5 py-3" onLayout={scrollToExplanation}>
-          {explanation}
-        </View>
+        <Deferred>
+          <View className="px-5 py-3" onLayout={scrollToExplanation}>
+            {explanation}
+          </View>
+        </Deferred>
       ) : null}
       {children}
     </ScrollView>

@@ -1,16 +1,12 @@
 /** The layout of every step: a stage with the screen's buttons, above a sheet. */
-import MessagesSquare from 'lucide-react-native/icons/messages-square';
-import X from 'lucide-react-native/icons/x';
-import type { ReactElement, ReactNode } from 'react';
+import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { IconButton } from '../../../components/IconButton';
 import { Meter } from '../../../components/Meter';
 import { getConversation } from '../../../data/story';
-import { getTranscript } from '../../../game/dialogue/flow';
 import type { FlowState } from '../../../game/dialogue/flowTypes';
-import { useStackNavigation } from '../../../hooks/useStackNavigation';
+import { DialogueButtons } from './DialogueButtons';
 
 interface DialogueFrameProps {
   state: FlowState;
@@ -20,31 +16,15 @@ interface DialogueFrameProps {
 
 export function DialogueFrame({ state, stage, children }: DialogueFrameProps): ReactElement {
   const { t } = useTranslation('dialogue');
-  const navigation = useStackNavigation();
   const insets = useSafeAreaInsets();
-  const utterances = getTranscript(state);
+  // The buttons rarely change, so they are left out of the render that shows a new line.
+  const deferredState = useDeferredValue(state);
   const lineCount = getConversation(state.line.conversationId).lineIds.length;
   return (
     <>
       <View>
         {stage}
-        <View className="absolute left-3 top-1.5">
-          <IconButton
-            icon={X}
-            label={t('leave')}
-            variant="floating"
-            onPress={() => navigation.goBack()}
-          />
-        </View>
-        <View className="absolute right-3 top-1.5">
-          <IconButton
-            icon={MessagesSquare}
-            label={t('transcript')}
-            variant="floating"
-            disabled={utterances.length === 0}
-            onPress={() => navigation.navigate('Transcript', { utterances })}
-          />
-        </View>
+        <DialogueButtons state={deferredState} />
       </View>
       <View className="flex-1 rounded-t-sheet bg-page" style={{ paddingBottom: insets.bottom }}>
         <View

@@ -1,5 +1,5 @@
 /** Who is speaking, with the buttons that replay what they said. */
-import type { ReactElement, ReactNode } from 'react';
+import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SpeakerButton } from '../../../components/SpeakerButton';
@@ -17,6 +17,8 @@ interface SpeakerRowProps {
 export function SpeakerRow({ utterance, heading, leading }: SpeakerRowProps): ReactElement {
   const { t } = useTranslation('dialogue');
   const { name, job } = useSpeaker(utterance.speakerId);
+  // The buttons look the same for every line, so they follow the text by a frame, as the clip does.
+  const clipPath = useDeferredValue(utterance.sentence.audio);
   return (
     <View className="flex-row items-center gap-2">
       {leading}
@@ -26,8 +28,8 @@ export function SpeakerRow({ utterance, heading, leading }: SpeakerRowProps): Re
           {heading === undefined ? (job ?? t('you')) : name}
         </Typography>
       </View>
-      <SpeakerButton path={utterance.sentence.audio} />
-      <SpeakerButton path={utterance.sentence.audio} isSlow />
+      <SpeakerButton path={clipPath} />
+      <SpeakerButton path={clipPath} isSlow />
     </View>
   );
 }

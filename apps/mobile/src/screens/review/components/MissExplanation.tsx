@@ -2,7 +2,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Deferred } from '../../../components/Deferred';
 import { ExampleRow } from '../../../components/japanese/ExampleRow';
 import { Section } from '../../../components/Section';
 import { Typography } from '../../../components/Typography';
@@ -58,9 +57,7 @@ export function MissExplanation({
   return (
     <View className="gap-2">
       <AnswerComparison question={question} response={response} />
-      <Deferred>
-        <Reminder item={question.item} teachingLine={teachingLine} />
-      </Deferred>
+      <Reminder item={question.item} teachingLine={teachingLine} />
     </View>
   );
 }

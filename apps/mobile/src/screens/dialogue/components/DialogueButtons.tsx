@@ -1,0 +1,39 @@
+/** The buttons over the stage: leave, and earlier lines. */
+import MessagesSquare from 'lucide-react-native/icons/messages-square';
+import X from 'lucide-react-native/icons/x';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { IconButton } from '../../../components/IconButton';
+import { getTranscript } from '../../../game/dialogue/flow';
+import type { FlowState } from '../../../game/dialogue/flowTypes';
+import { useStackNavigation } from '../../../hooks/useStackNavigation';
+
+function DialogueButtonsView({ state }: { state: FlowState }): ReactElement {
+  const { t } = useTranslation('dialogue');
+  const navigation = useStackNavigation();
+  const utterances = getTranscript(state);
+  return (
+    <>
+      <View className="absolute left-3 top-1.5">
+        <IconButton
+          icon={X}
+          label={t('leave')}
+          variant="floating"
+          onPress={() => navigation.goBack()}
+        />
+      </View>
+      <View className="absolute right-3 top-1.5">
+        <IconButton
+          icon={MessagesSquare}
+          label={t('transcript')}
+          variant="floating"
+          disabled={utterances.length === 0}
+          onPress={() => navigation.navigate('Transcript', { utterances })}
+        />
+      </View>
+    </>
+  );
+}
+
+export const DialogueButtons = memo(DialogueButtonsView);
