@@ -5,7 +5,7 @@ import { playStory } from '../../dev/playStory';
 import { getItem } from '../../src/data/items';
 import { getConversation, getLine } from '../../src/data/story';
 import type { Choice, DialogueLine } from '../../src/data/types';
-import { hasQuestion } from '../../src/game/dialogue/flow';
+import { hasQuestion } from '../../src/game/dialogue/hasQuestion';
 import type { Step } from '../../src/game/dialogue/flowTypes';
 import { saveConversationPosition } from '../../src/store/story';
 import { completeLesson } from './lesson';

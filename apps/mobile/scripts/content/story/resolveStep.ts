@@ -1,6 +1,6 @@
 /** Finds the conversation, object or sign that a quest step names. */
 import type { District, QuestCondition, QuestStep } from '../../../src/data/types';
-import { hasQuestion } from '../../../src/game/dialogue/flow';
+import { hasQuestion } from '../../../src/game/dialogue/hasQuestion';
 import { NARRATOR_VOICE } from '../../voice/voices';
 import { readDisplayText } from '../checks/taughtChecks';
 import type { TaughtIds } from '../context';

@@ -6,6 +6,7 @@ import { getLine } from '../../data/story';
 import type { DialogueLine } from '../../data/types';
 import { shuffleArray } from '../../lib/random';
 import type { Answer, FlowContext, FlowEvent, FlowState } from './flowTypes';
+import { hasQuestion } from './hasQuestion';
 import {
   createLineUtterance,
   createReplyUtterance,
@@ -15,13 +16,6 @@ import {
 } from './utterances';
 
 type StepState = Omit<FlowState, 'stepId'>;
-
-export function hasQuestion({ choices, activity }: DialogueLine): boolean {
-  return (
-    choices !== null ||
-    (activity !== null && activity.kind !== 'lesson' && activity.kind !== 'receive')
-  );
-}
 
 export function isSolved({ answers }: Pick<FlowState, 'answers'>): boolean {
   return answers.some(answer => answer.isCorrect);

@@ -1,7 +1,8 @@
 /** A step on which someone speaks: a line, the player's reply, or the reaction to a wrong answer. */
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getCurrentUtterance, hasQuestion, isSolved } from '../../../game/dialogue/flow';
+import { getCurrentUtterance, isSolved } from '../../../game/dialogue/flow';
+import { hasQuestion } from '../../../game/dialogue/hasQuestion';
 import type { ConversationFlow } from '../hooks/useConversationFlow';
 import { AdvanceButton } from './AdvanceButton';
 import { LessonButton } from './LessonButton';
