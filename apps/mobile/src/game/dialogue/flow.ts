@@ -3,7 +3,6 @@
  * answer goes through reply and reaction back to the question; a correct one goes to the next line.
  */
 import { getLine } from '../../data/story';
-import type { DialogueLine } from '../../data/types';
 import { shuffleArray } from '../../lib/random';
 import type { Answer, FlowContext, FlowEvent, FlowState } from './flowTypes';
 import { hasQuestion } from './hasQuestion';
