@@ -47,10 +47,10 @@ test('the error of a damaged profile does not contain the name', () => {
 });
 
 test('discarding a damaged save keeps its stored text as the backup', () => {
-  const { storage } = createPlayedSave();
+  const { storage, clock } = createPlayedSave();
   storage.set(PROFILE_KEY, '{"trunc');
   const expectedBackup = Object.fromEntries(storage.values);
-  discardDamagedSave(storage);
+  discardDamagedSave({ storage, clock });
   expect(JSON.parse(storage.getString(BACKUP_KEY))).toEqual(expectedBackup);
 });
 

@@ -24,9 +24,16 @@ export interface MistakeEvidence {
 
 const NO_MISTAKES: ItemMistakes = { skillWeights: {}, confusionWeights: {} };
 
-function raiseWeight(weights: Weights, key: string): Weights {
+function raiseWeight(weights: Weights, key: string, increment = MISS_WEIGHT): Weights {
   const { [key]: weight = 0, ...otherWeights } = weights;
-  return { ...otherWeights, [key]: Math.min(weight + MISS_WEIGHT, MAX_WEIGHT) };
+  return { ...otherWeights, [key]: Math.min(weight + increment, MAX_WEIGHT) };
+}
+
+function sumWeights(earlier: Weights, later: Weights): Weights {
+  return Object.entries(later).reduce(
+    (sum, [key, weight]) => raiseWeight(sum, key, weight),
+    earlier,
+  );
 }
 
 function lowerWeights(weights: Weights, keys: readonly string[]): Weights {
@@ -37,9 +44,8 @@ function lowerWeights(weights: Weights, keys: readonly string[]): Weights {
   );
 }
 
-function addConfusion(weights: Weights, itemId: string): Weights {
-  const entries = Object.entries(raiseWeight(weights, itemId));
-  return Object.fromEntries(entries.slice(-MAX_CONFUSION_COUNT));
+function limitConfusions(weights: Weights): Weights {
+  return Object.fromEntries(Object.entries(weights).slice(-MAX_CONFUSION_COUNT));
 }
 
 /** Returns undefined once no weight is left. */
@@ -53,7 +59,9 @@ export function updateMistakes(
     return {
       skillWeights: raiseWeight(skillWeights, skill),
       confusionWeights:
-        pickedItemId === null ? confusionWeights : addConfusion(confusionWeights, pickedItemId),
+        pickedItemId === null
+          ? confusionWeights
+          : limitConfusions(raiseWeight(confusionWeights, pickedItemId)),
     };
   }
   const lowered = {
@@ -62,6 +70,14 @@ export function updateMistakes(
   };
   const hasWeights = Object.values(lowered).some(weights => Object.keys(weights).length > 0);
   return hasWeights ? lowered : undefined;
+}
+
+/** `earlier` and `later` must have no miss in common. */
+export function mergeMistakes(earlier: ItemMistakes, later: ItemMistakes): ItemMistakes {
+  return {
+    skillWeights: sumWeights(earlier.skillWeights, later.skillWeights),
+    confusionWeights: limitConfusions(sumWeights(earlier.confusionWeights, later.confusionWeights)),
+  };
 }
 
 /** The items that `itemId` was taken for, and those that were taken for it. */

@@ -95,6 +95,22 @@ export function applyAttempt(
   };
 }
 
+/** `earlier` and `later` must have no attempt in common. */
+export function mergeGlyphProgress(earlier: GlyphProgress, later: GlyphProgress): GlyphProgress {
+  const length = Math.max(earlier.strokeMissCounts.length, later.strokeMissCounts.length);
+  return {
+    level: compareLevels(later.level, earlier.level) > 0 ? later.level : earlier.level,
+    stars: later.stars > earlier.stars ? later.stars : earlier.stars,
+    attemptCount: earlier.attemptCount + later.attemptCount,
+    cleanCount: earlier.cleanCount + later.cleanCount,
+    strokeMissCounts: Array.from(
+      { length },
+      (_, index) => (earlier.strokeMissCounts[index] ?? 0) + (later.strokeMissCounts[index] ?? 0),
+    ),
+    practicedAt: later.practicedAt,
+  };
+}
+
 /** The best writing has the most stars, then the least guidance, and is then the latest. */
 export function applyInkSample(kept: GlyphInk | undefined, sample: InkSample): GlyphInk {
   const { first, best } = kept ?? { first: sample, best: sample };

@@ -35,7 +35,7 @@ export function DamagedSaveScreen({ sessions, onReplaced }: DamagedSaveScreenPro
 
   function startAgain(): void {
     try {
-      discardDamagedSave(services.storage);
+      discardDamagedSave(services);
       onReplaced();
     } catch (error) {
       services.crashReporter.reportError(error, 'save');

@@ -29,6 +29,7 @@ type TableCaches = { [Name in TableName]: TableCache<TableRecord<Name>> };
 interface Transaction {
   writes: WriteBatch;
   undoSteps: (() => void)[];
+  damagedRecords: SaveMeta['damagedRecords'];
 }
 
 export class SaveStore {
@@ -110,7 +111,7 @@ export class SaveStore {
     if (this.transaction) {
       return action(this.transaction);
     }
-    const transaction: Transaction = { writes: new Map(), undoSteps: [] };
+    const transaction: Transaction = { writes: new Map(), undoSteps: [], damagedRecords: [] };
     const previousMeta = this.meta;
     let result: Result;
     this.transaction = transaction;
@@ -119,6 +120,8 @@ export class SaveStore {
     } catch (error) {
       transaction.undoSteps.reverse().forEach(undo => undo());
       this.meta = previousMeta;
+      // A record that the action found damaged is still set aside.
+      transaction.damagedRecords.forEach(({ table, key }) => this.markDamaged(table, key));
       throw error;
     } finally {
       this.transaction = null;
@@ -161,6 +164,14 @@ export class SaveStore {
     }
   }
 
+  /** Lists a record once however often it is damaged, because each entry is merged on restoring. */
+  private markDamaged(table: TableName, key: string): void {
+    const otherRecords = this.meta.damagedRecords.filter(
+      record => record.table !== table || record.key !== key,
+    );
+    this.meta = { ...this.meta, damagedRecords: [...otherRecords, { table, key }] };
+  }
+
   private loadRecord<Name extends TableName>(
     table: Name,
     key: string,
@@ -176,7 +187,8 @@ export class SaveStore {
       // One unreadable log or drawing must not cost the whole save: the next commit sets it aside.
       this.pendingWrites.set(getRecordBackupKey(storageKey), storage.getString(storageKey) ?? '');
       this.pendingWrites.set(storageKey, null);
-      this.meta = { ...this.meta, damagedRecords: [...this.meta.damagedRecords, { table, key }] };
+      this.markDamaged(table, key);
+      this.transaction?.damagedRecords.push({ table, key });
       onProblem('record-damaged', error);
       return undefined;
     }

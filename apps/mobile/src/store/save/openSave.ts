@@ -21,6 +21,8 @@ export type OpenSaveResult =
   | { status: 'damaged'; error: unknown }
   | { status: 'newer-format' };
 
+type StorageEnvironment = Pick<SaveEnvironment, 'storage' | 'clock'>;
+
 function overwriteStoredSave(
   storage: KeyValueStorage,
   snapshot: SaveSnapshot,
@@ -82,18 +84,23 @@ export function openSave(environment: SaveEnvironment): OpenSaveResult {
   }
 }
 
-/** Keeps the damaged save as the backup. */
+/**
+ * Keeps the damaged save as the backup. Does nothing once the stored save opens, because a repeated
+ * call would overwrite both that backup and the save in use.
+ */
 export function replaceDamagedSave(
-  storage: KeyValueStorage,
+  { storage, clock }: StorageEnvironment,
   snapshot: SaveSnapshot,
   meta: SaveMeta,
 ): void {
-  backUpStoredSave(storage);
-  overwriteStoredSave(storage, snapshot, meta);
+  if (openSave({ storage, clock, onProblem: () => {} }).status === 'damaged') {
+    backUpStoredSave(storage);
+    overwriteStoredSave(storage, snapshot, meta);
+  }
 }
 
 /** Keeps the damaged save as the backup, and leaves an empty save in its place. */
-export function discardDamagedSave(storage: KeyValueStorage): void {
+export function discardDamagedSave(environment: StorageEnvironment): void {
   const emptySnapshot = buildSnapshot(() => []);
-  replaceDamagedSave(storage, emptySnapshot, createMeta());
+  replaceDamagedSave(environment, emptySnapshot, createMeta());
 }

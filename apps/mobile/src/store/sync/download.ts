@@ -1,4 +1,4 @@
-/** Validates a cloud save, and copies it, or single records of it, into the local one. */
+/** Validates a cloud save, and copies it into the local one. */
 import type { CloudSave } from '../../../../server/src/contract/saves';
 import { formatTimestamp } from '../../lib/time';
 import type { CrashReporter } from '../../services/crashReporter';
@@ -38,17 +38,5 @@ export function adoptCloudSave(save: SaveStore, snapshot: SaveSnapshot, version:
       sentDisplayName: null,
       damagedRecords: [],
     });
-  });
-}
-
-/** Also replaces a record that was written after the damage, because it lacks the earlier history. */
-export function restoreDamagedRecords(save: SaveStore, snapshot: SaveSnapshot): void {
-  save.runTransaction(() => {
-    for (const { table, key } of save.getMeta().damagedRecords) {
-      if (Object.hasOwn(snapshot.tables[table], key)) {
-        save.putRecord(table, key, snapshot.tables[table][key]);
-      }
-    }
-    save.updateMeta({ damagedRecords: [] });
   });
 }

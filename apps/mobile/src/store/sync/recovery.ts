@@ -32,7 +32,7 @@ export async function recoverFromCloud(
       if (snapshot === 'cloud-damaged' || snapshot === 'cloud-newer-format') {
         return snapshot;
       }
-      replaceDamagedSave(storage, snapshot, {
+      replaceDamagedSave({ storage, clock }, snapshot, {
         ...createMeta(),
         ownerId: userId,
         version: cloudSave.version,

@@ -20,6 +20,8 @@ export async function uploadSave(
   save.updateMeta({
     version: baseVersion,
     unconfirmedUploadIds: uploadIds.slice(-MAX_UNCONFIRMED_UPLOAD_COUNT),
+    // A later restore from this upload would merge a record's writes with themselves.
+    damagedRecords: [],
   });
   const { deviceId, lastSyncedAt, dirty, revision } = save.getMeta();
   const { version } = await backend.putSave(token, {
@@ -32,6 +34,5 @@ export async function uploadSave(
     dirty: save.getMeta().revision !== revision,
     lastSyncedAt: formatTimestamp(save.getNow()),
     unconfirmedUploadIds: [],
-    damagedRecords: [],
   });
 }
