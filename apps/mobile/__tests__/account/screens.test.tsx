@@ -1,8 +1,11 @@
 import { act, configure, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Modal } from 'react-native';
 import { signIn } from '../../src/store/account/actions';
+import { updateProfile } from '../../src/store/profile';
 import { BACKUP_KEY } from '../../src/store/save/backup';
 import { SAVE_FORMAT } from '../../src/store/save/migrations';
 import { leaveAndReturnToApp } from '../support/appState';
+import { openDropdown } from '../support/controls';
 import { renderApp } from '../support/renderApp';
 import { createTestSave } from '../support/testSave';
 import {
@@ -110,6 +113,22 @@ describe('restoring from Welcome', () => {
 });
 
 describe('sync', () => {
+  /** Runs `action` on Profile, and then lets a sync find that both saves have changed. */
+  async function receiveConflictAfter(action: () => unknown) {
+    const { backend, device } = await createOutdatedDevice();
+    updateProfile(device.save, { reminderTime: '08:15' });
+    backend.failure = 'timeout';
+    await openProfile(device.services);
+    await screen.findByText(/^No connection/);
+    const syncButton = screen.getByRole('button', { name: 'Sync now' });
+    await action();
+    backend.failure = null;
+    const getSpy = jest.spyOn(backend, 'getSave');
+    await leaveAndReturnToApp();
+    await waitFor(() => expect(getSpy).toHaveBeenCalledTimes(2));
+    await waitFor(() => expect(syncButton).not.toBeBusy());
+  }
+
   test('retries on returning to the foreground', async () => {
     const { backend, device } = await createSyncedDevice();
     device.collectItem('kana:い');
@@ -122,20 +141,22 @@ describe('sync', () => {
   });
 
   test('holds a conflict back until the open activity ends', async () => {
-    const { backend, device } = await createOutdatedDevice();
-    device.collectItem('kana:う');
-    backend.failure = 'timeout';
-    await openProfile(device.services);
-    await screen.findByText(/^No connection/);
-    await pressButton('Edit avatar and name');
-    backend.failure = null;
-    const getSpy = jest.spyOn(backend, 'getSave');
-    await leaveAndReturnToApp();
-    await waitFor(() => expect(getSpy).toHaveBeenCalledTimes(2));
+    await receiveConflictAfter(() => pressButton('Edit avatar and name'));
     expect(screen.queryByText(CONFLICT_TITLE)).toBeNull();
 
     await pressButton('Back');
     expect(await screen.findByText(CONFLICT_TITLE)).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['dropdown', () => openDropdown(/^Difficulty/)],
+    ['sheet', () => pressButton(/^Reminder time/)],
+  ])('holds a conflict back until the open %s closes', async (_, openModal) => {
+    await receiveConflictAfter(openModal);
+    expect(screen.queryByText(CONFLICT_TITLE, { includeHiddenElements: true })).toBeNull();
+
+    fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
+    expect(screen.getByText(CONFLICT_TITLE)).toBeOnTheScreen();
   });
 
   test('asks before using another account’s progress', async () => {

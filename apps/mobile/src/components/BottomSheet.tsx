@@ -12,6 +12,7 @@ import {
 } from 'react-native';
 import Animated, { type CSSStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useHasOpenModal, useModalRegistration } from '../hooks/useOpenModals';
 import { activateGuard } from '../store/doubleTapGuard';
 import { ThemeScope } from '../theme/ThemeScope';
 import { MOTION } from '../theme/tokens';
@@ -32,7 +33,7 @@ interface BottomSheetProps {
   children: ReactNode;
 }
 
-export function BottomSheet({ title, onClose, children }: BottomSheetProps): ReactElement {
+function SheetModal({ title, onClose, children }: BottomSheetProps): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
 
@@ -85,4 +86,14 @@ export function BottomSheet({ title, onClose, children }: BottomSheetProps): Rea
       </Animated.View>
     </Modal>
   );
+}
+
+export function BottomSheet(props: BottomSheetProps): ReactElement {
+  useModalRegistration(true);
+  return <SheetModal {...props} />;
+}
+
+/** For a sheet that can arrive at any time. It is hidden while another sheet or a dropdown is open. */
+export function DeferredSheet(props: BottomSheetProps): ReactElement | null {
+  return useHasOpenModal() ? null : <SheetModal {...props} />;
 }

@@ -1,10 +1,11 @@
 /** A labelled dropdown. The library's touchables have no role or state, so ours cover them. */
 import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { useRef, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { StatusBar, StyleSheet, View } from 'react-native';
 import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useModalRegistration } from '../hooks/useOpenModals';
 import { activateGuard } from '../store/doubleTapGuard';
 import { MAX_FONT_SCALE, RADII, SHADOWS, SIZES, TEXT_STYLES } from '../theme/tokens';
 import { usePalette } from '../theme/usePalette';
@@ -49,6 +50,8 @@ export function SelectField<Value extends string>({
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const dropdownRef = useRef<IDropdownRef>(null);
+  const [isOpen, setIsOpen] = useState(false);
+  useModalRegistration(isOpen);
   const selectedLabel = options.find(option => option.value === value)?.label;
 
   function selectOption(option: Option<Value>): void {
@@ -99,6 +102,8 @@ export function SelectField<Value extends string>({
           flatListProps={{ role: 'radiogroup', accessibilityLabel: fieldProps.label }}
           renderItem={renderOption}
           renderRightIcon={renderChevron}
+          onFocus={() => setIsOpen(true)}
+          onBlur={() => setIsOpen(false)}
           onChange={selectOption}
         />
         <Touchable

@@ -5,9 +5,10 @@ import moment from 'moment';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { BottomSheet } from '../../../components/BottomSheet';
+import { DeferredSheet } from '../../../components/BottomSheet';
 import { Typography } from '../../../components/Typography';
 import { useAccount } from '../../../hooks/useAccount';
+import { useNow } from '../../../hooks/useNow';
 import { useProfile, useTable } from '../../../hooks/useSave';
 import type { SyncConflict } from '../../../store/sync/types';
 import { SINGLETON_KEY } from '../../../store/tables/fields';
@@ -15,15 +16,16 @@ import { ConflictSide } from './ConflictSide';
 
 export function ConflictSheet({ conflict }: { conflict: SyncConflict }): ReactElement {
   const { t } = useTranslation('sync');
-  const { save, sync } = useAccount();
+  const { sync } = useAccount();
+  const now = useNow();
   const profile = useProfile();
   const items = useTable('items');
   const cities = useTable('cities');
   const { tables } = conflict.snapshot;
-  const cloudTime = moment(conflict.cloudSave.updatedAt).calendar(save.getNow());
+  const cloudTime = moment(conflict.cloudSave.updatedAt).calendar(now);
 
   return (
-    <BottomSheet title={t('conflict.title')} onClose={() => sync.dismissQuestion()}>
+    <DeferredSheet title={t('conflict.title')} onClose={() => sync.dismissQuestion()}>
       <Typography color="muted">{t('conflict.message')}</Typography>
       <View className="flex-row gap-3">
         <ConflictSide
@@ -48,6 +50,6 @@ export function ConflictSheet({ conflict }: { conflict: SyncConflict }): ReactEl
       <Typography variant="note" color="muted" className="text-center">
         {t('conflict.cloudTime', { time: cloudTime })}
       </Typography>
-    </BottomSheet>
+    </DeferredSheet>
   );
 }

@@ -1,7 +1,7 @@
 /** Asks before this device's progress replaces a cloud save that cannot be read. */
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BottomSheet } from '../../../components/BottomSheet';
+import { DeferredSheet } from '../../../components/BottomSheet';
 import { Button } from '../../../components/Button';
 import { Typography } from '../../../components/Typography';
 import { useAccount } from '../../../hooks/useAccount';
@@ -11,13 +11,13 @@ export function DamagedCloudSheet({ question }: { question: SyncQuestion }): Rea
   const { t } = useTranslation('sync');
   const { sync } = useAccount();
   return (
-    <BottomSheet title={t('damaged.title')} onClose={() => sync.dismissQuestion()}>
+    <DeferredSheet title={t('damaged.title')} onClose={() => sync.dismissQuestion()}>
       <Typography color="muted">{t('damaged.message')}</Typography>
       <Button
         label={t('damaged.replace')}
         onPress={() => sync.answerQuestion(question, 'device')}
       />
       <Button variant="text" label={t('damaged.later')} onPress={() => sync.dismissQuestion()} />
-    </BottomSheet>
+    </DeferredSheet>
   );
 }
