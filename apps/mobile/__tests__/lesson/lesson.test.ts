@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { findGlyphItem } from '../../src/data/items';
 import { getLesson } from '../../src/data/story';
 import type { Difficulty, KanaItem, Lesson } from '../../src/data/types';
+import { listLaterKanaLessons } from '../../src/game/lesson/laterLessons';
 import { findBaseKana } from '../../src/game/lesson/material';
 import {
   getStepKey,
@@ -50,8 +51,8 @@ function playLesson(save: SaveStore, lesson: Lesson, missedItemIds: string[] = [
   return stepKeys;
 }
 
-function playTest(lesson: Lesson, missedItemIds: string[] = []) {
-  const save = createSave('normal');
+function playTest(lesson: Lesson, missedItemIds: string[] = [], difficulty: Difficulty = 'normal') {
+  const save = createSave(difficulty);
   startLessonTest(save, lesson, createSeededRandom(1));
   return { save, stepKeys: playLesson(save, lesson, missedItemIds) };
 }
@@ -107,6 +108,39 @@ test('only the missed items are taught after a test', () => {
 
 test('a lesson without items is skipped by its test', () => {
   expect(playTest(getLesson('tokyo.long-vowels')).stepKeys).toEqual(['summary']);
+});
+
+describe('the later kana lessons of a city', () => {
+  const laterLessons = listLaterKanaLessons(S_ROW);
+  const listFinished = (save: SaveStore) =>
+    laterLessons.filter(({ id }) => isLessonFinished(save, id));
+
+  test('are finished by a test without a mistake on Hard', () => {
+    expect(listFinished(playTest(S_ROW, [], 'hard').save)).toEqual(laterLessons);
+  });
+
+  test('add one question each on Hard', () => {
+    const questionKeys = playTest(S_ROW, [], 'hard').stepKeys.filter(key =>
+      key.startsWith('question'),
+    );
+    expect(questionKeys).toHaveLength(MAX_QUESTION_COUNT + laterLessons.length);
+  });
+
+  test('are not asked about after a mistake on the lesson itself', () => {
+    expect(playTest(S_ROW, ['kana:す'], 'hard').stepKeys[MAX_QUESTION_COUNT]).toBe('missed');
+  });
+
+  test.each(['tokyo.ta-row', 'tokyo.small-ya'])(
+    'stay unfinished after a mistake on %s',
+    lessonId => {
+      const { save } = playTest(S_ROW, listLessonItemIds(getLesson(lessonId)), 'hard');
+      expect(listFinished(save)).toEqual([]);
+    },
+  );
+
+  test.each(['tokyo.ka-row', 'tokyo.long-vowels', 'tokyo.first-kanji'])('exclude %s', lessonId => {
+    expect(laterLessons).not.toContain(getLesson(lessonId));
+  });
 });
 
 test('each right answer is one review, with every step repeated after a restart', () => {

@@ -1,12 +1,15 @@
 /** Lesson actions. Each completed step is stored at once, and a repeated call changes nothing. */
 import type { Lesson } from '../data/types';
 import { getLessonMode } from '../game/difficulty';
+import { listLaterKanaLessons } from '../game/lesson/laterLessons';
 import {
+  drawLaterItemIds,
   drawTestItemIds,
   EMPTY_LESSON_PROGRESS,
   FINAL_POSITION,
   getLessonPosition,
   getStepKey,
+  listLessonItemIds,
   type LessonPosition,
   type LessonProgress,
   type LessonStep,
@@ -23,12 +26,15 @@ function getLessonProgress(save: SaveStore, lesson: Lesson): LessonProgress {
   return save.getRecord('lessonProgress', lesson.id) ?? EMPTY_LESSON_PROGRESS;
 }
 
+function isTestOfferedFirst(save: SaveStore): boolean {
+  return getLessonMode(getProfile(save).difficulty) === 'test-first';
+}
+
 export function readLessonPosition(save: SaveStore, lesson: Lesson): LessonPosition {
   if (isLessonFinished(save, lesson.id)) {
     return FINAL_POSITION;
   }
-  const isTestOfferedFirst = getLessonMode(getProfile(save).difficulty) === 'test-first';
-  return getLessonPosition(lesson, getLessonProgress(save, lesson), isTestOfferedFirst);
+  return getLessonPosition(lesson, getLessonProgress(save, lesson), isTestOfferedFirst(save));
 }
 
 function isCurrentStep(save: SaveStore, lesson: Lesson, step: LessonStep): boolean {
@@ -57,7 +63,18 @@ export function completeLessonStep(save: SaveStore, lesson: Lesson, step: Lesson
 
 export function startLessonTest(save: SaveStore, lesson: Lesson, random: RandomSource): void {
   if (!isLessonFinished(save, lesson.id) && getLessonProgress(save, lesson).testItemIds === null) {
-    updateProgress(save, lesson, { testItemIds: drawTestItemIds(lesson, random) });
+    const ownItemIds = drawTestItemIds(lesson, random);
+    const laterItemIds = isTestOfferedFirst(save) ? drawLaterItemIds(lesson, random) : [];
+    updateProgress(save, lesson, { testItemIds: [...ownItemIds, ...laterItemIds] });
+  }
+}
+
+/** The last of the later lessons is only asked about when every earlier answer was right. */
+function finishLaterLessons(save: SaveStore, lesson: Lesson, correctItemId: string): void {
+  const laterLessons = listLaterKanaLessons(lesson);
+  const lastLesson = laterLessons.at(-1);
+  if (lastLesson && listLessonItemIds(lastLesson).includes(correctItemId)) {
+    laterLessons.forEach(({ id }) => finishLesson(save, id));
   }
 }
 
@@ -72,6 +89,7 @@ export function recordTestAnswer(save: SaveStore, lesson: Lesson, answer: Answer
     if (answer.correct) {
       collectItems(save, [answer.itemId]);
       recordReviewAnswer(save, answer);
+      finishLaterLessons(save, lesson, answer.itemId);
     } else {
       const { missedItemIds } = getLessonProgress(save, lesson);
       updateProgress(save, lesson, { missedItemIds: [...missedItemIds, answer.itemId] });

@@ -1,6 +1,7 @@
 /** The steps of a lesson, studied in full or tested out of, and where the player is in them. */
 import type { Lesson } from '../../data/types';
-import { shuffleArray, type RandomSource } from '../../lib/random';
+import { pickRandom, shuffleArray, type RandomSource } from '../../lib/random';
+import { listLaterKanaLessons } from './laterLessons';
 
 /** Enough for a whole kana row and two of the kana that follow from it. */
 export const MAX_QUESTION_COUNT = 7;
@@ -41,6 +42,11 @@ export function drawTestItemIds(lesson: Lesson, random: RandomSource): string[] 
   return shuffleArray(listLessonItemIds(lesson).slice(0, MAX_QUESTION_COUNT), random);
 }
 
+/** One item from each of the later kana lessons. */
+export function drawLaterItemIds(lesson: Lesson, random: RandomSource): string[] {
+  return listLaterKanaLessons(lesson).map(later => pickRandom(listLessonItemIds(later), random));
+}
+
 export function getStepKey(step: LessonStep): string {
   return 'itemId' in step ? `${step.kind}|${step.itemId}` : step.kind;
 }
@@ -76,8 +82,11 @@ function listTestSteps(
 ): LessonStep[] {
   const lessonItemIds = listLessonItemIds(lesson);
   const isMissed = (itemId: string): boolean => missedItemIds.includes(itemId);
+  // The first wrong answer drops the questions on later lessons.
+  const laterItemIds =
+    missedItemIds.length === 0 ? listLaterKanaLessons(lesson).flatMap(listLessonItemIds) : [];
   const questions = testItemIds
-    .filter(itemId => lessonItemIds.includes(itemId))
+    .filter(itemId => lessonItemIds.includes(itemId) || laterItemIds.includes(itemId))
     .map((itemId): LessonStep => ({ kind: 'question', itemId }));
   if (!lessonItemIds.some(isMissed)) {
     return questions;

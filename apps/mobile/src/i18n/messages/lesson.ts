@@ -6,6 +6,8 @@ export const lesson = defineMessages({
     usage: 'as in {{spelling}} ({{romaji}})',
     offer: {
       message: 'Take a quick test, and learn only what you miss.',
+      messageWithLaterLessons:
+        'Take a quick test, and learn only what you miss. Make no mistake, and you skip this city’s other kana tests too.',
       test: 'Take the test',
       study: 'Teach me instead',
     },
@@ -35,6 +37,7 @@ export const lesson = defineMessages({
       title: 'Lesson complete',
       collected_one: '{{count}} character collected',
       collected_other: '{{count}} characters collected',
+      laterLessons: 'No mistakes, so this city’s other {{itemCount}} kana are yours too.',
       close: 'Back to the story',
     },
   },
@@ -43,6 +46,8 @@ export const lesson = defineMessages({
     usage: 'como en {{spelling}} ({{romaji}})',
     offer: {
       message: 'Haz una prueba rápida y aprende solo lo que falles.',
+      messageWithLaterLessons:
+        'Haz una prueba rápida y aprende solo lo que falles. Si no fallas, te saltas las demás pruebas de kana de esta ciudad.',
       test: 'Hacer la prueba',
       study: 'Prefiero la lección',
     },
@@ -72,6 +77,7 @@ export const lesson = defineMessages({
       title: 'Lección completada',
       collected_one: '{{count}} carácter coleccionado',
       collected_other: '{{count}} caracteres coleccionados',
+      laterLessons: 'Sin fallos: los otros {{itemCount}} kana de esta ciudad también son tuyos.',
       close: 'Volver a la historia',
     },
   },
@@ -80,6 +86,8 @@ export const lesson = defineMessages({
     usage: 'comme dans {{spelling}} ({{romaji}})',
     offer: {
       message: 'Faites un test rapide et n’apprenez que ce qui vous manque.',
+      messageWithLaterLessons:
+        'Faites un test rapide et n’apprenez que ce qui vous manque. Un sans-faute vous dispense des autres tests de kana de cette ville.',
       test: 'Passer le test',
       study: 'Je préfère la leçon',
     },
@@ -109,6 +117,8 @@ export const lesson = defineMessages({
       title: 'Leçon terminée',
       collected_one: '{{count}} caractère collecté',
       collected_other: '{{count}} caractères collectés',
+      laterLessons:
+        'Avec ce sans-faute, les {{itemCount}} autres kana de cette ville sont aussi à vous.',
       close: 'Retour à l’histoire',
     },
   },

@@ -2,6 +2,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
+import { listLaterKanaLessons } from '../../../game/lesson/laterLessons';
 import { listLessonItemIds } from '../../../game/lesson/steps';
 import type { StepProps } from '../useLessonFlow';
 import { GlyphTiles } from './GlyphTiles';
@@ -9,6 +10,8 @@ import { StepLayout } from './StepLayout';
 
 export function OfferStep({ flow }: StepProps): ReactElement {
   const { t } = useTranslation('lesson');
+  const hasLaterLessons = listLaterKanaLessons(flow.lesson).length > 0;
+  const message = t(hasLaterLessons ? 'offer.messageWithLaterLessons' : 'offer.message');
   const actions = (
     <>
       <Button
@@ -21,7 +24,7 @@ export function OfferStep({ flow }: StepProps): ReactElement {
     </>
   );
   return (
-    <StepLayout isCentered title={flow.lesson.title} message={t('offer.message')} actions={actions}>
+    <StepLayout isCentered title={flow.lesson.title} message={message} actions={actions}>
       <GlyphTiles itemIds={listLessonItemIds(flow.lesson)} />
     </StepLayout>
   );

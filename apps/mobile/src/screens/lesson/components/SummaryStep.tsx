@@ -3,10 +3,14 @@ import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
+import { Typography } from '../../../components/Typography';
 import { Hanamaru } from '../../../components/writing/Hanamaru';
+import { listLaterKanaLessons } from '../../../game/lesson/laterLessons';
 import { listLessonItemIds } from '../../../game/lesson/steps';
 import { useAudio } from '../../../hooks/useAudio';
+import { useSaveSelector } from '../../../hooks/useSave';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
+import { isLessonFinished } from '../../../store/story';
 import type { StepProps } from '../useLessonFlow';
 import { GlyphTiles } from './GlyphTiles';
 import { StepLayout } from './StepLayout';
@@ -19,6 +23,12 @@ export function SummaryStep({ flow }: StepProps): ReactElement {
   const navigation = useStackNavigation();
   const { lesson, completeStep } = flow;
   const itemIds = listLessonItemIds(lesson);
+  const laterItemCount = useSaveSelector(
+    save =>
+      listLaterKanaLessons(lesson)
+        .filter(({ id }) => isLessonFinished(save, id))
+        .flatMap(listLessonItemIds).length,
+  );
 
   // Completed on arrival, so that every way of closing the screen leaves the lesson finished.
   useEffect(() => {
@@ -47,6 +57,11 @@ export function SummaryStep({ flow }: StepProps): ReactElement {
       }
     >
       {itemIds.length > 0 && <GlyphTiles itemIds={itemIds} isHandwritten />}
+      {laterItemCount > 0 && (
+        <Typography className="text-center">
+          {t('summary.laterLessons', { itemCount: laterItemCount })}
+        </Typography>
+      )}
     </StepLayout>
   );
 }
