@@ -1,6 +1,5 @@
-import { CommonActions, getFocusedRouteNameFromRoute } from '@react-navigation/native';
-import { NativeStackView } from '@react-navigation/native-stack';
-import { act, screen } from '@testing-library/react-native';
+import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
+import { screen } from '@testing-library/react-native';
 import { getWarnings, injectData, setupAllComponents } from 'react-native-css-interop/test';
 import { populateSave } from '../../dev/sampleSaves/grandMaster';
 import { MemoryStorage } from '../../dev/standIns/MemoryStorage';
@@ -15,6 +14,7 @@ import { PALETTES, SIZES } from '../../src/theme/tokens';
 import { createBackend, LOGIN, TestDevice } from '../account/TestDevice';
 import { FIRST_LINE, GRAMMAR_LINE, LESSON_LINE } from '../dialogue/storyLines';
 import { renderApp } from '../support/renderApp';
+import { getStackProps, openRoute, settleScreen } from '../support/routes';
 import { compileNativeStyles } from './nativeStyles';
 
 const ROUTE_PARAMS = {
@@ -38,12 +38,6 @@ const ROUTE_PARAMS = {
   Transcript: { utterances: listUtterances([FIRST_LINE.line]) },
   WordPractice: { words: listExampleWords('hiragana') },
 };
-const LAYOUT_EVENT = {
-  nativeEvent: { layout: { x: 0, y: 0, width: 390, height: 600 } },
-  persist: () => {},
-};
-/** Longer than the delay before the session is loaded. */
-const SETTLE_DURATION_MS = 500;
 
 const { Onboarding, Game } = RootStack.config.groups;
 const finishedDevice = new TestDevice(createBackend());
@@ -70,13 +64,6 @@ beforeEach(() => {
 
 afterEach(() => jest.useRealTimers());
 
-/** Scenes and canvases render only after their first layout event. */
-async function settleScreen() {
-  const views = screen.UNSAFE_root.findAll(node => node.type === 'View' && node.props.onLayout);
-  await act(async () => views.forEach(view => view.props.onLayout(LAYOUT_EVENT)));
-  await act(() => jest.advanceTimersByTimeAsync(SETTLE_DURATION_MS));
-}
-
 async function openApp(services: Partial<Services> = {}) {
   renderApp({ ...services, crashReporter: { reportError: logMessage, setUserId: jest.fn() } });
   await settleScreen();
@@ -87,17 +74,8 @@ function openFinishedGame() {
   return openApp({ ...services, storage: new MemoryStorage(services.storage.values) });
 }
 
-function getStackProps() {
-  return screen.UNSAFE_getByType(NativeStackView).props;
-}
-
 function getCurrentRoute() {
   return getStackProps().state.routes.at(-1);
-}
-
-async function openRoute(name: string, params = ROUTE_PARAMS[name]) {
-  await act(async () => getStackProps().navigation.dispatch(CommonActions.navigate(name, params)));
-  await settleScreen();
 }
 
 function listWarnings() {
@@ -116,7 +94,7 @@ test.each(Object.keys(Onboarding.screens).filter(name => !(name in Game.screens)
   '%s renders without warnings',
   async name => {
     await openApp();
-    await openRoute(name);
+    await openRoute(name, ROUTE_PARAMS[name]);
     expect(listWarnings()).toEqual([]);
     expect(getCurrentRoute().name).toBe(name);
   },
@@ -124,7 +102,7 @@ test.each(Object.keys(Onboarding.screens).filter(name => !(name in Game.screens)
 
 test.each(Object.keys(Game.screens))('%s renders without warnings', async name => {
   await openFinishedGame();
-  await openRoute(name);
+  await openRoute(name, ROUTE_PARAMS[name]);
   expect(listWarnings()).toEqual([]);
   expect(getCurrentRoute().name).toBe(name);
 });

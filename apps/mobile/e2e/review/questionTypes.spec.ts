@@ -1,7 +1,8 @@
+import { addDueCard, collectEverything, type DueCard } from '../../__tests__/review/dueCards';
 import { getButton } from '../support/controls';
 import { answerCorrectly, readQuestion, typeAnswer } from '../support/questions';
 import { expect, test } from '../support/test';
-import { addDueCard, collectEverything, startReview, type DueCard } from './reviewPage';
+import { startReview } from './reviewPage';
 
 const CARDS_BY_KIND: Record<string, DueCard[]> = {
   kana: [

@@ -1,3 +1,4 @@
+import type { DueCard } from '../../__tests__/review/dueCards';
 import { putInBox } from '../../dev/putInBox';
 import { listLineIdsUsingItem } from '../../src/data/items';
 import { getLine } from '../../src/data/story';
@@ -7,7 +8,7 @@ import { answerCorrectly, answerWrongly, readQuestion, typeAnswer } from '../sup
 import { readSave } from '../support/save';
 import { doubleTap } from '../support/taps';
 import { expect, test } from '../support/test';
-import { readProgress, startCard, startReview, type DueCard } from './reviewPage';
+import { readProgress, startCard, startReview } from './reviewPage';
 
 const TYPING_CARD: DueCard = { type: 'word-typing', itemId: 'word:猫', box: 4 };
 const WRITING_CARD: DueCard = { type: 'kana-writing', itemId: 'kana:い', box: 4 };

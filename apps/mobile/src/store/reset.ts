@@ -1,5 +1,6 @@
 /** Resetting progress. */
 import { signOut, type AccountStores } from './account/actions';
+import { hasProfile } from './profile';
 import { clearSave } from './wholeSave';
 
 export const RESET_KEYWORD = 'RESET';
@@ -15,6 +16,10 @@ export function resetProgress(
   { shouldDeleteCloudSave }: { shouldDeleteCloudSave: boolean },
 ): Promise<void> {
   return stores.sync.runExclusively(async () => {
+    // A double tap queues a second reset.
+    if (!hasProfile(stores.save)) {
+      return;
+    }
     if (shouldDeleteCloudSave) {
       await stores.sessions.runAuthenticated((backend, { token }) => backend.deleteSave(token));
     } else {

@@ -1,5 +1,6 @@
 /** A tour of a review session with each layout of question and of feedback. */
-import { addDueCard, collectEverything, startReview, type DueCard } from '../../review/reviewPage';
+import { addDueCard, collectEverything, type DueCard } from '../../../__tests__/review/dueCards';
+import { startReview } from '../../review/reviewPage';
 import { getButton, tapButton } from '../../support/controls';
 import { answerCorrectly, answerWrongly, readQuestion } from '../../support/questions';
 import { locateText, type Tour } from './tour';

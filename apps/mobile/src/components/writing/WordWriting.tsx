@@ -8,6 +8,7 @@ import {
   type WritingAttempt,
   type WritingLevel,
 } from '../../game/writing/progress';
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { useIsCompact } from '../../hooks/useIsCompact';
 import { useSave } from '../../hooks/useSave';
 import { recordWritingAttempt } from '../../store/writing';
@@ -53,6 +54,7 @@ export function WordWriting({
     recordWritingAttempt(save, attempt),
   );
   const cleanAttempt = session.attempt?.grade.clean ? session.attempt : null;
+  useDoubleTapGuard(session.attempt?.grade.clean === false);
 
   const fillBox = useEffectEvent(({ glyph, ink }: WritingAttempt) => {
     const inks = [...written, { glyph, ink }];

@@ -13,15 +13,18 @@ function DialogueButtonsView({ state }: { state: FlowState }): ReactElement {
   const { t } = useTranslation('dialogue');
   const navigation = useStackNavigation();
   const utterances = getTranscript(state);
+
+  function leaveConversation(): void {
+    // A second press before the next render would also close the screen underneath.
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
+  }
+
   return (
     <>
       <View className="absolute left-3 top-1.5">
-        <IconButton
-          icon={X}
-          label={t('leave')}
-          variant="floating"
-          onPress={() => navigation.goBack()}
-        />
+        <IconButton icon={X} label={t('leave')} variant="floating" onPress={leaveConversation} />
       </View>
       <View className="absolute right-3 top-1.5">
         <IconButton

@@ -1,9 +1,9 @@
 /** Kana Rush: a kana and four sounds. The next kana follows by itself. */
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { JapaneseLabel } from '../../../components/JapaneseLabel';
 import { ChoiceGrid } from '../../../components/questions/ChoiceGrid';
-import { drawTurn } from '../../../game/minigames/kanaRush';
+import { drawTurn, type RushTurn } from '../../../game/minigames/kanaRush';
 import { isCorrectResponse } from '../../../game/questions/grading';
 import type { QuestionResponse } from '../../../game/questions/types';
 import { useIsCompact } from '../../../hooks/useIsCompact';
@@ -17,10 +17,16 @@ export function KanaRushBoard({ pool, context, onAnswer }: BoardProps): ReactEle
   const isCompact = useIsCompact();
   const [turn, setTurn] = useState(() => drawTurn(pool, context));
   const [response, setResponse] = useState<QuestionResponse | null>(null);
+  const answeredTurn = useRef<RushTurn | null>(null);
   const { question } = turn;
   const result = response && (isCorrectResponse(question, response) ? 'correct' : 'wrong');
 
   function handleResponse(newResponse: QuestionResponse): void {
+    // The choices are disabled only by the next render.
+    if (answeredTurn.current === turn) {
+      return;
+    }
+    answeredTurn.current = turn;
     setResponse(newResponse);
     onAnswer(isCorrectResponse(question, newResponse));
   }

@@ -1,5 +1,5 @@
 /** Kanji Match: two columns of tiles. A cleared board is replaced by a new one. */
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import {
   dealBoard,
@@ -7,6 +7,7 @@ import {
   isBoardCleared,
   tapTile,
   TILE_SIDES,
+  type MatchBoard,
   type Tile,
 } from '../../../game/minigames/kanjiMatch';
 import { useTimeout } from '../../../hooks/useTimeout';
@@ -17,6 +18,7 @@ const DEAL_DELAY_MS = 200;
 
 export function KanjiMatchBoard({ pool, context: { random }, onAnswer }: BoardProps): ReactElement {
   const [board, setBoard] = useState(() => dealBoard(pool, random));
+  const answeredBoard = useRef<MatchBoard | null>(null);
 
   useTimeout(
     () => setBoard(dealBoard(pool, random, board)),
@@ -24,9 +26,14 @@ export function KanjiMatchBoard({ pool, context: { random }, onAnswer }: BoardPr
   );
 
   function handlePress(tile: Tile): void {
+    // A second press before the next render would score the same pair again.
+    if (answeredBoard.current === board) {
+      return;
+    }
     const result = tapTile(board, tile);
     setBoard(result.board);
     if (result.isCorrect !== null) {
+      answeredBoard.current = board;
       onAnswer(result.isCorrect);
     }
   }
