@@ -415,3 +415,128 @@
   妹: 妹 has 女, woman, on its left.
 - 始: 始 has 女, woman, on its left.
   治: 治 has three drops of water on its left.
+- 行: 行 has nothing between its two halves.
+  街: 街 has 土 twice in the middle.
+  術: 術 has a tree shape with a dot in the middle.
+- 南: 南 has a frame around its two dots and lower bars.
+  幸: 幸 has no frame.
+- 南: 南 has a cross on top, and no box inside its frame.
+  商: 商 has two dots above its frame, and a box, 口, inside.
+- 長: 長 has nothing on its left.
+  張: 張 has 弓, bow, on its left.
+  帳: 帳 has 巾, cloth, on its left.
+- 七: In 七 the bar is straight, and the upright bends to the right.
+  九: In 九 the bar bends down and hooks, and the sweep runs to the left.
+- 七: The upright of 七 bends to the right at its foot.
+  十: The upright of 十 runs straight down.
+- 魚: 魚 has a ク shape above its box, and only dots below it.
+  黒: 黒 has nothing above its box, and two bars between the box and the dots.
+- 魚: 魚 has four dots at the bottom.
+  角: 角 has no dots, and the sides of its box run down as legs.
+- 高: 高 ends in a frame with a second box inside.
+  京: 京 ends in 小, small.
+  亭: 亭 ends in a cover over 丁.
+- 店: 店 has a dot and a bar above 占.
+  居: 居 has a flat box above 古.
+- 店: 店 has a roof above 占, and a long sweep on its left.
+  点: 点 has four dots under 占.
+- 曜: 曜 has 日, sun, on its left.
+  濯: 濯 has three drops of water on its left.
+  躍: 躍 has a narrow 足, foot, on its left.
+- 火: 火 stands on two sweeps, with a dot on each side.
+  水: 水 has a straight, hooked upright down its middle.
+- 火: 火 has a dot on each side.
+  人: 人 has no dots.
+- 社: The right side of 社 is 土, earth.
+  礼: The right side of 礼 is one stroke that bends and hooks up.
+  祉: The right side of 祉 is 止, stop.
+- 社: 社 has a ネ shape on its left, and its bottom bar is the longer one.
+  仕: 仕 has a person on its left, and its top bar is the longer one.
+- 外: The right side of 外 is an upright with a dot.
+  列: The right side of 列 is two uprights, and a bar lies above its 夕.
+- 外: In 外 the upright and its dot stand beside 夕.
+  処: In 処 a long sweep runs under the right side.
+- 言: 言 has only level bars between its top stroke and its empty box.
+  音: 音 has 立, stand, above a box with a bar inside.
+- 言: 言 has nothing on its left.
+  信: 信 has a person on its left.
+- 立: 立 has nothing on its left.
+  位: 位 has a person on its left.
+  泣: 泣 has three drops of water on its left.
+- 校: 校 has 木, tree, on its left.
+  絞: 絞 has 糸, thread, on its left.
+  較: 較 has 車, car, on its left.
+- 校: The right side of 校 has a dot and a bar on top.
+  枝: The right side of 枝 has a cross on top.
+- 町: 町 has 田, field, on its left.
+  打: '打 has a hand on its left: a hooked upright with two strokes across it.'
+  灯: 灯 has 火, fire, on its left.
+- 去: 去 has 土 on top.
+  会: 会 has a roof of two sweeps on top.
+- 去: 去 has nothing on its left.
+  法: 法 has three drops of water on its left.
+- 所: 所 has 戸, door, on its left.
+  折: '折 has a hand on its left: a hooked upright with two strokes across it.'
+  近: 近 sits on a road that sweeps along the bottom.
+- 事: 事 starts with a bar and a box.
+  争: 争 starts with a ク shape.
+- 事: The upright of 事 runs out at the bottom and hooks.
+  書: 書 ends with 日.
+- 館: 館 has a narrow 食, food, on its left.
+  管: 管 has bamboo, a small 竹, on top.
+- 館: The right side of 館 has a roof over two joined boxes.
+  飯: The right side of 飯 is 反.
+- 家: 家 has a roof with a dot on top.
+  象: 象 has a ク shape and a box on top.
+- 送: 送 has two dots over 天 on its road.
+  迷: 迷 has 米, rice, on its road.
+  逆: 逆 has a cup shape under its bar, with a sweep through it.
+- 終: 終 has two dots at the lower right.
+  絡: 絡 has a box, 口, at the lower right.
+- 終: 終 has 糸, thread, on its left.
+  冬: 冬 has nothing on its left.
+- 茶: 茶 has a roof of two sweeps under its grass.
+  菜: 菜 has a flat sweep and three dots under its grass.
+- 茶: 茶 has grass, a bar with two short uprights, on top.
+  余: 余 has nothing above its roof.
+- 赤: Under its 土, 赤 has two legs with a dot on each side.
+  走: Under its 土, 走 ends in a long sweep to the right.
+- 好: The right side of 好 is 子, child.
+  如: The right side of 如 is 口, mouth.
+  奴: The right side of 奴 is 又.
+- 色: 色 ends in one stroke that runs down the left and along the bottom.
+  免: 免 stands on two legs.
+- 気: 気 has two crossed strokes inside.
+  汽: 汽 is empty inside, and has three drops of water on its left.
+- 前: 前 has no dots at the bottom.
+  煎: 煎 has four dots at the bottom.
+- 後: The upper right of 後 is two bent strokes and a dot.
+  復: The upper right of 復 is a sweep and a bar over 日.
+- 後: 後 has two sweeps and an upright on its left.
+  俊: 俊 has a person, with only one sweep, on its left.
+- 男: 男 has nothing above its 田.
+  勇: 勇 has a マ shape on top.
+- 男: 男 has 力, strength, under 田.
+  思: 思 has 心, heart, under 田.
+- 女: 女 starts with a bent stroke that crosses the bar.
+  文: 文 starts with a dot, and nothing crosses its bar.
+- 女: 女 has no roof.
+  安: 安 has a roof with a dot on top.
+- 花: 花 has grass, a bar with two short uprights, on top.
+  化: 化 has nothing on top.
+- 勉: 勉 has 力, strength, on its long right leg.
+  免: 免 has nothing beside it.
+  晩: 晩 has 日, sun, on its left.
+- 強: The right side of 強 is a ム shape over 虫, insect.
+  張: The right side of 張 is 長, long.
+- 強: 強 has 弓, bow, on its left, and a ム shape above 虫.
+  独: 独 has a curved upright with two sweeps on its left, and nothing above 虫.
+- 院: 院 has a B shape with a long stem on its left.
+  完: 完 has nothing on its left.
+- 歌: The left side of 歌 is 可 twice.
+  飲: The left side of 飲 is a narrow 食, food.
+  欲: The left side of 欲 is 谷, valley.
+- 夜: 夜 has no drops of water on its left.
+  液: 液 has three drops of water on its left.
+- 夜: In 夜 the person stands under the top bar.
+  依: In 依 the person stands to the left of the bar.

@@ -1,4 +1,5 @@
 /** The look-alike groups, and how the grader uses them. */
+import { listItems } from '../../src/data/items';
 import { findLookAlikeTip, listLookAlikeGroups, listLookAlikes } from '../../src/data/lookAlikes';
 import {
   getReferencePoints,
@@ -16,6 +17,12 @@ const pairs = members.flatMap(({ character }) =>
 test.each(REQUIRED_GROUPS.split(' '))('%s are look-alikes', group => {
   const [first, ...others] = group;
   expect(listLookAlikes(first)).toEqual(expect.arrayContaining(others));
+});
+
+// 一 resembles only ー, which handwriting cannot tell from it.
+test('every story kanji except 一 has a look-alike', () => {
+  const storyKanji = listItems().flatMap(item => (item.kind === 'kanji' ? item.jp : []));
+  expect(storyKanji.filter(kanji => listLookAlikes(kanji).length === 0)).toEqual(['一']);
 });
 
 test('the relation is symmetric', () => {
