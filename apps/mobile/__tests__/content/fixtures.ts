@@ -3,6 +3,7 @@ import { compileFiles } from '../../scripts/content/compileFiles';
 import type { ContentFiles } from '../../scripts/content/sources';
 
 export const WORDS = 'cities/east/words.txt';
+export const KANJI = 'cities/east/kanji.txt';
 export const GRAMMAR = 'cities/east/grammar.txt';
 export const CITY = 'cities/east/city.txt';
 export const PARK = 'cities/east/districts/park.txt';
@@ -33,7 +34,7 @@ city west: West | 西(にし) | West Castle | N4
 石(いし) noun optional: stone | nature
   example: 石 です。| It is a stone.
 `,
-  'cities/east/kanji.txt': `犬: dog | ケン | いぬ
+  [KANJI]: `犬: dog | ケン | いぬ
   mnemonic: A big dog with one ear up.
 `,
   [GRAMMAR]: `grammar desu: です | is

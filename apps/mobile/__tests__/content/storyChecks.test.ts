@@ -4,6 +4,7 @@ import {
   editFixture,
   extendFixture,
   GRAMMAR,
+  KANJI,
   listErrorMessages,
   PARK,
   WEST_FILES,
@@ -272,6 +273,20 @@ describe('people and words', () => {
   test('rejects two people with one look', () => {
     const person = declarePerson('Jun', 'man tan gentle short black overalls green cap');
     expectError(extendFixture({ [PARK]: person }), 'The look');
+  });
+
+  test('accepts a kanji example that displays its kanji', () => {
+    const files = extendFixture({ [KANJI]: '  example: 犬 です。| It is a dog.\n' });
+    expect(listErrorMessages(files)).toEqual([]);
+  });
+
+  test('rejects a kanji example that displays its word in kana', () => {
+    const example = '  example: 子犬 です。| It is a puppy.\n';
+    const files = extendFixture({
+      [WORDS]: `子犬(こいぬ) noun optional: puppy | animals\n${example}`,
+      [KANJI]: example,
+    });
+    expectError(files, 'does not show 犬');
   });
 
   test('rejects a word that two cities define', () => {

@@ -38,13 +38,17 @@ export function getCardContext(entry: LexiconEntry, city: CityContext): Sentence
   return { city, taughtIds: getTaughtIdsAtIntroduction(city, entry.id), voice: NARRATOR_VOICE };
 }
 
+function listKanjiIds(text: string): string[] {
+  return listKanji(text).map(kanji => `kanji:${kanji}`);
+}
+
 /** Returns the ids of the examples. */
 export function compileExamples(entry: LexiconEntry, { city, examples }: ItemContext): string[] {
   return listChildren(entry.node, 'example').map(node => {
     const [japanese, english] = node.fields;
     const tokens = resolveSentence(node, japanese, city.vocabulary);
-    const usedIds = [...listItemIds(tokens), ...listKanji(japanese).map(kanji => `kanji:${kanji}`)];
-    if (!usedIds.includes(entry.id)) {
+    const kanjiIds = listKanjiIds(japanese);
+    if (![...listItemIds(tokens), ...kanjiIds].includes(entry.id)) {
       reportError(node, `The example does not use ${formatItemIds([entry.id])}.`);
     }
     const id = `${city.cityId}.${hashTokens(entry.id, tokens)}`;
@@ -52,6 +56,12 @@ export function compileExamples(entry: LexiconEntry, { city, examples }: ItemCon
       reportError(node, 'The item already has this example.');
     }
     const sentence = renderSentence(node.source, tokens, english, getCardContext(entry, city));
+    if (kanjiIds.includes(entry.id) && !listKanjiIds(sentence.jp).includes(entry.id)) {
+      reportError(
+        node,
+        `The example does not show ${formatItemIds([entry.id])}, because its word has an untaught kanji. It is displayed as "${sentence.jp}".`,
+      );
+    }
     examples.push({ id, ...sentence });
     return id;
   });
