@@ -111,6 +111,25 @@ describe.each([
     expect(markEdited('三', 2, createArch).fault).toEqual({ kind: 'should-be-straight' });
   });
 
+  test('the rising stroke of 冷 is clean with a short downward entry', () => {
+    const createTick = stroke => [{ x: 9, y: 69 }, { x: 19, y: 85 }, stroke.at(-1)];
+    expect(markEdited('冷', 1, createTick).clean).toBe(true);
+  });
+
+  test('the rising stroke of 冷 drawn as an arch should be straight', () => {
+    const createArch = stroke => [stroke[0], { x: 6, y: 61 }, stroke.at(-1)];
+    expect(markEdited('冷', 1, createArch).fault).toEqual({ kind: 'should-be-straight' });
+  });
+
+  test('a level bar with a short downward entry should be straight', () => {
+    const createTick = stroke => [
+      stroke[0],
+      { x: stroke[0].x + 6, y: stroke[0].y + 17 },
+      stroke.at(-1),
+    ];
+    expect(markEdited('三', 2, createTick).fault).toEqual({ kind: 'should-be-straight' });
+  });
+
   test('the corner of the box in 名 drawn down and then across has the wrong shape', () => {
     const invertCorner = stroke => [
       stroke[0],

@@ -3,7 +3,15 @@ import { GLYPH_SIZE } from '../../data/glyphs';
 import { clampValue } from '../../lib/math';
 import { measureForm } from './formMeasures';
 import type { FormMeasures } from './formMeasures';
-import { ORIGIN, getDistance, getDistanceToStroke, getSignedAngle, getVector } from './geometry';
+import {
+  ORIGIN,
+  getBulge,
+  getDistance,
+  getDistanceToStroke,
+  getSignedAngle,
+  getStrokeLength,
+  getVector,
+} from './geometry';
 import type { ModelStroke } from './model';
 import { getFormError } from './shape';
 import type { Shape } from './shape';
@@ -45,7 +53,11 @@ export function findFormFault(shape: Shape, model: ModelStroke): StrokeFault | n
   if (isCurve(expected) && drawn.bulge < expected.bodyBulge * MIN_BULGE_RATIO) {
     return { kind: 'should-curve' };
   }
-  if (isStraight(expected) && drawn.bodyBulge > expected.bulge + MAX_EXCESS_BULGE) {
+  if (
+    isStraight(expected) &&
+    drawn.bodyBulge > expected.bulge + MAX_EXCESS_BULGE &&
+    !isRisingAfterEntry(shape, model)
+  ) {
     return { kind: 'should-be-straight' };
   }
   // The remaining checks depend on direction, which is free for the ring.
@@ -72,6 +84,17 @@ function isCurve({ bodyBulge, bodyChord }: FormMeasures): boolean {
 
 function isStraight(form: FormMeasures): boolean {
   return !isCurve(form) && !form.hasHook;
+}
+
+/** A rising stroke may be written as a tick: a downward entry as short as a dot, then the rise. */
+function isRisingAfterEntry({ outline }: Shape, model: ModelStroke): boolean {
+  const maxY = Math.max(...outline.map(point => point.y));
+  const cornerIndex = outline.findIndex(point => point.y === maxY);
+  return (
+    model.isRising &&
+    getStrokeLength(outline.slice(0, cornerIndex + 1)) <= MAX_DOT_LENGTH &&
+    getBulge(outline.slice(cornerIndex)) <= model.form.bulge + MAX_EXCESS_BULGE
+  );
 }
 
 function isOneSidedCurve(form: FormMeasures): boolean {

@@ -1,11 +1,11 @@
 /** Turns a character's SVG paths into the polylines and shapes that writing is compared with. */
 import svgpath from 'svgpath';
-import { isHiragana } from 'wanakana';
+import { isHiragana, isKanji } from 'wanakana';
 import { getGlyph } from '../../data/glyphs';
 import type { StrokeEnding } from '../../data/glyphs';
 import { measureForm } from './formMeasures';
 import type { FormMeasures } from './formMeasures';
-import { getBulge, getStrokeLength } from './geometry';
+import { getBulge, getSignedAngle, getStrokeLength } from './geometry';
 import { resampleStroke } from './sampling';
 import { createShape } from './shape';
 import type { Shape } from './shape';
@@ -14,6 +14,8 @@ import type { Point } from './types';
 const STEPS_PER_CURVE = 16;
 /** A hook that sticks out further than this, in box units, is part of the shape, as in 氏. */
 const MAX_OPTIONAL_HOOK_BULGE = 11.5;
+/** A bar slopes upwards by less than this. */
+const MIN_RISING_DEGREES = 15;
 const COMBINING_HANDAKUTEN = '\u309a';
 
 export interface ModelStroke extends Shape {
@@ -23,6 +25,8 @@ export interface ModelStroke extends Shape {
   ending: StrokeEnding;
   /** True for the ring ゜, which may be drawn in either direction. */
   isRing: boolean;
+  /** True for a kanji's sweep to the upper right, such as the second stroke of 冷. */
+  isRising: boolean;
 }
 
 const modelCache = new Map<string, ModelStroke[]>();
@@ -47,7 +51,9 @@ function createModel(character: string): ModelStroke[] {
     const shape = createShape(points);
     const isRing = hasRing && index === strokes.length - 1;
     const form = measureForm(shape, isHookOptional(character, ending, points));
-    return { points, form, ending, isRing, ...shape };
+    const slopeDegrees = getSignedAngle(form.bodyChord, { x: 1, y: 0 });
+    const isRising = isKanji(character) && ending === 'sweep' && slopeDegrees >= MIN_RISING_DEGREES;
+    return { points, form, ending, isRing, isRising, ...shape };
   });
 }
 
