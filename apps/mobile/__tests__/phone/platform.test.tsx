@@ -11,7 +11,7 @@ afterEach(() => jest.useRealTimers());
 
 test('small text with Japanese in it has a line tall enough for the Japanese', () => {
   render(<Typography variant="note">Say はい</Typography>);
-  expect(screen.getByText('Say はい')).toHaveStyle({ lineHeight: 24 });
+  expect(screen.getByLabelText('Say はい')).toHaveStyle({ lineHeight: 24 });
 });
 
 test('small text without Japanese keeps its line height', () => {

@@ -2,6 +2,7 @@ import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { Button } from '../../src/components/Button';
 import { getConversation } from '../../src/data/story';
 import type { StageName } from '../../src/game/setPieces/rounds';
+import { insertWordJoiners } from '../../src/lib/japaneseRuns';
 import { useConversationFlow } from '../../src/screens/dialogue/hooks/useConversationFlow';
 import { SetPiece } from '../../src/screens/dialogue/setPieces/SetPiece';
 import { saveConversationPosition } from '../../src/store/story';
@@ -46,7 +47,7 @@ describe.each(STAGE_NAMES)('%s', stage => {
   test('a wrong answer gives the hint', async () => {
     const { round, hint } = openStage(stage);
     await pressAll(listAnswerTaps(round, 'wrong'));
-    expect(screen.getByText(hint)).toBeOnTheScreen();
+    expect(screen.getByText(insertWordJoiners(hint))).toBeOnTheScreen();
   });
 
   test('a correct answer offers the next line', async () => {

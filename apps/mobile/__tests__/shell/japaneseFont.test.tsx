@@ -21,6 +21,22 @@ test.each([
   expect(screen.getByText(/^[海直]$/)).toHaveStyle(JAPANESE_STYLE);
 });
 
+test('a Japanese word in interface text has a word joiner between its characters', () => {
+  render(<Typography>Say どうぞ now</Typography>);
+  expect(screen.getByText('Say ど\u2060う\u2060ぞ now')).toBeOnTheScreen();
+});
+
+test('a screen reader gets interface text without word joiners', () => {
+  render(<Typography>Say どうぞ now</Typography>);
+  expect(screen.getByLabelText('Say どうぞ now')).toBeOnTheScreen();
+});
+
+test('a long Japanese sentence in interface text can still wrap', () => {
+  const sentence = 'これはふみさんのてがみじゃないです。';
+  render(<Typography>Say {sentence}</Typography>);
+  expect(screen.getByText(sentence)).toBeOnTheScreen();
+});
+
 test('a search query is set in the bundled font', () => {
   renderExercise(<SearchField label="Search" placeholder="" value="海" onChangeText={jest.fn()} />);
   expect(screen.getByDisplayValue('海')).toHaveStyle(JAPANESE_STYLE);

@@ -10,6 +10,7 @@ import {
 } from '../../__tests__/dialogue/storyLines';
 import { getExample, getItem } from '../../src/data/items';
 import { getTokenText } from '../../src/game/dialogue/spelling';
+import { insertWordJoiners } from '../../src/lib/japaneseRuns';
 import { isConversationFinished } from '../../src/store/story';
 import { getButton } from '../support/controls';
 import {
@@ -73,7 +74,7 @@ test('a wrong choice plays out, gives its hint and allows a retry', async ({ pag
   await advanceDialogue(page);
   await expect(page.getByTestId('speech')).toContainText(reaction.en);
   await advanceDialogue(page);
-  await expect(page.getByText(wrongChoice.hint)).toBeVisible();
+  await expect(page.getByText(insertWordJoiners(wrongChoice.hint))).toBeVisible();
   await pickChoice(page, correctChoice);
   await expect(page.getByText('That’s right!')).toBeVisible();
 });
@@ -84,7 +85,7 @@ test('a wrong order of tiles gives the hint and can be corrected', async ({ page
   await openLine(page, TILE_LINE);
   await advanceDialogue(page);
   await submitTiles(page, [firstTileIndex]);
-  await expect(page.getByText(hint)).toBeVisible();
+  await expect(page.getByText(insertWordJoiners(hint))).toBeVisible();
   await tapAfterGuard(getButton(page, 'Try again'));
   await submitTiles(page, otherTileIndexes);
   await expect(page.getByText('That’s right!')).toBeVisible();

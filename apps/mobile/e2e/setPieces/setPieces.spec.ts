@@ -4,6 +4,7 @@ import {
   listStoryRounds,
   STAGE_NAMES,
 } from '../../__tests__/setPieces/storyRounds';
+import { insertWordJoiners } from '../../src/lib/japaneseRuns';
 import { isConversationFinished } from '../../src/store/story';
 import {
   advanceDialogue,
@@ -28,7 +29,7 @@ for (const stage of STAGE_NAMES) {
     await advanceDialogue(page);
 
     await tapAllInDialogue(page, listAnswerTaps(round, 'wrong'));
-    await expect(page.getByText(hint)).toBeInViewport();
+    await expect(page.getByText(insertWordJoiners(hint))).toBeInViewport();
 
     await tapAfterGuard(page.getByRole('button', { name: 'Try again' }));
     await tapAllInDialogue(page, listRetryTaps(round));

@@ -1,5 +1,5 @@
 /** Interface text. */
-import { Children, type ReactElement } from 'react';
+import { Children, isValidElement, type ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
 import {
   JAPANESE_FONT_SIZES,
@@ -27,12 +27,17 @@ export function Typography({
 }: TypographyProps): ReactElement {
   const palette = usePalette();
   const textStyle = TEXT_STYLES[variant];
+  const parts = Children.toArray(children);
+  const hasJapanese = parts.some(containsJapanese);
+  // A screen reader gets the text without the word joiners of `applyJapaneseFont`.
+  const plainText = hasJapanese && !parts.some(isValidElement) ? parts.join('') : undefined;
   // Set on the whole text, because iOS takes a paragraph's line height from its first character.
-  const lineHeight = Children.toArray(children).some(containsJapanese)
+  const lineHeight = hasJapanese
     ? Math.max(textStyle.lineHeight, MIN_JAPANESE_LINE_HEIGHT)
     : textStyle.lineHeight;
   return (
     <Text
+      aria-label={plainText}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[textStyle, { lineHeight, color: palette[color] }, style]}
       {...textProps}

@@ -1,10 +1,8 @@
 /** Sets Japanese inside interface text in the bundled font. A system font may show Chinese forms. */
 import { Children, type ReactNode } from 'react';
 import { Text } from 'react-native';
+import { insertWordJoiners, JAPANESE_RUN } from '../lib/japaneseRuns';
 import { FONTS, JAPANESE_FONT_SIZES } from '../theme/tokens';
-
-/** The group makes `split` put each Japanese run at an odd index. */
-const JAPANESE_RUN = /([\u2e80-\u30ff\u3400-\u9fff\uff01-\uff9f]+)/;
 
 export function containsJapanese(child: ReactNode): child is string {
   return typeof child === 'string' && JAPANESE_RUN.test(child);
@@ -24,7 +22,7 @@ export function applyJapaneseFont(children: ReactNode, surroundingFontSize: numb
         run
       ) : (
         <Text key={index} style={style}>
-          {run}
+          {insertWordJoiners(run)}
         </Text>
       ),
     );
