@@ -5,8 +5,8 @@ import { transformStroke, type Tip } from '../../game/strokes';
 import type { InkStroke } from '../../game/writing/outline';
 import { MAX_STARS, type WritingAttempt } from '../../game/writing/progress';
 import { usePalette } from '../../theme/usePalette';
+import { CornerHanamaru } from './CornerHanamaru';
 import { Correction } from './Correction';
-import { Hanamaru } from './Hanamaru';
 import { Handwriting } from './Handwriting';
 import { InkReplay } from './InkReplay';
 import { LookAlikeComparison } from './LookAlikeComparison';
@@ -15,7 +15,6 @@ import { ModelGuide } from './ModelGuide';
 import { Paper } from './Paper';
 
 /** Shares of the paper's side. */
-const HANAMARU_SHARE = 0.3;
 const COMPARED_MODEL_SHARE = 0.48;
 const COMPARED_INK_SHARE = 0.36;
 
@@ -49,11 +48,7 @@ function OverlaidWriting({
     <>
       <MarkedInk strokes={fittedStrokes} marks={isPerfect ? [] : marks} />
       {tip && !isPerfect && <Correction glyph={attempt.glyph} tip={tip} stroke={tipStroke} />}
-      {isPerfect && (
-        <View className="absolute right-1 top-1">
-          <Hanamaru size={size * HANAMARU_SHARE} isAnimated />
-        </View>
-      )}
+      {isPerfect && <CornerHanamaru glyph={attempt.glyph} paperSize={size} isAnimated />}
     </>
   );
   return (

@@ -6,7 +6,7 @@ import { Button } from '../../../components/Button';
 import { Screen } from '../../../components/Screen';
 import { TopBar } from '../../../components/TopBar';
 import { Typography } from '../../../components/Typography';
-import { Hanamaru } from '../../../components/writing/Hanamaru';
+import { CornerHanamaru } from '../../../components/writing/CornerHanamaru';
 import { Handwriting } from '../../../components/writing/Handwriting';
 import { ModelGuide } from '../../../components/writing/ModelGuide';
 import { Paper } from '../../../components/writing/Paper';
@@ -19,7 +19,6 @@ import { SIZES } from '../../../theme/tokens';
 const COLUMN_COUNT = 3;
 const CELL_PADDING = 5;
 const LIST_PADDING = 15;
-const HANAMARU_SHARE = 0.36;
 
 const LIST_STYLE = { paddingHorizontal: LIST_PADDING };
 const CELL_STYLE = { padding: CELL_PADDING };
@@ -45,11 +44,7 @@ function SummaryCell({ glyph, attempt, size }: SummaryCellProps): ReactElement {
       <Paper size={size}>
         {stars === 0 && <ModelGuide glyph={glyph} />}
         {attempt && <Handwriting ink={attempt.ink} size={size} />}
-        {stars === MAX_STARS && (
-          <View className="absolute -right-1 -top-1">
-            <Hanamaru size={size * HANAMARU_SHARE} />
-          </View>
-        )}
+        {stars === MAX_STARS && <CornerHanamaru glyph={glyph} paperSize={size} />}
       </Paper>
       {attempt ? (
         <StarRating stars={stars} />
