@@ -4,7 +4,9 @@ import { FIRST_CITY, getFirstStep, SECOND_CITY } from '../../dev/storyFixtures';
 import { getItem } from '../../src/data/items';
 import * as storyData from '../../src/data/story';
 import { getBoss, getConversation, getDistrict, getLine } from '../../src/data/story';
+import type { Difficulty } from '../../src/data/types';
 import { getTokenText } from '../../src/game/dialogue/spelling';
+import { updateProfile } from '../../src/store/profile';
 import { renderApp } from '../support/renderApp';
 import { playUntil } from './playUntil';
 
@@ -16,14 +18,15 @@ function layOutView(testID: string) {
   });
 }
 
-function openMap(until: StopPoint) {
-  const { storage, clock } = playUntil(until);
+function openMap(until: StopPoint, difficulty: Difficulty = 'easy') {
+  const { save, storage, clock } = playUntil(until);
+  updateProfile(save, { difficulty });
   renderApp({ storage, clock });
   layOutView('world-map');
 }
 
-function openCity(until: StopPoint) {
-  openMap(until);
+function openCity(until: StopPoint, difficulty?: Difficulty) {
+  openMap(until, difficulty);
   fireEvent.press(screen.getByText(`Enter ${FIRST_CITY.name}`));
   layOutView('city');
 }
@@ -47,6 +50,17 @@ test('the quest panel opens the list of active quests', () => {
   openCity(until);
   fireEvent.press(screen.getByText(step.instruction));
   expect(screen.getByText(quest.summary)).toBeOnTheScreen();
+});
+
+test.each([
+  ['hard', 'person', 1],
+  ['hard', 'object', 0],
+  ['normal', 'person', 0],
+] as const)('on %s the next %s has %i guide arrows without a tap', (difficulty, kind, count) => {
+  openCity(getFirstStep(kind).until, difficulty);
+  expect(screen.queryAllByTestId('marker-guide', { includeHiddenElements: true })).toHaveLength(
+    count,
+  );
 });
 
 test('a tapped object shows the reading and the meaning of its word', () => {

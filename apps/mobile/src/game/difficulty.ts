@@ -20,6 +20,10 @@ export function hasEnglishByDefault(difficulty: Difficulty): boolean {
   return difficulty === 'easy';
 }
 
+export function hasAutomaticGuide(difficulty: Difficulty): boolean {
+  return difficulty === 'hard';
+}
+
 export function getLessonMode(difficulty: Difficulty): LessonMode {
   return LESSON_MODES[difficulty];
 }

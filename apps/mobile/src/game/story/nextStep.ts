@@ -50,3 +50,13 @@ export function getNextStep(
   }
   return isCleared ? { kind: 'cleared' } : { kind: 'boss', target: getGateTarget(city) };
 }
+
+/** An object is left for the player to find, and a pan just after one would close its tooltip. */
+export function findAutomaticGuideTarget(nextStep: NextStep): SceneTarget | null {
+  if (nextStep.kind !== 'quest') {
+    return nextStep.kind === 'boss' ? nextStep.target : null;
+  }
+  const { quest, stepIndex } = nextStep.status;
+  const followsObject = quest.steps[stepIndex - 1]?.type === 'collect';
+  return nextStep.target.kind === 'object' || followsObject ? null : nextStep.target;
+}

@@ -24,6 +24,7 @@ import { PersonSheet } from './components/PersonSheet';
 import { QuestDoneSheet } from './components/QuestDoneSheet';
 import { QuestPanel } from './components/QuestPanel';
 import { QuestSheet } from './components/QuestSheet';
+import { useAutomaticGuide } from './useAutomaticGuide';
 
 type Sheet = { kind: 'districts' | 'quests' | 'gate' } | { kind: 'person'; characterId: string };
 
@@ -44,6 +45,7 @@ export function CityScreen({ route }: StaticScreenProps<{ cityId: string }>): Re
   const nextStep = getNextStep(city, facts, progress.state === 'cleared', trackedQuestId);
   const closeSheet = (): void => setSheet(null);
   useDoubleTapGuard(district.id);
+  useAutomaticGuide(nextStep, district.id, setGuideTarget);
 
   useEffect(() => {
     const conversationId = findPendingArrivalId(city, getCityFacts(save, city.id));
