@@ -39,9 +39,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'flex-end',
-    rowGap: 4,
     maxWidth: '100%',
   },
+  aidedRows: { rowGap: 4 },
   centered: { justifyContent: 'center' },
   cluster: { flexDirection: 'row', alignItems: 'flex-end', maxWidth: '100%' },
 });
@@ -75,6 +75,7 @@ export const JapaneseSentence = memo(function JapaneseSentenceView({
   const size = useFittedSize(maxSize, getLongestClusterLength(tokens));
   const hasRomajiRow = romajiTexts.some(Boolean);
   const phrases = groupIntoPhrases(tokens);
+  const rowsStyle = [styles.rows, aids !== 'none' && styles.aidedRows];
   const phraseGap = { marginRight: JAPANESE_FONT_SIZES[size] * PHRASE_GAP_RATIO };
 
   /** Punctuation is a full character wide, so it brings its own gap. */
@@ -124,9 +125,9 @@ export const JapaneseSentence = memo(function JapaneseSentenceView({
   }
 
   return (
-    <View testID="japanese-sentence" style={[styles.rows, isCentered && styles.centered]}>
+    <View testID="japanese-sentence" style={[rowsStyle, isCentered && styles.centered]}>
       {phrases.map((phrase, phraseIndex) => (
-        <View key={phraseIndex} style={[styles.rows, hasGapAfter(phrase) && phraseGap]}>
+        <View key={phraseIndex} style={[rowsStyle, hasGapAfter(phrase) && phraseGap]}>
           {phrase.map(cluster => (
             <View key={cluster[0]} style={styles.cluster}>
               {cluster.map(renderToken)}

@@ -74,7 +74,7 @@ export function QuestionView({
 }: QuestionViewProps): ReactElement {
   const scrollView = useRef<ScrollView>(null);
   const hasResponded = useRef(false);
-  const [viewport, handleLayout] = useLayoutSize();
+  const [viewport, measureViewport] = useLayoutSize();
   const isMotionReduced = useReducedMotion();
   const isSkipped = response?.format === 'none';
   useClipAutoplay(question.prompt.clip, onClipEnd);
@@ -90,6 +90,14 @@ export function QuestionView({
     // Handwriting stays in view, because the player may want to overrule its grade.
     if (question.format !== 'writing') {
       scrollView.current?.scrollTo({ y: nativeEvent.layout.y, animated: !isMotionReduced });
+    }
+  }
+
+  function handleLayout(event: LayoutChangeEvent): void {
+    measureViewport(event);
+    // The verdict takes height from the view, which on a small phone would hide the last choice.
+    if (response && !explanation && question.format === 'choice') {
+      scrollView.current?.scrollToEnd({ animated: !isMotionReduced });
     }
   }
 
