@@ -1,11 +1,11 @@
-/** Shows the current toast at the top, clear of the main action, and dismisses it after a while. */
+/** Shows the current toast under the top bar, clear of the main action, until it times out. */
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { dismissToast, useToastMessage } from '../store/toast';
-import { SHADOWS } from '../theme/tokens';
+import { SHADOWS, SIZES } from '../theme/tokens';
 import { Icon } from './Icon';
 import { Typography } from './Typography';
 
@@ -33,7 +33,7 @@ export function ToastHost(): ReactElement | null {
   return (
     <View
       className="pointer-events-none absolute inset-x-0 items-center px-5 pt-2"
-      style={{ top: insets.top }}
+      style={{ top: insets.top + SIZES.row }}
     >
       <View
         role="alert"

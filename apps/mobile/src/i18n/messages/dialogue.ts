@@ -23,6 +23,8 @@ export const dialogue = defineMessages({
       title_other: '{{count}} words to take with you',
       note: 'Collected words join your Dictionary and your reviews.',
       collectAll: 'Collect all',
+      collected_one: '{{count}} word collected',
+      collected_other: '{{count}} words collected',
     },
     keepsakes: {
       received: 'Yours to keep',
@@ -63,6 +65,8 @@ export const dialogue = defineMessages({
       title_other: '{{count}} palabras para llevarte',
       note: 'Las palabras que coleccionas pasan a tu diccionario y a tus repasos.',
       collectAll: 'Coleccionar todo',
+      collected_one: '{{count}} palabra coleccionada',
+      collected_other: '{{count}} palabras coleccionadas',
     },
     keepsakes: {
       received: 'Ahora es para ti',
@@ -103,6 +107,8 @@ export const dialogue = defineMessages({
       title_other: '{{count}} mots à emporter',
       note: 'Les mots collectés rejoignent votre lexique et vos révisions.',
       collectAll: 'Tout collecter',
+      collected_one: '{{count}} mot collecté',
+      collected_other: '{{count}} mots collectés',
     },
     keepsakes: {
       received: 'C’est pour vous',

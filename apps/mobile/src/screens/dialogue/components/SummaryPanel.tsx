@@ -38,14 +38,14 @@ export function SummaryPanel({
   flow: ConversationFlow;
   words: WordItem[];
 }): ReactElement {
-  const { t } = useTranslation(['dialogue', 'common', 'japanese']);
+  const { t } = useTranslation(['dialogue', 'common']);
   const collect = useCollect();
   const wordIds = words.map(word => word.id);
   const isAllCollected = useSaveSelector(save => wordIds.every(id => isCollected(save, id)));
 
   function collectAndFinish(): void {
     collect(wordIds);
-    postToast(t('japanese:collected'));
+    postToast(t('summary.collected', { count: words.length }));
     flow.advanceStep();
   }
 
