@@ -68,7 +68,7 @@ function SheetModal({ title, onClose, children }: BottomSheetProps): ReactElemen
                 style={{ paddingBottom: insets.bottom }}
               >
                 <View className="flex-row items-center gap-2 pl-5 pr-3 pt-3">
-                  <Typography role="heading" variant="subtitle" className="flex-1">
+                  <Typography role="heading" variant="subtitle" className="flex-1 py-2">
                     {title}
                   </Typography>
                   <IconButton icon={X} label={t('close')} color="muted" onPress={() => onClose()} />

@@ -68,7 +68,7 @@ export const sync = defineMessages({
       title: '¿Qué progreso quieres conservar?',
       message:
         'Hay cambios en este dispositivo y en la nube. El progreso que elijas sustituirá al otro.',
-      device: 'Este dispositivo',
+      device: 'Dispositivo',
       cloud: 'Nube',
       keepDevice: 'Conservar este',
       useCloud: 'Usar la nube',

@@ -25,7 +25,7 @@ export function OtherOwnerSheet({ question }: { question: SyncQuestion }): React
         onPress={() => sync.answerQuestion(question, 'device')}
       />
       <Button
-        variant="secondary"
+        variant="destructive"
         label={t('otherOwner.remove')}
         onPress={() => sync.answerQuestion(question, 'cloud')}
       />

@@ -7,6 +7,8 @@ import { SIZES } from '../../../theme/tokens';
 /** Fractions of the window's height. */
 const REGULAR_RATIOS = { tall: 0.4, short: 0.25, minimal: 0.1 };
 const COMPACT_RATIOS = { tall: 0.26, short: 0.11, minimal: 0.1 };
+const TABLET_RATIOS = { tall: 0.54, short: 0.42, minimal: 0.18 };
+const MIN_TABLET_HEIGHT = 1000;
 
 function getStageSize({ step, line }: FlowState): keyof typeof REGULAR_RATIOS {
   if (step.kind === 'question') {
@@ -17,7 +19,8 @@ function getStageSize({ step, line }: FlowState): keyof typeof REGULAR_RATIOS {
 
 export function useStageHeights(state: FlowState): { height: number; maxHeight: number } {
   const windowHeight = useWindowDimensions().height;
-  const ratios = useIsCompact() ? COMPACT_RATIOS : REGULAR_RATIOS;
+  const fullRatios = windowHeight >= MIN_TABLET_HEIGHT ? TABLET_RATIOS : REGULAR_RATIOS;
+  const ratios = useIsCompact() ? COMPACT_RATIOS : fullRatios;
   return {
     height: Math.max(Math.round(windowHeight * ratios[getStageSize(state)]), SIZES.row),
     maxHeight: Math.round(windowHeight * ratios.tall),

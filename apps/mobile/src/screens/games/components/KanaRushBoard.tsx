@@ -39,8 +39,8 @@ export function KanaRushBoard({ pool, context, onAnswer }: BoardProps): ReactEle
   useTimeout(showNextTurn, result && REVEAL_DURATIONS_MS[result]);
 
   return (
-    <View className="flex-1 gap-4">
-      <View className="flex-1 items-center justify-center rounded-card border border-paper-line bg-paper">
+    <View className="flex-1 justify-center gap-4">
+      <View className="max-h-content flex-1 items-center justify-center rounded-card border border-paper-line bg-paper">
         <JapaneseLabel
           testID="rush-kana"
           aria-live="polite"

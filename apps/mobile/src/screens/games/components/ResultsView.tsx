@@ -97,7 +97,9 @@ export function ResultsView({
         >
           {String(tally.score)}
         </Typography>
-        <Badge tone="reward" label={t('results.personalBest', { score: bestScore })} />
+        {!isNewBest && (
+          <Badge tone="reward" label={t('results.personalBest', { score: bestScore })} />
+        )}
       </View>
       <Card>
         <FigureRow
