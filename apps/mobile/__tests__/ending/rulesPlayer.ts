@@ -97,7 +97,13 @@ function playStep(save: SaveStore, state: FlowState, random: RandomSource): Flow
     : { type: 'advance' };
 }
 
-function playConversation(save: SaveStore, conversationId: string, random: RandomSource) {
+/** `getEvent` plays each step, and returns the event that ends it. */
+export function runConversation(
+  save: SaveStore,
+  conversationId: string,
+  random: RandomSource,
+  getEvent: (state: FlowState) => FlowEvent,
+): void {
   const context: FlowContext = {
     lines: getConversation(conversationId).lineIds.map(getLine),
     random,
@@ -109,11 +115,7 @@ function playConversation(save: SaveStore, conversationId: string, random: Rando
     conversationId,
     () => state.isFinished,
     () => {
-      state = applyEvent(
-        state,
-        { ...playStep(save, state, random), stepId: state.stepId },
-        context,
-      );
+      state = applyEvent(state, { ...getEvent(state), stepId: state.stepId }, context);
     },
   );
   finishConversation(save, conversationId);
@@ -134,7 +136,8 @@ function playFight(save: SaveStore, city: City, random: RandomSource) {
 
 export function createRulesPlayer(random: RandomSource): StoryPlayer {
   return {
-    playConversation: (save, conversationId) => playConversation(save, conversationId, random),
+    playConversation: (save, conversationId) =>
+      runConversation(save, conversationId, random, state => playStep(save, state, random)),
     winFight: (save, city) =>
       repeatUntil(
         city.id,
