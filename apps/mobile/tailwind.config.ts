@@ -13,6 +13,19 @@ const roleColors = Object.fromEntries(
 export default {
   content: ['./App.tsx', './src/**/*.tsx'],
   presets: [nativewindPreset],
+  // The app uses none of these, and together they set forty variables on every view.
+  corePlugins: {
+    backdropFilter: false,
+    borderSpacing: false,
+    boxShadow: false,
+    contain: false,
+    filter: false,
+    fontVariantNumeric: false,
+    gradientColorStops: false,
+    ringWidth: false,
+    scrollSnapType: false,
+    touchAction: false,
+  },
   theme: {
     colors: { transparent: 'transparent', ...roleColors },
     extend: { borderRadius: convertToPixels(RADII), spacing: convertToPixels(SIZES) },

@@ -26,6 +26,13 @@ body,
   flex-direction: column;
 }
 
+/* A phone keeps the layout of a covered screen or an inactive tab, and does not draw it. */
+[aria-hidden='true'][style*='display: none'],
+[style*='z-index: -1'] > [aria-hidden='true'] {
+  display: flex !important;
+  content-visibility: hidden;
+}
+
 /* A browser scrolls a hidden overflow to show a focused child; a phone does not. */
 [data-testid='pan-viewport'] {
   overflow: clip !important;

@@ -1,12 +1,15 @@
-/** Renders its children in the background after it mounts, so that they never delay a first frame. */
+/**
+ * Mounts and updates its children in the background, so that they never delay the frame that answers
+ * a tap. Their props lag by a render, so a controlled input does not belong here.
+ */
 import { useDeferredValue, type ReactNode } from 'react';
 
 interface DeferredProps {
-  /** Renders the children at once, for those of a list that start inside the viewport. */
-  isImmediate?: boolean;
+  /** Mounts the children at once, and defers only their updates. */
+  isUpdateOnly?: boolean;
   children: ReactNode;
 }
 
-export function Deferred({ isImmediate = false, children }: DeferredProps): ReactNode {
-  return useDeferredValue(true, isImmediate) ? children : null;
+export function Deferred({ isUpdateOnly = false, children }: DeferredProps): ReactNode {
+  return useDeferredValue(children, isUpdateOnly ? undefined : null);
 }

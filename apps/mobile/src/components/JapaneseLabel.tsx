@@ -1,6 +1,6 @@
 /** A plain run of Japanese in the bundled font, without furigana or tap targets. */
 import type { ReactElement } from 'react';
-import { Text, type TextProps } from 'react-native';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 import {
   FONTS,
   JAPANESE_FONT_SIZES,
@@ -8,7 +8,7 @@ import {
   MAX_FONT_SCALE,
   type ColorRole,
 } from '../theme/tokens';
-import { usePalette } from '../theme/usePalette';
+import { useTextColorStyle } from '../theme/useTextColorStyle';
 
 export type JapaneseSize = keyof typeof JAPANESE_FONT_SIZES;
 
@@ -17,20 +17,27 @@ interface JapaneseLabelProps extends TextProps {
   color?: ColorRole;
 }
 
+const sizeStyles = StyleSheet.create(
+  Object.fromEntries(
+    Object.entries(JAPANESE_FONT_SIZES).map(([size, fontSize]) => {
+      const lineHeight = Math.round(fontSize * JAPANESE_LINE_HEIGHT_RATIO);
+      return [size, { fontFamily: FONTS.japanese, fontSize, lineHeight }];
+    }),
+  ),
+);
+
 export function JapaneseLabel({
   size = 'medium',
   color = 'ink',
   style,
   ...textProps
 }: JapaneseLabelProps): ReactElement {
-  const palette = usePalette();
-  const fontSize = JAPANESE_FONT_SIZES[size];
-  const lineHeight = Math.round(fontSize * JAPANESE_LINE_HEIGHT_RATIO);
+  const colorStyle = useTextColorStyle(color);
   return (
     <Text
       accessibilityLanguage="ja"
       maxFontSizeMultiplier={MAX_FONT_SCALE}
-      style={[{ fontFamily: FONTS.japanese, fontSize, lineHeight, color: palette[color] }, style]}
+      style={[sizeStyles[size], colorStyle, style]}
       {...textProps}
     />
   );

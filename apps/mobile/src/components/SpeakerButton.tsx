@@ -5,6 +5,7 @@ import VolumeOff from 'lucide-react-native/icons/volume-off';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAudio, useClipStatus } from '../hooks/useAudio';
+import { Deferred } from './Deferred';
 import { IconButton } from './IconButton';
 
 interface SpeakerButtonProps {
@@ -29,15 +30,18 @@ function SpeakerButtonView({
     : { icon: Volume2, label: clipLabel ?? t('audio.play') };
   const { icon, label } =
     status === 'failed' ? { icon: VolumeOff, label: t('audio.failed') } : playable;
+  // A clip often starts with a tap's result, which must not wait for this button to change colour.
   return (
-    <IconButton
-      icon={icon}
-      label={label}
-      variant="filled"
-      color={status === 'playing' ? 'accent' : 'ink'}
-      isLarge={isLarge}
-      onPress={() => audio.playClip(path, { isSlow })}
-    />
+    <Deferred isUpdateOnly>
+      <IconButton
+        icon={icon}
+        label={label}
+        variant="filled"
+        color={status === 'playing' ? 'accent' : 'ink'}
+        isLarge={isLarge}
+        onPress={() => audio.playClip(path, { isSlow })}
+      />
+    </Deferred>
   );
 }
 

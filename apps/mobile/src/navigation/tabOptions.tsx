@@ -1,6 +1,6 @@
 /** The icon and label of a tab. */
 import type { BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 import { Icon, type IconSource } from '../components/Icon';
@@ -8,7 +8,7 @@ import { Typography } from '../components/Typography';
 
 type TabName = 'map' | 'dictionary' | 'kanjidex' | 'review' | 'games' | 'profile';
 
-function TabLabel({ name, isFocused }: { name: TabName; isFocused: boolean }): ReactElement {
+function TabLabelView({ name, isFocused }: { name: TabName; isFocused: boolean }): ReactElement {
   const { t } = useTranslation();
   const label = t(`tabs.${name}`);
   // iOS gets the role of a button, and React Navigation adds "tab" only to a plain string label.
@@ -27,15 +27,23 @@ function TabLabel({ name, isFocused }: { name: TabName; isFocused: boolean }): R
   );
 }
 
+function TabIconView({ icon, isFocused }: { icon: IconSource; isFocused: boolean }): ReactElement {
+  return (
+    <View
+      className={`min-w-target items-center rounded-full py-0.5 ${isFocused ? 'bg-accent-tint' : 'bg-transparent'}`}
+    >
+      <Icon source={icon} color={isFocused ? 'accent' : 'muted'} />
+    </View>
+  );
+}
+
+// The tab bar renders every tab on each change of tab.
+const TabLabel = memo(TabLabelView);
+const TabIcon = memo(TabIconView);
+
 export function createTabOptions(name: TabName, icon: IconSource): BottomTabNavigationOptions {
   return {
-    tabBarIcon: ({ focused }) => (
-      <View
-        className={`min-w-target items-center rounded-full py-0.5 ${focused ? 'bg-accent-tint' : 'bg-transparent'}`}
-      >
-        <Icon source={icon} color={focused ? 'accent' : 'muted'} />
-      </View>
-    ),
+    tabBarIcon: ({ focused }) => <TabIcon icon={icon} isFocused={focused} />,
     tabBarLabel: ({ focused }) => <TabLabel name={name} isFocused={focused} />,
   };
 }

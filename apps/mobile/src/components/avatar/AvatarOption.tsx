@@ -1,11 +1,19 @@
 /** One option of an avatar part: a colour swatch, or a thumbnail of the avatar wearing it. */
 import Check from 'lucide-react-native/icons/check';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Avatar } from '../../data/avatar';
 import type { Look } from '../../data/types';
+import { Deferred } from '../Deferred';
 import { Icon } from '../Icon';
-import { HAIR_PALETTE, OUTFIT_PALETTE, PersonFigure, Portrait, SKIN_PALETTE } from '../people';
+import {
+  FIGURE_ASPECT_RATIO,
+  HAIR_PALETTE,
+  OUTFIT_PALETTE,
+  PersonFigure,
+  Portrait,
+  SKIN_PALETTE,
+} from '../people';
 import { Touchable } from '../Touchable';
 
 const THUMBNAIL_SIZES = { hair: 60, face: 84, outfit: 120 };
@@ -27,13 +35,36 @@ function ColorSample({ color }: { color: string }): ReactElement {
   );
 }
 
+interface ThumbnailProps {
+  height: number;
+  aspectRatio: number;
+  children: ReactNode;
+}
+
+/** Each choice redraws every thumbnail, so they follow the large preview. */
+function Thumbnail({ height, aspectRatio, children }: ThumbnailProps): ReactElement {
+  return (
+    <View style={{ width: height * aspectRatio, height }}>
+      <Deferred>{children}</Deferred>
+    </View>
+  );
+}
+
 function OptionPreview({ part, look }: Pick<AvatarOptionProps, 'part' | 'look'>): ReactElement {
   switch (part) {
     case 'hair':
     case 'face':
-      return <Portrait look={look} size={THUMBNAIL_SIZES[part]} />;
+      return (
+        <Thumbnail height={THUMBNAIL_SIZES[part]} aspectRatio={1}>
+          <Portrait look={look} size={THUMBNAIL_SIZES[part]} />
+        </Thumbnail>
+      );
     case 'outfit':
-      return <PersonFigure look={look} height={THUMBNAIL_SIZES.outfit} />;
+      return (
+        <Thumbnail height={THUMBNAIL_SIZES.outfit} aspectRatio={FIGURE_ASPECT_RATIO}>
+          <PersonFigure look={look} height={THUMBNAIL_SIZES.outfit} />
+        </Thumbnail>
+      );
     case 'hairColor':
       return <ColorSample color={HAIR_PALETTE[look.hairColor].base} />;
     case 'skin':

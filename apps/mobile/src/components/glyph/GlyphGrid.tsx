@@ -1,21 +1,17 @@
 /** A virtualised grid of characters in titled sections. */
 import { memo, useMemo, type ComponentType, type ReactElement } from 'react';
-import { FlatList, useWindowDimensions, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useContentWidth } from '../../hooks/useContentWidth';
+import { getSum } from '../../lib/math';
 import { MAX_FONT_SCALE, TEXT_STYLES } from '../../theme/tokens';
 import { Typography } from '../Typography';
 import { layOutGridRows, listGlyphs, type GridRow, type GridSection } from './gridRows';
+import { useRenderWindow } from './useRenderWindow';
 
 const MIN_CELL_WIDTH = 68;
 /** Without the line of text, which grows with the system's text size. */
 const FIXED_HEIGHTS = { heading: 24, cell: 58 };
-/** The least height that a screen's bars and controls take from the grid. */
-const MIN_BARS_HEIGHT = 160;
-/** In viewport heights. */
-const RENDER_WINDOW_SIZE = 5;
-/** Small batches keep each render within a frame while the list scrolls. */
-const ROWS_PER_BATCH = 2;
-const BATCH_PERIOD_MS = 16;
+const SCROLL_EVENT_INTERVAL_MS = 32;
 
 /** Components, not render functions: each subscribes to the save, and no row renders twice. */
 interface GridParts {
@@ -39,10 +35,11 @@ function GridRowView({
   SectionDetail,
   RowAction,
 }: GridParts & { row: GridRow }): ReactElement {
-  const { section, cells, height } = row;
+  const { section, cells } = row;
+  const frame = { top: row.offset, height: row.height };
   if (!cells) {
     return (
-      <View className="flex-row items-end gap-2 px-5 pb-2" style={{ height }}>
+      <View className="absolute w-full flex-row items-end gap-2 px-5 pb-2" style={frame}>
         <Typography role="heading" variant="label" numberOfLines={1} className="flex-1">
           {section.title}
         </Typography>
@@ -51,12 +48,18 @@ function GridRowView({
     );
   }
   return (
-    <View className={`flex-row gap-1 pb-1 pl-5 ${RowAction ? 'pr-2' : 'pr-5'}`} style={{ height }}>
-      {cells.map((glyph, column) => (
-        <View key={column} className="flex-1">
-          {glyph !== null && <Cell glyph={glyph} />}
-        </View>
-      ))}
+    <View
+      className={`absolute w-full flex-row gap-1 pb-1 pl-5 ${RowAction ? 'pr-2' : 'pr-5'}`}
+      style={frame}
+    >
+      {cells.map((glyph, column) =>
+        glyph === null ? (
+          // A gap has a cell's border and padding, so that both get the same width.
+          <View key={column} className="flex-1 border border-transparent px-0.5" />
+        ) : (
+          <Cell key={column} glyph={glyph} />
+        ),
+      )}
       {RowAction && (
         <View className="justify-center">
           <RowAction glyphs={listGlyphs(cells)} />
@@ -73,7 +76,7 @@ export function GlyphGrid({
   columnCount: fixedColumnCount,
   ...parts
 }: GlyphGridProps): ReactElement {
-  const { height: windowHeight, fontScale } = useWindowDimensions();
+  const { fontScale } = useWindowDimensions();
   const textScale = Math.min(fontScale, MAX_FONT_SCALE);
   const contentWidth = useContentWidth();
   const columnCount = fixedColumnCount ?? Math.floor(contentWidth / (MIN_CELL_WIDTH * textScale));
@@ -83,22 +86,19 @@ export function GlyphGrid({
     () => layOutGridRows(sections, { columnCount, headingHeight, cellHeight }),
     [sections, columnCount, headingHeight, cellHeight],
   );
+  const { renderedRows, handleScroll } = useRenderWindow(rows, cellHeight);
   return (
-    <FlatList
+    <ScrollView
       testID="glyph-grid"
-      data={rows}
-      renderItem={({ item }) => <MemoizedGridRow row={item} {...parts} />}
-      getItemLayout={(_, index) => ({
-        index,
-        length: rows[index].height,
-        offset: rows[index].offset,
-      })}
-      initialNumToRender={Math.ceil((windowHeight - MIN_BARS_HEIGHT) / cellHeight)}
-      windowSize={RENDER_WINDOW_SIZE}
-      maxToRenderPerBatch={ROWS_PER_BATCH}
-      updateCellsBatchingPeriod={BATCH_PERIOD_MS}
       keyboardShouldPersistTaps="handled"
-      contentContainerClassName="pb-3"
-    />
+      scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
+      onScroll={handleScroll}
+    >
+      <View className="mb-3" style={{ height: getSum(rows.map(row => row.height)) }}>
+        {renderedRows.map(row => (
+          <MemoizedGridRow key={row.offset} row={row} {...parts} />
+        ))}
+      </View>
+    </ScrollView>
   );
 }

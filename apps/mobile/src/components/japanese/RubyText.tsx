@@ -29,7 +29,13 @@ interface RubyTextProps {
 const styles = StyleSheet.create({
   column: { alignItems: 'center', flexShrink: 1 },
   startAligned: { alignItems: 'flex-start' },
-  segments: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', maxWidth: '100%' },
+  segments: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-end',
+    flexShrink: 1,
+    maxWidth: '100%',
+  },
   annotated: { alignItems: 'center' },
   plain: { flexShrink: 1 },
   romaji: { paddingHorizontal: 2 },
@@ -52,31 +58,35 @@ export function RubyText({
   isStartAligned = false,
   wordStyle,
 }: RubyTextProps): ReactElement {
-  return (
-    <View style={[styles.column, isStartAligned && styles.startAligned]}>
-      <View style={[styles.segments, wordStyle]}>
-        {segments.map(({ text, reading }, index) =>
-          hasFurigana && reading !== null ? (
-            <View key={index} testID="ruby" style={styles.annotated}>
-              <JapaneseLabel aria-hidden color="muted" style={getFuriganaStyle(size)}>
-                {reading}
-              </JapaneseLabel>
-              <JapaneseLabel size={size} color={color}>
-                {text}
-              </JapaneseLabel>
-            </View>
-          ) : (
-            <JapaneseLabel key={index} size={size} color={color} style={styles.plain}>
+  const word = (
+    <View style={[styles.segments, wordStyle]}>
+      {segments.map(({ text, reading }, index) =>
+        hasFurigana && reading !== null ? (
+          <View key={index} testID="ruby" style={styles.annotated}>
+            <JapaneseLabel aria-hidden color="muted" style={getFuriganaStyle(size)}>
+              {reading}
+            </JapaneseLabel>
+            <JapaneseLabel size={size} color={color}>
               {text}
             </JapaneseLabel>
-          ),
-        )}
-      </View>
-      {romaji !== null && (
-        <Typography aria-hidden variant="note" color="muted" style={styles.romaji}>
-          {romaji || NO_BREAK_SPACE}
-        </Typography>
+          </View>
+        ) : (
+          <JapaneseLabel key={index} size={size} color={color} style={styles.plain}>
+            {text}
+          </JapaneseLabel>
+        ),
       )}
+    </View>
+  );
+  if (romaji === null) {
+    return word;
+  }
+  return (
+    <View style={[styles.column, isStartAligned && styles.startAligned]}>
+      {word}
+      <Typography aria-hidden variant="note" color="muted" style={styles.romaji}>
+        {romaji || NO_BREAK_SPACE}
+      </Typography>
     </View>
   );
 }

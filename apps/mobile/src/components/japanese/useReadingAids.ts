@@ -1,7 +1,7 @@
 /** Decides which reading aids a run of tokens is shown with. */
 import type { Token } from '../../data/types';
 import { needsRomaji } from '../../game/difficulty';
-import { useProfile, useTable } from '../../hooks/useSave';
+import { useProfile, useSaveSelector } from '../../hooks/useSave';
 
 /** `profile` follows the player's settings and progress. `none` is for questions. */
 export type ReadingAids = 'profile' | 'none' | 'all';
@@ -14,11 +14,16 @@ interface ResolvedAids {
 
 export function useReadingAids(tokens: readonly Token[], aids: ReadingAids): ResolvedAids {
   const { difficulty, furigana } = useProfile();
-  const items = useTable('items');
-  const hasRomaji = (token: Token): boolean =>
-    aids === 'profile' ? needsRomaji(token.reading, difficulty, items) : aids === 'all';
+  // Joined into one string, so that a change to an unrelated item renders nothing.
+  const romajiText = useSaveSelector(save => {
+    const hasRomaji = (token: Token): boolean =>
+      aids === 'profile'
+        ? needsRomaji(token.reading, difficulty, save.getTable('items'))
+        : aids === 'all';
+    return tokens.map(token => (hasRomaji(token) ? token.romaji : '')).join('\n');
+  });
   return {
     hasFurigana: aids === 'profile' ? furigana : aids === 'all',
-    romajiTexts: tokens.map(token => (hasRomaji(token) ? token.romaji : '')),
+    romajiTexts: romajiText.split('\n'),
   };
 }

@@ -11,9 +11,16 @@ interface DrawingViewProps {
 
 export function DrawingView({ drawing, width, height }: DrawingViewProps): ReactElement {
   return (
-    <Svg width={width} height={height} viewBox={drawing.viewBox} aria-hidden>
+    <Svg
+      width={width}
+      height={height}
+      viewBox={drawing.viewBox}
+      strokeLinecap="round"
+      strokeLinejoin="round"
+      aria-hidden
+    >
       {drawing.paths.map((path, index) => (
-        <Path key={index} {...path} strokeLinecap="round" strokeLinejoin="round" />
+        <Path key={index} {...path} />
       ))}
     </Svg>
   );

@@ -1,6 +1,6 @@
 /** The frame of the Boss Fight and the last ceremony: a person before a castle, above a sheet. */
 import X from 'lucide-react-native/icons/x';
-import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,6 +9,7 @@ import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { useIsCompact } from '../../hooks/useIsCompact';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { RADII, SIZES } from '../../theme/tokens';
+import { Deferred } from '../Deferred';
 import { IconButton } from '../IconButton';
 import { Portrait } from '../people';
 import { OverlayBar } from './OverlayBar';
@@ -48,12 +49,12 @@ export function CastleLayout({
   const isCompact = useIsCompact();
   const staging = aside ? 'withAside' : 'alone';
   const stageHeight = Math.round(height * (isCompact ? COMPACT_RATIOS : REGULAR_RATIOS)[staging]);
-  const portraitSize = Math.min(
-    stageHeight * PORTRAIT_HEIGHT_RATIO,
-    Math.min(width, SIZES.content) * PORTRAIT_WIDTH_RATIOS[staging],
+  const portraitSize = Math.round(
+    Math.min(
+      stageHeight * PORTRAIT_HEIGHT_RATIO,
+      Math.min(width, SIZES.content) * PORTRAIT_WIDTH_RATIOS[staging],
+    ),
   );
-  // A portrait is slow to draw, so it follows the answer's mark by a frame.
-  const shownExpression = useDeferredValue(expression);
   useDoubleTapGuard();
 
   return (
@@ -66,12 +67,17 @@ export function CastleLayout({
         >
           {/* On a low stage the padding keeps the face clear of the Close button. */}
           <View className={aside && isCompact ? 'pl-9' : 'pl-0'}>
-            <Portrait
-              look={look}
-              expression={shownExpression}
-              size={Math.round(portraitSize)}
-              hasBackdrop={false}
-            />
+            {/* A portrait is slow to draw, so it follows the sheet by a frame. */}
+            <View style={{ width: portraitSize }}>
+              <Deferred>
+                <Portrait
+                  look={look}
+                  expression={expression}
+                  size={portraitSize}
+                  hasBackdrop={false}
+                />
+              </Deferred>
+            </View>
           </View>
           {aside ? (
             <View className="h-full flex-1 items-center justify-center py-1.5 pr-3">{aside}</View>

@@ -1,7 +1,7 @@
 /** The print of a Respect seal: a character cut out of a worn vermilion square. Decorative. */
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Path } from 'react-native-svg';
+import Svg, { Path } from 'react-native-svg';
 import { JAPANESE_LINE_HEIGHT_RATIO } from '../../theme/tokens';
 import { usePalette } from '../../theme/usePalette';
 import { JapaneseLabel } from '../JapaneseLabel';
@@ -26,6 +26,10 @@ const SPECKS = [
   [92, 38, 0.7],
   [55, 92, 0.7],
 ];
+const SPECKS_PATH = SPECKS.map(([x, y, radius]) => {
+  const halfCircle = `a${radius} ${radius} 0 0 0`;
+  return `M${x - radius} ${y}${halfCircle} ${2 * radius} 0${halfCircle} ${-2 * radius} 0`;
+}).join('');
 
 const styles = StyleSheet.create({
   print: { alignItems: 'center', justifyContent: 'center', transform: [{ rotate: '-4deg' }] },
@@ -39,9 +43,7 @@ export function Seal({ glyph, size }: { glyph: string; size: number }): ReactEle
       <Svg width={size} height={size} viewBox="0 0 100 100" style={StyleSheet.absoluteFill}>
         <Path d={STONE_PATH} fill={vermilion} />
         <Path d={BORDER_PATH} fill="none" stroke={paper} strokeWidth={2} strokeLinecap="round" />
-        {SPECKS.map(([x, y, radius], index) => (
-          <Circle key={index} cx={x} cy={y} r={radius} fill={paper} opacity={0.6} />
-        ))}
+        <Path d={SPECKS_PATH} fill={paper} opacity={0.6} />
       </Svg>
       <JapaneseLabel
         color="paper"

@@ -25,3 +25,11 @@ function InkPathView({ strokes, color, opacity = 1 }: InkPathProps): ReactElemen
 }
 
 export const InkPath = memo(InkPathView);
+
+/** One stroke of a growing list, so that a new stroke leaves the paths before it alone. */
+export const StrokePath = memo(function StrokePathView({
+  stroke,
+  ...appearance
+}: Omit<InkPathProps, 'strokes'> & { stroke: InkStroke }): ReactElement {
+  return <InkPathView strokes={[stroke]} {...appearance} />;
+});

@@ -1,5 +1,5 @@
 /** A layer with the player's strokes, each with its mark beside its start. */
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Circle, G, Path } from 'react-native-svg';
 import { GLYPH_SIZE } from '../../data/glyphs';
 import type { StrokeMark } from '../../game/strokes';
@@ -7,7 +7,7 @@ import { getDirection, movePoint, type InkStroke } from '../../game/writing/outl
 import { clampValue } from '../../lib/math';
 import { usePalette } from '../../theme/usePalette';
 import { InkLayer } from './InkLayer';
-import { InkPath } from './InkPath';
+import { StrokePath } from './InkPath';
 import { getMarkStatus, type MarkStatus } from './markStatus';
 
 const BADGE_RADIUS = 2.6;
@@ -21,7 +21,13 @@ const BADGES = {
   failed: { color: 'error', symbol: 'M-0.9-0.9L0.9 0.9M0.9-0.9L-0.9 0.9' },
 } as const;
 
-function MarkBadge({ stroke, status }: { stroke: InkStroke; status: MarkStatus }): ReactElement {
+function MarkBadgeView({
+  stroke,
+  status,
+}: {
+  stroke: InkStroke;
+  status: MarkStatus;
+}): ReactElement {
   const palette = usePalette();
   const [start] = stroke;
   const backwards = getDirection(stroke[Math.ceil((stroke.length - 1) / 4)], start);
@@ -38,6 +44,8 @@ function MarkBadge({ stroke, status }: { stroke: InkStroke; status: MarkStatus }
   );
 }
 
+const MarkBadge = memo(MarkBadgeView);
+
 interface MarkedInkProps {
   strokes: readonly InkStroke[];
   /** By stroke index. May be empty. */
@@ -47,14 +55,18 @@ interface MarkedInkProps {
 
 export function MarkedInk({ strokes, marks, opacity }: MarkedInkProps): ReactElement {
   const palette = usePalette();
-  const failed = strokes.filter((_, index) => marks[index]?.pass === false);
-  const accepted = strokes.filter(stroke => !failed.includes(stroke));
   const hasBadge = (mark: StrokeMark, index: number): boolean =>
     !mark.clean || marks.length <= MAX_BADGE_COUNT || index === marks.length - 1;
   return (
     <InkLayer>
-      <InkPath strokes={accepted} color={palette.ink} opacity={opacity} />
-      <InkPath strokes={failed} color={palette.error} opacity={opacity} />
+      {strokes.map((stroke, index) => (
+        <StrokePath
+          key={index}
+          stroke={stroke}
+          color={marks[index]?.pass === false ? palette.error : palette.ink}
+          opacity={opacity}
+        />
+      ))}
       {marks.map(
         (mark, index) =>
           hasBadge(mark, index) && (

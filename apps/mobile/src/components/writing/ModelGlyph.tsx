@@ -3,6 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { getModelInk } from '../../game/writing/modelInk';
 import { usePalette } from '../../theme/usePalette';
+import { Deferred } from '../Deferred';
 import { InkLayer } from './InkLayer';
 import { InkPath } from './InkPath';
 import { StrokeNumbers } from './StrokeNumbers';
@@ -35,7 +36,11 @@ function ModelGlyphView({
         <InkPath strokes={plain} color={color ?? palette.ink} />
         <InkPath strokes={highlighted} color={palette.vermilion} />
       </InkLayer>
-      {hasStartMarkers && <StrokeNumbers glyph={glyph} inkedCount={strokes.length} />}
+      {hasStartMarkers && (
+        <Deferred>
+          <StrokeNumbers glyph={glyph} inkedCount={strokes.length} />
+        </Deferred>
+      )}
     </View>
   );
 }

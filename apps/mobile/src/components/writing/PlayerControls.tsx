@@ -26,9 +26,10 @@ export function PlayerControls({
   speed,
   onSpeedChange,
 }: PlayerControlsProps): ReactElement {
-  const { t, i18n } = useTranslation('writing');
+  const { t } = useTranslation('writing');
   const isPlaying = playback.status === 'playing';
-  const speedLabel = `${speed.toLocaleString(i18n.language)}×`;
+  // Not `toLocaleString`, whose first call takes longer than the rest of the screen.
+  const speedLabel = `${String(speed).replace('.', t('player.decimalSeparator'))}×`;
   return (
     <View className="flex-row items-center justify-center gap-3">
       <View className="w-target" />

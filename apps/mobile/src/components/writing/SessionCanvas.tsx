@@ -2,8 +2,10 @@
 import { useCallback, type ReactElement } from 'react';
 import { getReferencePoints } from '../../game/strokes';
 import { getBrushWidth, getModelInk } from '../../game/writing/modelInk';
+import type { InkStroke } from '../../game/writing/outline';
 import { findLatestFault, getHelp, hasAllStrokes } from '../../game/writing/session';
 import { usePalette } from '../../theme/usePalette';
+import { Deferred } from '../Deferred';
 import { AnimatedStroke } from './AnimatedStroke';
 import { Correction } from './Correction';
 import { InkLayer } from './InkLayer';
@@ -29,18 +31,25 @@ export function SessionCanvas({
   const brushWidth = getBrushWidth(glyph);
   const help = getHelp(session);
   const fault = findLatestFault(session);
+  const addStroke = useCallback(
+    (stroke: InkStroke) => dispatch({ type: 'stroke', stroke }),
+    [dispatch],
+  );
   const checkWriting = useCallback(() => dispatch({ type: 'check' }), [dispatch]);
   return (
     <WritingCanvas
       size={size}
       brushWidth={brushWidth}
-      onStroke={stroke => dispatch({ type: 'stroke', stroke })}
+      onStroke={addStroke}
       onIdle={hasAllStrokes(session) ? checkWriting : undefined}
     >
-      {level === 'trace' && (
-        <ModelGuide glyph={glyph} tint={{ strokeIndices: [strokes.length], color: 'accent' }} />
-      )}
-      {level === 'outline' && <ModelGuide glyph={glyph} isFaint />}
+      {/* The guide to the next stroke follows the mark by a frame. */}
+      <Deferred isUpdateOnly>
+        {level === 'trace' && (
+          <ModelGuide glyph={glyph} tint={{ strokeIndices: [strokes.length], color: 'accent' }} />
+        )}
+        {level === 'outline' && <ModelGuide glyph={glyph} isFaint />}
+      </Deferred>
       <MarkedInk strokes={strokes} marks={marks} />
       {miss && <MarkedInk strokes={[miss.stroke]} marks={[miss.mark]} opacity={MISS_OPACITY} />}
       {help === 'demonstration' && (
@@ -53,16 +62,18 @@ export function SessionCanvas({
         />
       )}
       {fault && <Correction glyph={glyph} tip={fault} stroke={miss?.stroke} isPathShown={!miss} />}
-      {help !== 'none' && (
-        <InkLayer testID="start-marker">
-          <StartMarker
-            stroke={getReferencePoints(glyph)[strokes.length]}
-            color={palette.accent}
-            lineWidth={brushWidth * MARKER_LINE_RATIO}
-            dotRadius={brushWidth * MARKER_DOT_RATIO}
-          />
-        </InkLayer>
-      )}
+      <Deferred isUpdateOnly>
+        {help !== 'none' && (
+          <InkLayer testID="start-marker">
+            <StartMarker
+              stroke={getReferencePoints(glyph)[strokes.length]}
+              color={palette.accent}
+              lineWidth={brushWidth * MARKER_LINE_RATIO}
+              dotRadius={brushWidth * MARKER_DOT_RATIO}
+            />
+          </InkLayer>
+        )}
+      </Deferred>
     </WritingCanvas>
   );
 }

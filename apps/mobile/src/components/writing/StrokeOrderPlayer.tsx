@@ -6,6 +6,7 @@ import { getModelInk } from '../../game/writing/modelInk';
 import { createPlayback, reducePlayback } from '../../game/writing/playback';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { usePalette } from '../../theme/usePalette';
+import { Deferred } from '../Deferred';
 import { AnimatedStroke } from './AnimatedStroke';
 import { ModelGlyph } from './ModelGlyph';
 import { ModelGuide } from './ModelGuide';
@@ -27,7 +28,7 @@ function GlyphPlayer({ glyph, paperSize }: StrokeOrderPlayerProps): ReactElement
   const initialPlayback = createPlayback(strokes.length, !useReducedMotion());
   const [playback, dispatch] = useReducer(reducePlayback, initialPlayback);
   const [speed, setSpeed] = useState(1);
-  const [area, handleLayout] = useLayoutSize();
+  const [area, handleLayout, areaRef] = useLayoutSize();
   const handleStrokeEnd = useCallback(() => dispatch({ type: 'stroke-ended' }), []);
   const showStroke = useCallback(
     (index: number) => dispatch({ type: 'step', strokeIndex: index }),
@@ -42,9 +43,10 @@ function GlyphPlayer({ glyph, paperSize }: StrokeOrderPlayerProps): ReactElement
     <View className={`gap-2 ${isFlexible ? 'grow' : ''}`}>
       <StrokeCaption glyph={glyph} strokeIndex={strokeIndex} />
       <View
+        ref={isFlexible ? areaRef : undefined}
         testID="paper-area"
         className={`items-center justify-center ${isFlexible ? 'h-52 grow' : ''}`}
-        onLayout={handleLayout}
+        onLayout={isFlexible ? handleLayout : undefined}
       >
         {size !== null && (
           <Paper size={size}>
@@ -61,7 +63,9 @@ function GlyphPlayer({ glyph, paperSize }: StrokeOrderPlayerProps): ReactElement
                 onEnd={handleStrokeEnd}
               />
             )}
-            <StrokeNumbers glyph={glyph} inkedCount={inkedCount} currentIndex={strokeIndex} />
+            <Deferred>
+              <StrokeNumbers glyph={glyph} inkedCount={inkedCount} currentIndex={strokeIndex} />
+            </Deferred>
           </Paper>
         )}
       </View>
@@ -71,7 +75,11 @@ function GlyphPlayer({ glyph, paperSize }: StrokeOrderPlayerProps): ReactElement
         speed={speed}
         onSpeedChange={setSpeed}
       />
-      <StrokeStrip glyph={glyph} currentIndex={strokeIndex} onSelect={showStroke} />
+      <View className="h-target">
+        <Deferred>
+          <StrokeStrip glyph={glyph} currentIndex={strokeIndex} onSelect={showStroke} />
+        </Deferred>
+      </View>
     </View>
   );
 }

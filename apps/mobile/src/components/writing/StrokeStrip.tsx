@@ -60,24 +60,22 @@ export function StrokeStrip({ glyph, currentIndex, onSelect }: StrokeStripProps)
     listRef.current?.scrollToOffset({ offset, animated });
   }, [animated, currentIndex]);
   return (
-    <View>
-      <FlatList
-        ref={listRef}
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.content}
-        data={getGlyph(glyph).strokes}
-        extraData={currentIndex}
-        getItemLayout={(_, index) => ({ index, length: FRAME_PITCH, offset: index * FRAME_PITCH })}
-        renderItem={({ index }) => (
-          <Frame
-            glyph={glyph}
-            strokeIndex={index}
-            isCurrent={index === currentIndex}
-            onSelect={onSelect}
-          />
-        )}
-      />
-    </View>
+    <FlatList
+      ref={listRef}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      contentContainerStyle={styles.content}
+      data={getGlyph(glyph).strokes}
+      extraData={currentIndex}
+      getItemLayout={(_, index) => ({ index, length: FRAME_PITCH, offset: index * FRAME_PITCH })}
+      renderItem={({ index }) => (
+        <Frame
+          glyph={glyph}
+          strokeIndex={index}
+          isCurrent={index === currentIndex}
+          onSelect={onSelect}
+        />
+      )}
+    />
   );
 }

@@ -1,14 +1,14 @@
 /** The paper that takes handwriting. Its children are the layers under the live ink. */
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
+import { useSharedValue } from 'react-native-reanimated';
+import { isTap } from '../../game/strokes';
+import type { Brush } from '../../game/writing/brush';
 import type { InkStroke } from '../../game/writing/outline';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
-import { usePalette } from '../../theme/usePalette';
-import { MovingInk } from './MovingInk';
+import { BrushLayer } from './BrushLayer';
 import { Paper } from './Paper';
-import { useBrushGesture } from './useBrushGesture';
 
 const IDLE_TIMEOUT_MS = 1000;
 
@@ -16,7 +16,7 @@ interface WritingCanvasProps {
   size: number;
   /** In box units. */
   brushWidth: number;
-  /** Not called for a tap or a resting finger. */
+  /** Not called for a tap or a resting finger. Should be memoised. */
   onStroke(stroke: InkStroke): void;
   /** Called when no finger is down a second after the last stroke. Must be memoised. */
   onIdle?(): void;
@@ -31,13 +31,22 @@ export function WritingCanvas({
   children,
 }: WritingCanvasProps): ReactElement {
   const { t } = useTranslation('writing');
-  const palette = usePalette();
   const navigation = useStackNavigation();
-  const { gesture, liveOutline, isTouched, deliveredCount } = useBrushGesture({
-    size,
-    brushWidth,
-    onStroke,
-  });
+  const brushes = useSharedValue<Brush[]>([]);
+  // A lifted stroke stays in the live layer until React has rendered it, so that it never blinks.
+  const liftedOutline = useSharedValue('');
+  const [deliveredCount, setDeliveredCount] = useState(0);
+  useEffect(() => liftedOutline.set(''), [deliveredCount, liftedOutline]);
+
+  const deliverStroke = useCallback(
+    (stroke: InkStroke): void => {
+      setDeliveredCount(count => count + 1);
+      if (!isTap(stroke)) {
+        onStroke(stroke);
+      }
+    },
+    [onStroke],
+  );
 
   // From iOS 26 the back swipe starts anywhere on the screen, so it would take a stroke like 一.
   useEffect(() => navigation.setOptions({ gestureEnabled: false }), [navigation]);
@@ -47,21 +56,25 @@ export function WritingCanvas({
       return;
     }
     const timer = setInterval(() => {
-      if (!isTouched.get()) {
+      if (brushes.get().length === 0) {
         onIdle();
       }
     }, IDLE_TIMEOUT_MS);
     return () => clearInterval(timer);
-  }, [deliveredCount, isTouched, onIdle]);
+  }, [brushes, deliveredCount, onIdle]);
 
   return (
-    <GestureDetector gesture={gesture}>
-      <View accessible role="img" aria-label={t('canvas')} testID="writing-canvas">
-        <Paper size={size}>
-          {children}
-          <MovingInk testID="live-ink" outline={liveOutline} color={palette.ink} />
-        </Paper>
-      </View>
-    </GestureDetector>
+    <View accessible role="img" aria-label={t('canvas')} testID="writing-canvas">
+      <Paper size={size}>
+        {children}
+        <BrushLayer
+          size={size}
+          brushWidth={brushWidth}
+          brushes={brushes}
+          liftedOutline={liftedOutline}
+          onStroke={deliverStroke}
+        />
+      </Paper>
+    </View>
   );
 }

@@ -7,6 +7,7 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useIsCompact } from '../../hooks/useIsCompact';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { MAX_FONT_SCALE } from '../../theme/tokens';
+import { Deferred } from '../Deferred';
 
 const NOTE_HEIGHTS = { compact: 76, regular: 112 };
 /** On a crowded screen the note scrolls before the paper gets smaller than this share. */
@@ -25,7 +26,7 @@ export function WritingLayout({
   marks,
   toolbar,
 }: WritingLayoutProps): ReactElement {
-  const [area, handleLayout] = useLayoutSize();
+  const [area, handleLayout, areaRef] = useLayoutSize();
   const isCompact = useIsCompact();
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const noteHeight = NOTE_HEIGHTS[isCompact ? 'compact' : 'regular'] * fontScale;
@@ -36,19 +37,22 @@ export function WritingLayout({
       className={`flex-1 px-5 ${isCompact ? 'pb-2' : 'pb-3'} ${isCompact && marks ? 'gap-0' : 'gap-2'}`}
     >
       <View
+        ref={areaRef}
         testID="paper-area"
         className={`flex-1 ${marks || toolbar ? 'justify-end' : 'justify-center'}`}
         onLayout={handleLayout}
       >
-        <ScrollView
-          tabIndex={0}
-          className="max-h-52 flex-1"
-          contentContainerClassName="grow justify-center py-1"
-        >
-          <View aria-live="polite" testID="teacher-note">
-            {note}
-          </View>
-        </ScrollView>
+        <Deferred isUpdateOnly>
+          <ScrollView
+            tabIndex={0}
+            className="max-h-52 flex-1"
+            contentContainerClassName="grow justify-center py-1"
+          >
+            <View aria-live="polite" testID="teacher-note">
+              {note}
+            </View>
+          </ScrollView>
+        </Deferred>
         <View className="items-center">
           {paperSize !== null && renderPaper(Math.floor(paperSize))}
         </View>

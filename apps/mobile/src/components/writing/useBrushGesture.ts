@@ -1,13 +1,11 @@
 /** Follows fingers on the UI thread. React hears of a stroke only when it is finished. */
-import { useEffect, useState } from 'react';
 import { usePanGesture, type PanGesture } from 'react-native-gesture-handler';
-import { useDerivedValue, useSharedValue, type DerivedValue } from 'react-native-reanimated';
+import type { SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { GLYPH_SIZE } from '../../data/glyphs';
-import { isTap, type Point } from '../../game/strokes';
+import type { Point } from '../../game/strokes';
 import {
   findWritingBrush,
-  getBrushInk,
   liftBrush,
   lowerBrush,
   moveBrush,
@@ -19,18 +17,15 @@ interface Touch extends Point {
   id: number;
 }
 
-interface BrushGestureOptions {
+export interface BrushGestureOptions {
   /** Side of the canvas, in points. */
   size: number;
   brushWidth: number;
+  /** One for each finger that is down. */
+  brushes: SharedValue<Brush[]>;
+  /** Receives the outline of a finished stroke. */
+  liftedOutline: SharedValue<string>;
   onStroke(stroke: InkStroke): void;
-}
-
-interface BrushGesture {
-  gesture: PanGesture;
-  liveOutline: DerivedValue<string>;
-  isTouched: DerivedValue<boolean>;
-  deliveredCount: number;
 }
 
 function convertToBoxUnits(touch: Touch, size: number): Point {
@@ -51,22 +46,15 @@ function removeBrushes(brushes: Brush[], touches: Touch[]): Brush[] {
   return brushes.filter(brush => touches.every(({ id }) => id !== brush.pointerId));
 }
 
-export function useBrushGesture({ size, brushWidth, onStroke }: BrushGestureOptions): BrushGesture {
-  const brushes = useSharedValue<Brush[]>([]);
-  // A lifted stroke stays in the live layer until React has rendered it, so that it never blinks.
-  const liftedOutline = useSharedValue('');
-  const [deliveredCount, setDeliveredCount] = useState(0);
-  useEffect(() => liftedOutline.set(''), [deliveredCount, liftedOutline]);
-
-  const deliverStroke = (stroke: InkStroke): void => {
-    setDeliveredCount(count => count + 1);
-    if (!isTap(stroke)) {
-      onStroke(stroke);
-    }
-  };
-
+export function useBrushGesture({
+  size,
+  brushWidth,
+  brushes,
+  liftedOutline,
+  onStroke,
+}: BrushGestureOptions): PanGesture {
   // Touch callbacks report each finger from touch-down; a pan's own position averages them.
-  const gesture = usePanGesture({
+  return usePanGesture({
     testID: 'brush',
     minDistance: 0,
     onTouchesDown: ({ changedTouches }) => {
@@ -93,19 +81,11 @@ export function useBrushGesture({ size, brushWidth, onStroke }: BrushGestureOpti
       liftedOutline.set(buildOutline(stroke));
       // Any finger that is still down was resting, and is ignored from here on.
       brushes.set([]);
-      scheduleOnRN(deliverStroke, stroke);
+      scheduleOnRN(onStroke, stroke);
     },
     onTouchesCancel: ({ changedTouches }) => {
       'worklet';
       brushes.set(removeBrushes(brushes.get(), changedTouches));
     },
   });
-
-  const liveOutline = useDerivedValue(() => {
-    const brush = findWritingBrush(brushes.get());
-    return liftedOutline.get() + (brush ? buildOutline(getBrushInk(brush)) : '');
-  });
-  const isTouched = useDerivedValue(() => brushes.get().length > 0);
-
-  return { gesture, liveOutline, isTouched, deliveredCount };
 }

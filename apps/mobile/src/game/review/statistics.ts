@@ -1,7 +1,7 @@
 /** Figures about the collection and the history of answers. */
 import moment from 'moment';
 import { hasItem } from '../../data/items';
-import { addDays, DAY_MS, formatLocalDate, formatTimestamp } from '../../lib/time';
+import { addDays, formatLocalDate, formatTimestamp } from '../../lib/time';
 import {
   BOX_INTERVALS_MS,
   getRecentAccuracy,
@@ -86,14 +86,18 @@ export function getStreak(answerDates: ReadonlySet<string>, now: number): number
   if (lastDate === undefined) {
     return 0;
   }
-  // A date parses as midnight UTC. `addDays` is too slow to call for each day of a long streak.
-  const getDateBefore = (offset: number): string =>
-    formatTimestamp(Date.parse(lastDate) - offset * DAY_MS).slice(0, lastDate.length);
-  let dayCount = 0;
-  while (answerDates.has(getDateBefore(dayCount))) {
-    dayCount++;
+  const dates = [...answerDates].filter(date => date <= lastDate).sort();
+  // A binary search, because a streak of years has too many days to compute each one's date.
+  let [minDayCount, maxDayCount] = [1, dates.length];
+  while (minDayCount < maxDayCount) {
+    const dayCount = Math.ceil((minDayCount + maxDayCount) / 2);
+    if (dates.at(-dayCount) === addDays(lastDate, 1 - dayCount)) {
+      minDayCount = dayCount;
+    } else {
+      maxDayCount = dayCount - 1;
+    }
   }
-  return dayCount;
+  return minDayCount;
 }
 
 /** The last `dayCount` local dates, oldest first and today last. */

@@ -25,6 +25,7 @@ export const writing = defineMessages({
       previous: 'Previous stroke',
       next: 'Next stroke',
       speed: 'Speed: {{speed}}',
+      decimalSeparator: '.',
       showStroke: 'Show stroke {{number}}',
     },
     prompt: {
@@ -77,6 +78,7 @@ export const writing = defineMessages({
       previous: 'Trazo anterior',
       next: 'Trazo siguiente',
       speed: 'Velocidad: {{speed}}',
+      decimalSeparator: ',',
       showStroke: 'Mostrar el trazo {{number}}',
     },
     prompt: {
@@ -129,6 +131,7 @@ export const writing = defineMessages({
       previous: 'Trait précédent',
       next: 'Trait suivant',
       speed: 'Vitesse : {{speed}}',
+      decimalSeparator: ',',
       showStroke: 'Montrer le trait {{number}}',
     },
     prompt: {

@@ -1,6 +1,7 @@
 /** Routes of the review screens. */
 import type { BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
 import Layers from 'lucide-react-native/icons/layers';
+import { Deferred } from '../../components/Deferred';
 import { DueBadge } from '../../screens/review/components/DueBadge';
 import { ReviewScreen } from '../../screens/review/ReviewScreen';
 import { ReviewSessionScreen } from '../../screens/review/ReviewSessionScreen';
@@ -17,7 +18,9 @@ const reviewTabOptions: BottomTabNavigationOptions = {
   tabBarLabel: labelProps => (
     <>
       {typeof tabBarLabel === 'function' && tabBarLabel(labelProps)}
-      <DueBadge />
+      <Deferred>
+        <DueBadge />
+      </Deferred>
     </>
   ),
 };

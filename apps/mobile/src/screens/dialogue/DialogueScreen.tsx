@@ -3,6 +3,7 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Deferred } from '../../components/Deferred';
 import { SceneBackdrop } from '../../components/story/SceneBackdrop';
 import { getConversation } from '../../data/story';
 import { getCurrentUtterance } from '../../game/dialogue/flow';
@@ -32,6 +33,14 @@ export function DialogueScreen({
   useSentenceVoice(utterance.sentence);
   useDoubleTapGuard(state.stepId);
 
+  // A portrait is slow to draw, so it follows the text by a frame.
+  const portraitStage = (
+    <View className="justify-end" style={{ height: stage.height }}>
+      <Deferred>
+        <Stage state={state} height={stage.height} />
+      </Deferred>
+    </View>
+  );
   return (
     <View
       testID={`dialogue-${conversation.id}`}
@@ -49,7 +58,7 @@ export function DialogueScreen({
       {state.step.kind === 'question' && activity?.kind === 'set-piece' ? (
         <SetPiece flow={flow} round={activity.round} hint={activity.hint} />
       ) : (
-        <DialogueFrame state={state} stage={<Stage state={state} height={stage.height} />}>
+        <DialogueFrame state={state} stage={portraitStage}>
           <StepPanel flow={flow} />
         </DialogueFrame>
       )}

@@ -49,10 +49,10 @@ export function GlyphScreen({ route }: StaticScreenProps<{ glyph: string }>): Re
     >
       <GlyphHeader glyph={glyph} />
       <StrokeOrderPlayer glyph={glyph} paperSize={paperSize} />
-      {printedFormNote !== null && <Typography color="muted">{printedFormNote}</Typography>}
-      {item && <Mnemonic text={item.mnemonic} />}
-      {kanji && <ReadingSection onReadings={kanji.onReadings} kunReadings={kanji.kunReadings} />}
       <Deferred>
+        {printedFormNote !== null && <Typography color="muted">{printedFormNote}</Typography>}
+        {item && <Mnemonic text={item.mnemonic} />}
+        {kanji && <ReadingSection onReadings={kanji.onReadings} kunReadings={kanji.kunReadings} />}
         <ComponentSection glyph={glyph} />
         {item?.kind === 'kana' && (
           <Section title={t('exampleWord')}>

@@ -21,7 +21,7 @@ export function WorldMapScreen(): ReactElement {
   const { t } = useTranslation(['journal', 'writingHub']);
   const navigation = useStackNavigation();
   const insets = useSafeAreaInsets();
-  const [size, handleLayout] = useLayoutSize();
+  const [size, handleLayout, viewRef] = useLayoutSize();
   const currentCity = getCurrentCity(useTable('cities'));
   const unheardStoryCity = useSaveSelector(findUnheardStoryCity);
   const [browsedCity, setBrowsedCity] = useState<City | null>(null);
@@ -39,7 +39,7 @@ export function WorldMapScreen(): ReactElement {
   }
 
   return (
-    <View testID="world-map" className="flex-1 bg-page" onLayout={handleLayout}>
+    <View ref={viewRef} testID="world-map" className="flex-1 bg-page" onLayout={handleLayout}>
       {size && (
         <JapanMap
           key={`${size.width}x${size.height}`}

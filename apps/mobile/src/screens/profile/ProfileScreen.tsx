@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AccountRows } from '../../components/account/AccountRows';
+import { Deferred } from '../../components/Deferred';
 import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
@@ -29,25 +30,27 @@ export function ProfileScreen(): ReactElement {
           onPress={() => navigation.navigate('Progress')}
         />
       </View>
-      <Section title={t('account:title')}>
-        <AccountRows />
-      </Section>
-      <Section title={t('settings')}>
-        <Settings />
-      </Section>
-      <Section title={t('more')}>
-        <Row
-          leading={<Icon source={Info} />}
-          title={t('credits.title')}
-          onPress={() => navigation.navigate('Credits')}
-        />
-        <Row
-          leading={<Icon source={RotateCcw} color="error" />}
-          title={t('reset.title')}
-          color="error"
-          onPress={() => navigation.navigate('ResetProgress')}
-        />
-      </Section>
+      <Deferred>
+        <Section title={t('account:title')}>
+          <AccountRows />
+        </Section>
+        <Section title={t('settings')}>
+          <Settings />
+        </Section>
+        <Section title={t('more')}>
+          <Row
+            leading={<Icon source={Info} />}
+            title={t('credits.title')}
+            onPress={() => navigation.navigate('Credits')}
+          />
+          <Row
+            leading={<Icon source={RotateCcw} color="error" />}
+            title={t('reset.title')}
+            color="error"
+            onPress={() => navigation.navigate('ResetProgress')}
+          />
+        </Section>
+      </Deferred>
     </Screen>
   );
 }

@@ -2,11 +2,12 @@
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
+import { Deferred } from '../../components/Deferred';
 import { DictionaryRow } from '../../components/dictionary/DictionaryRow';
 import { EmptyState } from '../../components/EmptyState';
+import { IncrementalList } from '../../components/IncrementalList';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { TopBar } from '../../components/TopBar';
@@ -41,18 +42,22 @@ export function ProgressScreen(): ReactElement {
   }
   return (
     <Screen layout="fixed" header={header}>
-      <FlatList
+      <IncrementalList
         data={weakest}
+        initialCount={0}
+        visibleCount={1}
         keyExtractor={progress => progress.itemId}
         contentContainerClassName="px-5 pb-5 pt-2"
         ListHeaderComponent={
           <>
             <Statistics />
-            <Section title={t('weakest.title')}>
-              <Typography variant="note" color="muted">
-                {t(weakest.length > 0 ? 'weakest.note' : 'weakest.none')}
-              </Typography>
-            </Section>
+            <Deferred>
+              <Section title={t('weakest.title')}>
+                <Typography variant="note" color="muted">
+                  {t(weakest.length > 0 ? 'weakest.note' : 'weakest.none')}
+                </Typography>
+              </Section>
+            </Deferred>
           </>
         }
         renderItem={({ item: progress }) => (

@@ -3,6 +3,7 @@ import Layers from 'lucide-react-native/icons/layers';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
+import { Deferred } from '../../components/Deferred';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { TopBar } from '../../components/TopBar';
@@ -31,8 +32,10 @@ export function ReviewScreen(): ReactElement {
       ) : (
         <>
           <DueCard collection={collection} now={now} />
-          <ForecastChart collection={collection} now={now} />
-          <BoxCounts collection={collection} />
+          <Deferred>
+            <ForecastChart collection={collection} now={now} />
+            <BoxCounts collection={collection} />
+          </Deferred>
         </>
       )}
     </Screen>

@@ -2,8 +2,9 @@
 import BookOpenText from 'lucide-react-native/icons/book-open-text';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
+import type { ListRenderItemInfo } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
+import { IncrementalList } from '../../components/IncrementalList';
 import { Screen } from '../../components/Screen';
 import { TopBar } from '../../components/TopBar';
 import { Typography } from '../../components/Typography';
@@ -12,9 +13,9 @@ import { useSave, useSaveSelector } from '../../hooks/useSave';
 import { ContinueButton } from './components/ContinueButton';
 import { NotebookRow } from './components/NotebookRow';
 
-/** In viewport heights. Each row decodes two samples of ink. */
-const RENDER_WINDOW_SIZE = 5;
-const INITIAL_ROW_COUNT = 6;
+function renderRow({ item }: ListRenderItemInfo<string>): ReactElement {
+  return <NotebookRow glyph={item} />;
+}
 
 export function NotebookScreen(): ReactElement {
   const { t } = useTranslation('writingHub');
@@ -43,12 +44,12 @@ export function NotebookScreen(): ReactElement {
   }
   return (
     <Screen layout="fixed" header={header}>
-      <FlatList
+      <IncrementalList
         data={listGlyphCharacters().filter(glyph => writtenGlyphs.has(glyph))}
         keyExtractor={glyph => glyph}
-        renderItem={({ item }) => <NotebookRow glyph={item} />}
-        initialNumToRender={INITIAL_ROW_COUNT}
-        windowSize={RENDER_WINDOW_SIZE}
+        renderItem={renderRow}
+        initialCount={1}
+        visibleCount={4}
         contentContainerClassName="px-5 pb-5"
       />
     </Screen>

@@ -1,8 +1,9 @@
 /** The duel: one timed question after another, under the Master's eye. */
-import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import type { NavigationAction } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { QuestionView } from '../../../components/questions/QuestionView';
+import { RemovalGuard } from '../../../components/RemovalGuard';
 import { useCityProgress } from '../../../components/story/useStory';
 import { getCity } from '../../../data/story';
 import type { Boss, Expression } from '../../../data/types';
@@ -60,7 +61,6 @@ export function DuelView({ boss, fight, actions, onFinish }: DuelViewProps): Rea
   const isPaused = isAwaitingClip || !isForeground || leaveAction !== null;
   const getElapsedMs = useStopwatch(!isPaused, question);
 
-  usePreventRemove(score.outcome === null, ({ data }) => setLeaveAction(data.action));
   useDoubleTapGuard(questionKey);
 
   function handleResponse(newResponse: QuestionResponse): void {
@@ -90,6 +90,7 @@ export function DuelView({ boss, fight, actions, onFinish }: DuelViewProps): Rea
       remark={findRemark(boss, fight, bossAttempts)}
       aside={timer}
     >
+      <RemovalGuard isActive={score.outcome === null} onPrevent={setLeaveAction} />
       <ScoreBar score={score} />
       <View key={questionKey} className="flex-1">
         <QuestionView

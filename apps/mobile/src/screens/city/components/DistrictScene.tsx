@@ -1,5 +1,6 @@
 /** One district's street: parallax layers, everything that can be tapped, and the avatar. */
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
+import { Deferred } from '../../../components/Deferred';
 import { CameraLayer, CameraView } from '../../../components/story/CameraView';
 import {
   FIGURE_WIDTH,
@@ -116,16 +117,19 @@ export function DistrictScene({
       ))}
       <CameraLayer camera={camera} size={size}>
         <StreetSurface viewportWidth={viewport.width} onPress={handleStreetPress} />
-        <SceneTargets
-          district={district}
-          scale={scale}
-          initialView={initialView}
-          guideTarget={guideTarget}
-          approachedId={approachedId}
-          objectTap={objectTap}
-          onPress={handleTargetPress}
-          onFocus={revealRect}
-        />
+        {/* The street's pictures take longer to decode than these take to render. */}
+        <Deferred>
+          <SceneTargets
+            district={district}
+            scale={scale}
+            initialView={initialView}
+            guideTarget={guideTarget}
+            approachedId={approachedId}
+            objectTap={objectTap}
+            onPress={handleTargetPress}
+            onFocus={revealRect}
+          />
+        </Deferred>
         <WalkingAvatar
           ref={avatar}
           district={district}
@@ -134,7 +138,14 @@ export function DistrictScene({
           cameraLeft={camera.left}
           viewportWidth={viewport.width}
         />
-        <DistrictExits district={district} scale={scale} onFocus={revealRect} onTravel={onTravel} />
+        <Deferred>
+          <DistrictExits
+            district={district}
+            scale={scale}
+            onFocus={revealRect}
+            onTravel={onTravel}
+          />
+        </Deferred>
         {objectTap && (
           <ObjectTooltip
             tap={objectTap}

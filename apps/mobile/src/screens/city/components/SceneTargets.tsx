@@ -2,7 +2,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Deferred } from '../../../components/Deferred';
 import { FIGURE_HEIGHT, getTargetRect } from '../../../components/story/sceneGeometry';
 import { SignLettering } from '../../../components/story/SignLettering';
 import { StandingFigure } from '../../../components/story/StandingFigure';
@@ -18,6 +17,7 @@ import {
 } from '../../../game/story/exploration';
 import type { SceneTarget } from '../../../game/story/nextStep';
 import { isGateOpen } from '../../../game/story/quests';
+import { useIncrementalCount } from '../../../hooks/useIncrementalCount';
 import { hasOverlap } from '../../../lib/rects';
 import { ObjectSprite } from './ObjectSprite';
 import type { MarkerKind } from './SceneMarker';
@@ -26,11 +26,13 @@ import type { ObjectTap } from './useObjectTap';
 
 /** How much shorter than an adult a child is drawn, in scene units. */
 const CHILD_HEADROOM = 34;
+/** The first pass renders only the targets in `initialView`. */
+const RENDER_PASS_COUNT = 2;
 
 interface SceneTargetsProps {
   district: District;
   scale: number;
-  /** In scene units. Targets outside it are rendered after the first frame. */
+  /** In scene units. */
   initialView: SceneRect;
   guideTarget: SceneTarget | null;
   /** The id of the target that the avatar last walked to. */
@@ -65,31 +67,34 @@ export function SceneTargets({
   const scene = getScene(district.id);
   const facts = useCityFacts(city.id);
   const { sealEarned } = useCityProgress(city);
+  const isComplete = useIncrementalCount(RENDER_PASS_COUNT, 1, 1) === RENDER_PASS_COUNT;
 
   function renderTarget(
     kind: SceneTarget['kind'],
     id: string,
     appearance: TargetAppearance,
-  ): ReactElement {
+  ): ReactNode {
     const target = { kind, id, districtId: district.id };
     const rect = getTargetRect(target);
     const isGuided = guideTarget?.kind === kind && guideTarget.id === id;
+    if (!isComplete && !hasOverlap(rect, initialView)) {
+      return null;
+    }
     return (
-      <Deferred key={id} isImmediate={hasOverlap(rect, initialView)}>
-        <TargetButton
-          {...appearance}
-          testID={`${kind}-${id}`}
-          rect={rect}
-          scale={scale}
-          marker={isGuided ? 'guide' : appearance.marker}
-          onPress={() => onPress(target)}
-          onFocus={() => onFocus(rect)}
-        />
-      </Deferred>
+      <TargetButton
+        key={id}
+        {...appearance}
+        testID={`${kind}-${id}`}
+        rect={rect}
+        scale={scale}
+        marker={isGuided ? 'guide' : appearance.marker}
+        onPress={() => onPress(target)}
+        onFocus={() => onFocus(rect)}
+      />
     );
   }
 
-  function renderGate(): ReactElement {
+  function renderGate(): ReactNode {
     const appearance: TargetAppearance = isGateOpen(city, facts)
       ? { label: t('gate.open'), marker: sealEarned ? null : 'boss' }
       : { label: t('gate.closed'), marker: 'locked' };
@@ -107,7 +112,7 @@ export function SceneTargets({
     );
   }
 
-  function renderObject({ id, sprite, itemId, reaction, condition }: SceneObject): ReactElement {
+  function renderObject({ id, sprite, itemId, reaction, condition }: SceneObject): ReactNode {
     return renderTarget('object', id, {
       label: getItem(itemId).meanings[0],
       children: (
@@ -122,7 +127,7 @@ export function SceneTargets({
     });
   }
 
-  function renderPerson(character: Character, index: number): ReactElement {
+  function renderPerson(character: Character, index: number): ReactNode {
     const { id, name, job, look } = character;
     const marker = findConversationOffer(character, facts)?.marker;
     return renderTarget('person', id, {

@@ -17,6 +17,7 @@ import Animated, {
   withTiming,
   type SharedValue,
 } from 'react-native-reanimated';
+import { Deferred } from '../../../components/Deferred';
 import { getFigureRect, getPersonSpot, scaleRect } from '../../../components/story/sceneGeometry';
 import { StandingFigure } from '../../../components/story/StandingFigure';
 import { getAvatarLook } from '../../../data/avatar';
@@ -107,12 +108,14 @@ export function WalkingAvatar({
   const stridePose = isFirstStride ? 'walk-1' : 'walk-2';
   return (
     <Animated.View testID="avatar" style={[styles.avatar, frame, position]}>
-      <StandingFigure
-        look={look}
-        height={frame.height}
-        facing={walk?.direction ?? facing}
-        pose={walk ? stridePose : 'stand'}
-      />
+      <Deferred>
+        <StandingFigure
+          look={look}
+          height={frame.height}
+          facing={walk?.direction ?? facing}
+          pose={walk ? stridePose : 'stand'}
+        />
+      </Deferred>
     </Animated.View>
   );
 }

@@ -1,8 +1,9 @@
 /** The layout of every step: a stage with the screen's buttons, above a sheet. */
-import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Deferred } from '../../../components/Deferred';
 import { Meter } from '../../../components/Meter';
 import { getConversation } from '../../../data/story';
 import type { FlowState } from '../../../game/dialogue/flowTypes';
@@ -17,14 +18,14 @@ interface DialogueFrameProps {
 export function DialogueFrame({ state, stage, children }: DialogueFrameProps): ReactElement {
   const { t } = useTranslation('dialogue');
   const insets = useSafeAreaInsets();
-  // The buttons rarely change, so they are left out of the render that shows a new line.
-  const deferredState = useDeferredValue(state);
   const lineCount = getConversation(state.line.conversationId).lineIds.length;
   return (
     <>
       <View>
         {stage}
-        <DialogueButtons state={deferredState} />
+        <Deferred isUpdateOnly>
+          <DialogueButtons state={state} />
+        </Deferred>
       </View>
       <View className="flex-1 rounded-t-sheet bg-page" style={{ paddingBottom: insets.bottom }}>
         <View

@@ -1,7 +1,8 @@
 /** Who is speaking, with the buttons that replay what they said. */
-import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Deferred } from '../../../components/Deferred';
 import { SpeakerButton } from '../../../components/SpeakerButton';
 import { Typography } from '../../../components/Typography';
 import type { Utterance } from '../../../game/dialogue/utterances';
@@ -17,8 +18,7 @@ interface SpeakerRowProps {
 export function SpeakerRow({ utterance, heading, leading }: SpeakerRowProps): ReactElement {
   const { t } = useTranslation('dialogue');
   const { name, job } = useSpeaker(utterance.speakerId);
-  // The buttons look the same for every line, so they follow the text by a frame, as the clip does.
-  const clipPath = useDeferredValue(utterance.sentence.audio);
+  const clipPath = utterance.sentence.audio;
   return (
     <View className="flex-row items-center gap-2">
       {leading}
@@ -28,8 +28,10 @@ export function SpeakerRow({ utterance, heading, leading }: SpeakerRowProps): Re
           {heading === undefined ? (job ?? t('you')) : name}
         </Typography>
       </View>
-      <SpeakerButton path={clipPath} />
-      <SpeakerButton path={clipPath} isSlow />
+      <Deferred isUpdateOnly>
+        <SpeakerButton path={clipPath} />
+        <SpeakerButton path={clipPath} isSlow />
+      </Deferred>
     </View>
   );
 }

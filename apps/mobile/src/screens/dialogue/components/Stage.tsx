@@ -1,5 +1,5 @@
 /** The part of the screen above the sheet: the speaker's portrait, or a keepsake. */
-import { memo, useDeferredValue, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Animated, { FadeInLeft, FadeInRight, ZoomIn } from 'react-native-reanimated';
 import { Portrait } from '../../../components/people';
@@ -20,7 +20,7 @@ interface StageProps {
   height: number;
 }
 
-function StageView({ state, height }: StageProps): ReactElement {
+export function Stage({ state, height }: StageProps): ReactElement {
   const { speakerId, expression } = getCurrentUtterance(state);
   const { look } = useSpeaker(speakerId);
   const size = Math.round(height * FIGURE_HEIGHT_RATIO);
@@ -43,11 +43,4 @@ function StageView({ state, height }: StageProps): ReactElement {
       </Animated.View>
     </View>
   );
-}
-
-const MemoizedStage = memo(StageView);
-
-/** A portrait is slow to draw, so it follows the text by a frame. */
-export function Stage({ state, height }: StageProps): ReactElement {
-  return <MemoizedStage state={useDeferredValue(state)} height={height} />;
 }

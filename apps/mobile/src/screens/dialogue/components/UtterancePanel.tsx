@@ -1,9 +1,13 @@
-/** A step on which someone speaks: a line, the player's reply, or the reaction to a wrong answer. */
+/**
+ * A step on which someone speaks: a line, the player's reply, or the reaction to a wrong answer.
+ * A choice is asked here too, so that the speech stays mounted.
+ */
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getCurrentUtterance, isSolved } from '../../../game/dialogue/flow';
 import { hasQuestion } from '../../../game/dialogue/hasQuestion';
 import type { ConversationFlow } from '../hooks/useConversationFlow';
+import { ChoiceQuestion } from '../questions/ChoiceQuestion';
 import { AdvanceButton } from './AdvanceButton';
 import { LessonButton } from './LessonButton';
 import { Narration } from './Narration';
@@ -15,6 +19,14 @@ export function UtterancePanel({ flow }: { flow: ConversationFlow }): ReactEleme
   const { t } = useTranslation('dialogue');
   const { step, stepId, line } = flow.state;
   const { narration } = getCurrentUtterance(flow.state);
+  if (step.kind === 'question' && line.choices) {
+    return (
+      <Panel footer={isSolved(flow.state) && <AdvanceButton flow={flow} />}>
+        <Speech key="speech" flow={flow} />
+        <ChoiceQuestion flow={flow} choices={line.choices} />
+      </Panel>
+    );
+  }
   const footer =
     step.kind === 'line' && step.pendingLessonId !== null ? (
       <LessonButton lessonId={step.pendingLessonId} onDone={flow.advanceStep} />
@@ -28,7 +40,7 @@ export function UtterancePanel({ flow }: { flow: ConversationFlow }): ReactEleme
     <Panel footer={footer} scrollKey={stepId}>
       {isSolved(flow.state) && <Note kind="correct" text={t('correct')} />}
       {narration !== null && <Narration text={narration} />}
-      <Speech flow={flow} />
+      <Speech key="speech" flow={flow} />
     </Panel>
   );
 }

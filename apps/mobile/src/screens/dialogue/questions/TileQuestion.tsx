@@ -3,8 +3,12 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { TileBoard } from '../../../components/japanese/TileBoard';
+import { isSolved } from '../../../game/dialogue/flow';
 import { getBuiltSentence, isAcceptedOrder, type TileActivity } from '../../../game/dialogue/tiles';
 import { useDoubleTapGuard } from '../../../hooks/useDoubleTapGuard';
+import { AdvanceButton } from '../components/AdvanceButton';
+import { Panel } from '../components/Panel';
+import { Speech } from '../components/Speech';
 import type { ConversationFlow } from '../hooks/useConversationFlow';
 import { QuestionLayout } from './QuestionLayout';
 
@@ -35,12 +39,14 @@ export function TileQuestion({ flow, activity }: TileQuestionProps): ReactElemen
       <Button label={t('common:check')} disabled={order.length === 0} onPress={checkOrder} />
     );
   return (
-    <QuestionLayout
-      flow={flow}
-      defaultPrompt={t('prompts.tiles', { english: puzzle.sentence.en })}
-      footer={footer}
-    >
-      <TileBoard puzzle={puzzle} order={order} result={result} onChange={setOrder} />
-    </QuestionLayout>
+    <Panel footer={isSolved(flow.state) ? <AdvanceButton flow={flow} /> : footer}>
+      <Speech flow={flow} />
+      <QuestionLayout
+        flow={flow}
+        defaultPrompt={t('prompts.tiles', { english: puzzle.sentence.en })}
+      >
+        <TileBoard puzzle={puzzle} order={order} result={result} onChange={setOrder} />
+      </QuestionLayout>
+    </Panel>
   );
 }

@@ -2,19 +2,17 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import { memo, useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, FlatList, type ListRenderItemInfo } from 'react-native';
+import { ActivityIndicator, type FlatList, type ListRenderItemInfo } from 'react-native';
 import { Badge } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
 import { DictionaryRow } from '../../../components/dictionary/DictionaryRow';
 import { EmptyState } from '../../../components/EmptyState';
+import { IncrementalList } from '../../../components/IncrementalList';
 import type { Item } from '../../../data/types';
 import type { EntryFilter } from '../../../game/dictionary/entries';
 import { MAX_BOX } from '../../../game/review/schedule';
 import { useRecord } from '../../../hooks/useSave';
 import { usePalette } from '../../../theme/usePalette';
-
-/** In screen heights. A keystroke renders every row of the window, so the window is small. */
-const WINDOW_SIZE = 5;
 
 const CollectedRow = memo(function CollectedRowView({ item }: { item: Item }): ReactElement {
   const { t } = useTranslation('review');
@@ -46,7 +44,7 @@ function EntryListView({ items, input, filter, onChangeFilter }: EntryListProps)
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [input, filter]);
+  }, [input]);
 
   if (items === null) {
     return (
@@ -54,12 +52,14 @@ function EntryListView({ items, input, filter, onChangeFilter }: EntryListProps)
     );
   }
   return (
-    <FlatList
+    <IncrementalList
+      key={filter}
       ref={listRef}
       testID="dictionary-list"
       data={items}
       renderItem={renderRow}
-      windowSize={WINDOW_SIZE}
+      initialCount={2}
+      visibleCount={10}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerClassName="grow px-5 pb-5"

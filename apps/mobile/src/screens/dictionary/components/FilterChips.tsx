@@ -1,10 +1,14 @@
 /** The filters of the Dictionary, in one row that scrolls sideways. */
-import { memo, type ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { Chip } from '../../../components/Chip';
+import { Incremental } from '../../../components/Incremental';
 import type { Item } from '../../../data/types';
 import { listFilters, type EntryFilter } from '../../../game/dictionary/entries';
+
+/** About as many as fit a phone's width. */
+const INITIAL_CHIP_COUNT = 5;
 
 interface FilterChipsProps {
   entries: readonly Item[];
@@ -12,8 +16,23 @@ interface FilterChipsProps {
   onChange(filter: EntryFilter): void;
 }
 
+interface FilterChipProps extends Pick<FilterChipsProps, 'onChange'> {
+  filter: EntryFilter;
+  isSelected: boolean;
+}
+
+function FilterChipView({ filter, isSelected, onChange }: FilterChipProps): ReactElement {
+  const { t } = useTranslation('dictionary');
+  return (
+    <Chip label={t(`tags.${filter}`)} isSelected={isSelected} onPress={() => onChange(filter)} />
+  );
+}
+
+const FilterChip = memo(FilterChipView);
+
 function FilterChipsView({ entries, value, onChange }: FilterChipsProps): ReactElement {
   const { t } = useTranslation('dictionary');
+  const filters = useMemo(() => listFilters(entries), [entries]);
   return (
     <View role="radiogroup" aria-label={t('filters')}>
       <ScrollView
@@ -22,14 +41,16 @@ function FilterChipsView({ entries, value, onChange }: FilterChipsProps): ReactE
         keyboardShouldPersistTaps="handled"
         contentContainerClassName="gap-2 px-5 py-2"
       >
-        {listFilters(entries).map(filter => (
-          <Chip
-            key={filter}
-            label={t(`tags.${filter}`)}
-            isSelected={filter === value}
-            onPress={() => onChange(filter)}
-          />
-        ))}
+        <Incremental initialCount={INITIAL_CHIP_COUNT} batchSize={filters.length}>
+          {filters.map(filter => (
+            <FilterChip
+              key={filter}
+              filter={filter}
+              isSelected={filter === value}
+              onChange={onChange}
+            />
+          ))}
+        </Incremental>
       </ScrollView>
     </View>
   );

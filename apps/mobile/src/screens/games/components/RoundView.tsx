@@ -1,5 +1,4 @@
 /** A round of either minigame: the clock, the score and the pause. */
-import { usePreventRemove } from '@react-navigation/native';
 import Pause from 'lucide-react-native/icons/pause';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +6,7 @@ import { View } from 'react-native';
 import type { Game } from '../../../../../server/src/contract/leaderboard';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
+import { RemovalGuard } from '../../../components/RemovalGuard';
 import { Screen } from '../../../components/Screen';
 import { TopBar } from '../../../components/TopBar';
 import { EMPTY_TALLY, scoreAnswer, type Tally } from '../../../game/minigames/scoring';
@@ -42,7 +42,6 @@ export function RoundView({ game, pool, context, onFinish }: RoundViewProps): Re
   if (!isForeground && !isPaused) {
     setIsPaused(true);
   }
-  usePreventRemove(!isPaused, () => setIsPaused(true));
   useDoubleTapGuard(isPaused);
 
   function handleAnswer(isCorrect: boolean): void {
@@ -57,6 +56,7 @@ export function RoundView({ game, pool, context, onFinish }: RoundViewProps): Re
   );
   return (
     <Screen layout="fixed" header={header}>
+      <RemovalGuard isActive={!isPaused} onPrevent={() => setIsPaused(true)} />
       <ScoreRow tally={tally} />
       {/* Hidden rather than unmounted, so that a pause does not deal a new board. */}
       <View className={isPaused ? 'hidden' : 'flex-1'}>

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { Chip } from '../../../components/Chip';
 import { Deferred } from '../../../components/Deferred';
 import { EmptyState } from '../../../components/EmptyState';
+import { Incremental } from '../../../components/Incremental';
 import { QuestRow } from '../../../components/story/QuestRow';
 import { useCityFacts } from '../../../components/story/useStory';
 import { Typography } from '../../../components/Typography';
@@ -18,6 +19,8 @@ import { useTable } from '../../../hooks/useSave';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
 import { ConversationList } from './ConversationList';
 import { QuestDetailSheet } from './QuestDetailSheet';
+
+const INITIAL_ROW_COUNT = 3;
 
 function CityLog({ cityId }: { cityId: string }): ReactElement {
   const { t } = useTranslation('journal');
@@ -47,15 +50,17 @@ function CityLog({ cityId }: { cityId: string }): ReactElement {
   return (
     <>
       <View>
-        {statuses
-          .filter(({ state }) => state !== 'locked')
-          .map(status => (
-            <QuestRow
-              key={status.quest.id}
-              status={status}
-              onPress={() => setSelectedStatus(status)}
-            />
-          ))}
+        <Incremental initialCount={INITIAL_ROW_COUNT}>
+          {statuses
+            .filter(({ state }) => state !== 'locked')
+            .map(status => (
+              <QuestRow
+                key={status.quest.id}
+                status={status}
+                onPress={() => setSelectedStatus(status)}
+              />
+            ))}
+        </Incremental>
       </View>
       {secretCount > 0 && (
         <Typography variant="note" color="muted">

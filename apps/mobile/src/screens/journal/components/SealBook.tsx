@@ -2,6 +2,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Incremental } from '../../../components/Incremental';
 import { Seal } from '../../../components/story/Seal';
 import { Touchable } from '../../../components/Touchable';
 import { Typography } from '../../../components/Typography';
@@ -12,6 +13,7 @@ import { useTable } from '../../../hooks/useSave';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
 
 const SEAL_SIZE = 88;
+const INITIAL_SEAL_COUNT = 4;
 const CELL_CLASSES = 'w-1/2 items-center px-2 py-3';
 
 function EarnedSeal({ city }: { city: City }): ReactElement {
@@ -73,13 +75,15 @@ export function SealBook(): ReactElement {
         </Typography>
       </View>
       <View className="flex-row flex-wrap rounded-input border border-paper-line bg-paper py-2">
-        {cities.map(city =>
-          earnedCities.includes(city) ? (
-            <EarnedSeal key={city.id} city={city} />
-          ) : (
-            <EmptySlot key={city.id} city={city} />
-          ),
-        )}
+        <Incremental initialCount={INITIAL_SEAL_COUNT}>
+          {cities.map(city =>
+            earnedCities.includes(city) ? (
+              <EarnedSeal key={city.id} city={city} />
+            ) : (
+              <EmptySlot key={city.id} city={city} />
+            ),
+          )}
+        </Incremental>
       </View>
     </>
   );

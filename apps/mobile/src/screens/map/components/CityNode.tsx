@@ -6,16 +6,16 @@ import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
 import { CircularProgress } from 'react-native-circular-progress';
 import { Icon } from '../../../components/Icon';
-import { useCityProgress } from '../../../components/story/useStory';
 import { Touchable } from '../../../components/Touchable';
 import { Typography } from '../../../components/Typography';
 import type { ScenePoint } from '../../../data/sceneTypes';
 import type { City } from '../../../data/types';
+import type { CityProgress } from '../../../game/story/cities';
 import { SHADOWS } from '../../../theme/tokens';
 import { usePalette } from '../../../theme/usePalette';
 import { CITY_ARTWORK } from '../mapArtwork';
 
-const NODE_WIDTH = 104;
+export const NODE_WIDTH = 104;
 const RING_SIZE = 76;
 const RING_WIDTH = 5;
 const LANDMARK_SIZE = 63;
@@ -28,8 +28,15 @@ const BADGES = {
   cleared: { icon: Check, surface: 'bg-vermilion' },
 };
 
+interface LandmarkProps {
+  city: City;
+  state: CityProgress['state'];
+  percent: number;
+}
+
 interface CityNodeProps {
   city: City;
+  progress: CityProgress;
   /** The centre of the ring, in points. */
   position: ScenePoint;
   isSelected: boolean;
@@ -44,9 +51,8 @@ const styles = StyleSheet.create({
   locked: { opacity: 0.6 },
 });
 
-const Landmark = memo(function LandmarkView({ city }: { city: City }): ReactElement {
+const Landmark = memo(function LandmarkView({ city, state, percent }: LandmarkProps): ReactElement {
   const palette = usePalette();
-  const { state, percentDone: percent } = useCityProgress(city);
   const badge = BADGES[state];
   return (
     <View className="rounded-full bg-raised" style={styles.raised}>
@@ -80,13 +86,13 @@ const Landmark = memo(function LandmarkView({ city }: { city: City }): ReactElem
 
 export function CityNode({
   city,
+  progress: { state, percentDone: percent },
   position,
   isSelected,
   onPress,
   onFocus,
 }: CityNodeProps): ReactElement {
   const { t } = useTranslation('map');
-  const { state, percentDone: percent } = useCityProgress(city);
   return (
     <Touchable
       testID={`city-node-${city.id}`}
@@ -100,7 +106,7 @@ export function CityNode({
       onPress={onPress}
       onFocus={onFocus}
     >
-      <Landmark city={city} />
+      <Landmark city={city} state={state} percent={percent} />
       <View
         className={`-mt-2 items-center rounded-input px-2 py-0.5 ${isSelected ? 'bg-accent' : 'bg-raised'}`}
         style={styles.raised}

@@ -1,6 +1,7 @@
 /** The drawn map that pans, with the road walked so far, the city nodes and the avatar. */
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Deferred } from '../../../components/Deferred';
 import { CameraLayer, CameraView } from '../../../components/story/CameraView';
 import { scalePoint } from '../../../components/story/sceneGeometry';
 import { SceneTiles } from '../../../components/story/SceneTiles';
@@ -10,12 +11,12 @@ import { getAvatarLook } from '../../../data/avatar';
 import type { ScenePoint } from '../../../data/sceneTypes';
 import { listCities } from '../../../data/story';
 import type { City } from '../../../data/types';
-import { getCurrentCity, listReachedCities } from '../../../game/story/cities';
+import { getCityProgress, getCurrentCity, listReachedCities } from '../../../game/story/cities';
 import type { Size } from '../../../hooks/useLayoutSize';
 import { useProfile, useTable } from '../../../hooks/useSave';
 import { usePalette, useThemeName } from '../../../theme/usePalette';
 import { CITY_ARTWORK, MAP_SIZE, MAP_TILES } from '../mapArtwork';
-import { CityNode } from './CityNode';
+import { CityNode, NODE_WIDTH } from './CityNode';
 
 /** The selected city sits above and right of centre: clear of the card, with the road ahead in view. */
 const VIEW_OFFSET = { x: -40, y: 100 };
@@ -56,6 +57,11 @@ export function JapanMap({
   );
   useEffect(() => panToCity(selectedCity), [selectedCity]);
 
+  function isInInitialView(city: City): boolean {
+    const distance = Math.abs(getPosition(city).x - camera.initialLeft - viewport.width / 2);
+    return distance < (viewport.width + NODE_WIDTH) / 2;
+  }
+
   function handleCityPress(city: City): void {
     if (camera.isDragRelease()) {
       return;
@@ -73,25 +79,31 @@ export function JapanMap({
     <CameraView camera={camera} backgroundColor={palette.inset}>
       <CameraLayer camera={camera} size={size}>
         <SceneTiles tiles={MAP_TILES[themeName]} scale={scale} />
-        <SceneTiles tiles={roads} scale={scale} tintColor={palette.ink} />
+        <Deferred>
+          <SceneTiles tiles={roads} scale={scale} tintColor={palette.ink} />
+        </Deferred>
         {listCities().map(city => (
-          <CityNode
-            key={city.id}
-            city={city}
-            position={getPosition(city)}
-            isSelected={city === selectedCity}
-            onPress={() => handleCityPress(city)}
-            onFocus={() => camera.revealPoint(getPosition(city))}
-          />
+          <Deferred key={city.id} isUpdateOnly={isInInitialView(city)}>
+            <CityNode
+              city={city}
+              progress={getCityProgress(city, progressTable)}
+              position={getPosition(city)}
+              isSelected={city === selectedCity}
+              onPress={() => handleCityPress(city)}
+              onFocus={() => camera.revealPoint(getPosition(city))}
+            />
+          </Deferred>
         ))}
-        <View style={[styles.avatar, { left: avatarPosition.x, top: avatarPosition.y }]}>
-          <StandingFigure
-            look={getAvatarLook(avatar)}
-            height={AVATAR_HEIGHT}
-            facing="left"
-            expression="happy"
-          />
-        </View>
+        <Deferred>
+          <View style={[styles.avatar, { left: avatarPosition.x, top: avatarPosition.y }]}>
+            <StandingFigure
+              look={getAvatarLook(avatar)}
+              height={AVATAR_HEIGHT}
+              facing="left"
+              expression="happy"
+            />
+          </View>
+        </Deferred>
       </CameraLayer>
     </CameraView>
   );

@@ -5,6 +5,7 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '../../../components/Card';
+import { Deferred } from '../../../components/Deferred';
 import { IconButton } from '../../../components/IconButton';
 import { Portrait } from '../../../components/people';
 import { Typography } from '../../../components/Typography';
@@ -21,9 +22,14 @@ export function AvatarCard(): ReactElement {
   const isCompact = useIsCompact();
   const { avatar, displayName, createdAt } = useProfile();
   const look = useMemo(() => getAvatarLook(avatar), [avatar]);
+  const size = PORTRAIT_SIZES[isCompact ? 'compact' : 'regular'];
   return (
     <Card className="flex-row items-center gap-3">
-      <Portrait look={look} size={PORTRAIT_SIZES[isCompact ? 'compact' : 'regular']} />
+      <View style={{ width: size, height: size }}>
+        <Deferred>
+          <Portrait look={look} size={size} />
+        </Deferred>
+      </View>
       <View className="flex-1">
         <Typography variant={isCompact ? 'subtitle' : 'title'}>{displayName}</Typography>
         <Typography variant="note" color="muted">

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '../../../components/Card';
+import { Deferred } from '../../../components/Deferred';
 import { FigureRow } from '../../../components/FigureRow';
 import { Section } from '../../../components/Section';
 import { Typography } from '../../../components/Typography';
@@ -30,7 +31,7 @@ export function Statistics(): ReactElement {
   const days = listDailyAccuracy(date => save.getRecord('dailyTotals', date), now, TREND_DAY_COUNT);
   const accuracy = getOverallAccuracy(days);
   return (
-    <View className="gap-4 pb-4">
+    <View testID="statistics" className="gap-4 pb-4">
       <Card>
         <FigureRow
           figures={[
@@ -43,28 +44,30 @@ export function Statistics(): ReactElement {
           ]}
         />
       </Card>
-      <AccuracyChart days={days} />
-      <Section title={t('learned.byType')}>
-        {ITEM_KINDS.map(kind => (
-          <LearnedRow
-            key={kind}
-            label={t(`common:itemKind.${kind}`)}
-            items={catalog.filter(item => item.kind === kind)}
-          />
-        ))}
-      </Section>
-      <Section title={t('learned.byLevel')}>
-        {JLPT_LEVELS.map(level => (
-          <LearnedRow
-            key={level}
-            label={level}
-            items={catalog.filter(item => item.jlptLevel === level)}
-          />
-        ))}
-        <Typography variant="note" color="muted" className="pt-2">
-          {t('learned.note')}
-        </Typography>
-      </Section>
+      <Deferred>
+        <AccuracyChart days={days} />
+        <Section title={t('learned.byType')}>
+          {ITEM_KINDS.map(kind => (
+            <LearnedRow
+              key={kind}
+              label={t(`common:itemKind.${kind}`)}
+              items={catalog.filter(item => item.kind === kind)}
+            />
+          ))}
+        </Section>
+        <Section title={t('learned.byLevel')}>
+          {JLPT_LEVELS.map(level => (
+            <LearnedRow
+              key={level}
+              label={level}
+              items={catalog.filter(item => item.jlptLevel === level)}
+            />
+          ))}
+          <Typography variant="note" color="muted" className="pt-2">
+            {t('learned.note')}
+          </Typography>
+        </Section>
+      </Deferred>
     </View>
   );
 }

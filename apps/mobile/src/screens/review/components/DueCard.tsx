@@ -36,7 +36,7 @@ export function DueCard({ collection, now }: DueCardProps): ReactElement | null 
   const dueCount = countDue(collection, now);
   if (dueCount > 0) {
     return (
-      <Card className="gap-4">
+      <Card testID="due-card" className="gap-4">
         <CardHeading icon={Layers}>
           <Typography variant="title">{t('due.count', { count: dueCount })}</Typography>
           <Typography color="muted">
@@ -57,7 +57,7 @@ export function DueCard({ collection, now }: DueCardProps): ReactElement | null 
     return null;
   }
   return (
-    <Card className="gap-3">
+    <Card testID="due-card" className="gap-3">
       <CardHeading icon={CircleCheck}>
         <Typography variant="subtitle">
           {t('nothingDue', { time: formatDueTime(nextDueAt, now) })}

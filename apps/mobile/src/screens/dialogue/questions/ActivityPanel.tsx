@@ -1,15 +1,11 @@
-/** Picks the way that the current line is answered. Each one reports through `flow.submitAnswer`. */
+/** Picks the panel for the current line's activity. Each one reports through `flow.submitAnswer`. */
 import type { ReactElement } from 'react';
 import type { ConversationFlow } from '../hooks/useConversationFlow';
-import { ChoiceQuestion } from './ChoiceQuestion';
 import { TileQuestion } from './TileQuestion';
 import { WrittenQuestion } from './WrittenQuestion';
 
-export function QuestionPanel({ flow }: { flow: ConversationFlow }): ReactElement {
-  const { id, choices, activity } = flow.state.line;
-  if (choices) {
-    return <ChoiceQuestion flow={flow} choices={choices} />;
-  }
+export function ActivityPanel({ flow }: { flow: ConversationFlow }): ReactElement {
+  const { id, activity } = flow.state.line;
   switch (activity?.kind) {
     case 'tiles':
       return <TileQuestion flow={flow} activity={activity} />;
@@ -17,7 +13,7 @@ export function QuestionPanel({ flow }: { flow: ConversationFlow }): ReactElemen
       return <WrittenQuestion flow={flow} answer={activity.answer} />;
     default:
       throw new Error(
-        `QuestionPanel: line "${id}" has unsupported activity kind "${activity?.kind}"`,
+        `ActivityPanel: line "${id}" has unsupported activity kind "${activity?.kind}"`,
       );
   }
 }

@@ -1,0 +1,41 @@
+/**
+ * Selects the rows of a grid that are near the viewport. New rows render in transitions, which
+ * yield to frames and touches; a FlatList renders each batch in one blocking step.
+ */
+import { startTransition, useState } from 'react';
+import {
+  useWindowDimensions,
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
+} from 'react-native';
+import { useIncrementalCount } from '../../hooks/useIncrementalCount';
+import type { GridRow } from './gridRows';
+
+/** A heading and the first row of cells. */
+const INITIAL_ROW_COUNT = 2;
+const ROWS_PER_BATCH = 3;
+/** Rows kept on each side of the viewport. */
+const OVERSCAN_ROW_COUNT = 6;
+
+interface RenderWindow {
+  renderedRows: GridRow[];
+  handleScroll(event: NativeSyntheticEvent<NativeScrollEvent>): void;
+}
+
+export function useRenderWindow(rows: readonly GridRow[], cellHeight: number): RenderWindow {
+  const [firstVisibleIndex, setFirstVisibleIndex] = useState(0);
+  const visibleRowCount = Math.ceil(useWindowDimensions().height / cellHeight);
+  const rowCount = useIncrementalCount(
+    visibleRowCount + OVERSCAN_ROW_COUNT,
+    INITIAL_ROW_COUNT,
+    ROWS_PER_BATCH,
+  );
+
+  function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
+    const rowsAbove = rows.filter(row => row.offset + row.height <= nativeEvent.contentOffset.y);
+    startTransition(() => setFirstVisibleIndex(rowsAbove.length));
+  }
+
+  const startIndex = Math.max(0, firstVisibleIndex - OVERSCAN_ROW_COUNT);
+  return { renderedRows: rows.slice(startIndex, firstVisibleIndex + rowCount), handleScroll };
+}
