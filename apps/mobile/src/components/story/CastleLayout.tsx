@@ -66,7 +66,7 @@ export function CastleLayout({
           style={{ height: stageHeight }}
         >
           {/* On a low stage the padding keeps the face clear of the Close button. */}
-          <View className={aside && isCompact ? 'pl-9' : 'pl-0'}>
+          <View className={aside && isCompact ? 'pl-7' : 'pl-0'}>
             {/* A portrait is slow to draw, so it follows the sheet by a frame. */}
             <View style={{ width: portraitSize }}>
               <Deferred>

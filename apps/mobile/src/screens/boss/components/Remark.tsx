@@ -17,7 +17,7 @@ export function Remark({ line, isDense = false }: RemarkProps): ReactElement {
   const english = useEnglishText(line);
   useSentenceVoice(line);
   return (
-    <View className={isDense ? 'px-2 py-0.5' : 'px-3 py-2'}>
+    <View className={isDense ? 'pl-2 pr-1 py-0.5' : 'px-3 py-2'}>
       <JapaneseSentence sentence={line} size="small" aids={isDense ? 'none' : 'profile'} />
       <Typography variant="note" color="muted">
         {english}

@@ -10,7 +10,7 @@ export function RemarkBubble({ line }: { line: DialogueLine }): ReactElement {
   const isCompact = useIsCompact();
   return (
     <View
-      className="-my-1 -ml-6 -mr-1.5 shrink justify-center self-stretch rounded-card bg-raised"
+      className="-my-1 -ml-6 -mr-2 shrink justify-center self-stretch rounded-card bg-raised"
       style={{ boxShadow: SHADOWS.floating }}
     >
       <View className="absolute -left-1.5 h-3 w-3 rotate-45 bg-raised" />

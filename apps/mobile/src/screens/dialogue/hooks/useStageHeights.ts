@@ -7,7 +7,7 @@ import { SIZES } from '../../../theme/tokens';
 /** Fractions of the window's height. */
 const REGULAR_RATIOS = { tall: 0.4, short: 0.25, minimal: 0.1 };
 const COMPACT_RATIOS = { tall: 0.26, short: 0.11, minimal: 0.1 };
-const TABLET_RATIOS = { tall: 0.54, short: 0.42, minimal: 0.18 };
+const TABLET_RATIOS = { tall: 0.52, short: 0.38, minimal: 0.18 };
 const MIN_TABLET_HEIGHT = 1000;
 
 function getStageSize({ step, line }: FlowState): keyof typeof REGULAR_RATIOS {
