@@ -6,6 +6,7 @@ import { getConversation, getLesson } from '../../src/data/story';
 import type { DialogueLine, Difficulty } from '../../src/data/types';
 import { collectItems } from '../../src/store/collection';
 import { updateProfile } from '../../src/store/profile';
+import type { SaveStore } from '../../src/store/save/SaveStore';
 import { saveConversationPosition } from '../../src/store/story';
 import { openAppWithSave } from '../support/save';
 import { enterCity, followQuestPanel } from '../support/story';
@@ -35,6 +36,7 @@ export async function openLesson(
   page: Page,
   lessonId: string,
   difficulty: Difficulty,
+  changeSave?: (save: SaveStore) => void,
 ): Promise<void> {
   const { id, conversationId, newItemIds } = getLessonLine(lessonId);
   await openAppWithSave(page, save => {
@@ -43,6 +45,7 @@ export async function openLesson(
     collectItems(save, newItemIds);
     const lineIndex = getConversation(conversationId).lineIds.indexOf(id);
     saveConversationPosition(save, conversationId, lineIndex);
+    changeSave?.(save);
   });
   await resumeLesson(page, lessonId);
 }

@@ -121,10 +121,15 @@ async function playLine(page: Page, line: DialogueLine, lineIndex: number): Prom
   await finishLine(page, dialogue, lineIndex);
 }
 
-/** Plays an open conversation from its first line until it closes, and collects its words. */
-export async function playConversation(page: Page, conversationId: string): Promise<void> {
+/** Plays an open conversation from `startIndex` until it closes, and collects its words. */
+export async function playConversation(
+  page: Page,
+  conversationId: string,
+  startIndex = 0,
+): Promise<void> {
   await expect(page.getByTestId(`dialogue-${conversationId}`)).toBeAttached();
-  for (const [lineIndex, lineId] of getConversation(conversationId).lineIds.entries()) {
-    await playLine(page, getLine(lineId), lineIndex);
+  const { lineIds } = getConversation(conversationId);
+  for (let lineIndex = startIndex; lineIndex < lineIds.length; lineIndex++) {
+    await playLine(page, getLine(lineIds[lineIndex]), lineIndex);
   }
 }

@@ -5,14 +5,17 @@ import {
   GRAMMAR_LINE,
   KEEPSAKE_LINE,
   LAST_LINE,
+  LISTENING_LINE,
   TILE_LINE,
   WRITE_LINE,
 } from '../../../__tests__/dialogue/storyLines';
+import { completeStepsUntil, FULL_LESSON_ID } from '../../../__tests__/lesson/completeStepsUntil';
 import {
   listAnswerTaps,
   listStoryRounds,
   STAGE_NAMES,
 } from '../../../__tests__/setPieces/storyRounds';
+import { EMPTY_LESSON_PROGRESS } from '../../../src/game/lesson/steps';
 import { openLesson } from '../../lesson/openLesson';
 import { getButton, tapButton } from '../../support/controls';
 import {
@@ -60,6 +63,11 @@ export const DIALOGUE_TOURS: Record<string, Tour> = {
     await inspectScreen('correct choice', locateText(page, 'That’s right!'));
     await tapAfterGuard(getButton(page, 'Earlier lines'));
     await inspectScreen('transcript', page.getByRole('heading'));
+  },
+
+  'dialogue listening': async (page, inspectScreen) => {
+    await openLine(page, LISTENING_LINE);
+    await inspectScreen('listening line', getButton(page, 'Show text'));
   },
 
   'dialogue tiles': async (page, inspectScreen) => {
@@ -114,6 +122,24 @@ export const DIALOGUE_TOURS: Record<string, Tour> = {
       }
       await playLessonStep(page, LESSON_ID);
     }
+  },
+
+  'lesson study': async (page, inspectScreen) => {
+    // Leaves only the steps that a lesson's test does not lead to.
+    await openLesson(page, FULL_LESSON_ID, 'normal', save => {
+      completeStepsUntil(save, FULL_LESSON_ID, 'derived');
+      const progress = save.getRecord('lessonProgress', FULL_LESSON_ID) ?? EMPTY_LESSON_PROGRESS;
+      const completedStepKeys = progress.completedStepKeys.filter(key => key !== 'explanation');
+      save.putRecord('lessonProgress', FULL_LESSON_ID, { ...progress, completedStepKeys });
+    });
+    for (const kind of ['explanation', 'derived'] as const) {
+      await inspectScreen(`lesson ${kind}`, locateLessonStep(page, kind));
+      await playLessonStep(page, FULL_LESSON_ID);
+    }
+    await tapAfterGuard(page.getByTestId('lesson-reveal'));
+    await inspectScreen('lesson reading', page.getByTestId('reading-word'));
+    await tapButton(page, 'Close');
+    await inspectScreen('lesson line', page.getByTestId('start-lesson'));
   },
 
   ...Object.fromEntries(

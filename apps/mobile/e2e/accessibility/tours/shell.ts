@@ -1,7 +1,7 @@
 /** Tours of onboarding, the empty tabs, Profile, the account screens and save recovery. */
 import { populateSave as populateReviewsDue } from '../../../dev/sampleSaves/reviewsDue';
 import { getButton, tapButton } from '../../support/controls';
-import { finishRound, locateSound, openGame } from '../../support/games';
+import { finishRound, locateSound, openGame, playKanaRush } from '../../support/games';
 import { openAppWithSave } from '../../support/save';
 import { closeSheet, freezeDate, locateText, tapTab, type Tour } from './tour';
 
@@ -20,6 +20,11 @@ export const SHELL_TOURS: Record<string, Tour> = {
     await inspectScreen('avatar outfits', page.getByLabel('Outfit 1'));
     await tapButton(page, 'Save and set off');
     await inspectScreen('new map', page.getByTestId('world-map'));
+    await tapButton(page, 'Writing');
+    await tapButton(page, 'Notebook');
+    await inspectScreen('empty notebook', locateText(page, 'Your notebook is blank'));
+    await tapButton(page, 'Back');
+    await tapButton(page, 'Back');
 
     await tapTab(page, 'Dictionary');
     await inspectScreen('empty dictionary', locateText(page, 'Your dictionary is empty'));
@@ -28,6 +33,8 @@ export const SHELL_TOURS: Record<string, Tour> = {
     await tapTab(page, 'Review');
     await inspectScreen('empty review', locateText(page, 'Nothing to review yet'));
     await tapTab(page, 'Profile');
+    await page.getByRole('switch', { name: 'Daily reminder' }).tap();
+    await inspectScreen('enabled reminder', getButton(page, /^Reminder time/));
     await tapButton(page, /^Progress/);
     await inspectScreen('empty progress', locateText(page, 'No progress to show yet'));
   },
@@ -50,6 +57,9 @@ export const SHELL_TOURS: Record<string, Tour> = {
 
     await tapTab(page, 'Profile');
     await inspectScreen('profile', getButton(page, 'Edit avatar and name'));
+    await tapButton(page, 'Edit avatar and name');
+    await inspectScreen('avatar editor', getButton(page, 'Save'));
+    await tapButton(page, 'Back');
     await tapButton(page, /^Progress/);
     await inspectScreen('progress', locateText(page, 'Learned by type'));
     await tapButton(page, 'Back');
@@ -88,6 +98,16 @@ export const SHELL_TOURS: Record<string, Tour> = {
     await inspectScreen('empty leaderboard', locateText(page, 'No scores yet'));
   },
 
+  'no server address': async (page, inspectScreen) => {
+    await openAppWithSave(page, undefined, '/?api=none');
+    await playKanaRush(page);
+    await tapButton(page, 'Post Score');
+    await inspectScreen('unavailable sign-in prompt', page.getByRole('dialog'));
+    await closeSheet(page);
+    await tapButton(page, 'Leaderboard');
+    await inspectScreen('unavailable accounts', locateText(page, 'Accounts are unavailable'));
+  },
+
   'save recovery': async (page, inspectScreen) => {
     await openAppWithSave(page);
     await page.getByTestId('world-map').waitFor();
@@ -97,5 +117,17 @@ export const SHELL_TOURS: Record<string, Tour> = {
     await page.evaluate(() => localStorage.setItem('save\\header', '{"format":999}'));
     await page.reload();
     await inspectScreen('update needed', locateText(page, 'Please update Fudemichi'));
+
+    // A journal that storage refuses to replay makes the first render throw.
+    await page.evaluate(() => localStorage.setItem('save\\journal', '[["header","{}"]]'));
+    await page.addInitScript(() => {
+      Storage.prototype.setItem = key => {
+        if (key.startsWith('save')) {
+          throw new Error('No space left');
+        }
+      };
+    });
+    await page.reload();
+    await inspectScreen('crash', getButton(page, 'Back to the game'));
   },
 };

@@ -1,15 +1,41 @@
 /** Tours of a city, the Journal, the Boss Fight and the ending. */
+import type { Page } from '@playwright/test';
 import { completeConversation, playStory } from '../../../dev/playStory';
 import { FIRST_CITY, getFirstStep } from '../../../dev/storyFixtures';
-import { getBoss, getDistrict, getEnding, getSign } from '../../../src/data/story';
-import { recordBossWin } from '../../../src/store/story';
+import {
+  getBoss,
+  getConversation,
+  getDistrict,
+  getEnding,
+  getQuest,
+  getSign,
+} from '../../../src/data/story';
+import { listSignsInReverse } from '../../../src/game/story/ending';
+import { getStepTarget } from '../../../src/game/story/nextStep';
+import { recordBossWin, saveConversationPosition } from '../../../src/store/story';
 import { answerDuelQuestions, enterCastle } from '../../support/boss';
 import { getButton, tapButton } from '../../support/controls';
+import { playConversation } from '../../support/dialogue';
 import { answerWrongly } from '../../support/questions';
 import { openAppWithSave } from '../../support/save';
-import { followQuestPanel, openCityAt, tapTarget } from '../../support/story';
+import { enterCity, followQuestPanel, openCityAt, tapTarget } from '../../support/story';
 import { writeWord } from '../../support/writing';
 import { closeSheet, freezeDate, locateText, tapTab, type Tour } from './tour';
+
+/** Edits the content as the page parses it, because every person in it has a conversation. */
+async function removeConversations(page: Page, characterId: string): Promise<void> {
+  await page.addInitScript(id => {
+    const parseJson = JSON.parse;
+    JSON.parse = (...parameters) => {
+      const value = parseJson(...parameters);
+      const character = Array.isArray(value) && value.find(record => record?.id === id);
+      if (character) {
+        character.conversationIds = [];
+      }
+      return value;
+    };
+  }, characterId);
+}
 
 export const STORY_TOURS: Record<string, Tour> = {
   'city and journal': async (page, inspectScreen) => {
@@ -45,6 +71,30 @@ export const STORY_TOURS: Record<string, Tour> = {
     await inspectScreen('sign canvas', page.getByTestId('writing-canvas'));
     await writeWord(page, getSign(target.id).glyphs.join(''));
     await inspectScreen('repainted sign', getButton(page, 'Back to the street'));
+  },
+
+  'last quest before the gate': async (page, inspectScreen) => {
+    const requiredQuests = FIRST_CITY.questIds.map(getQuest).filter(quest => !quest.hidden);
+    const [lastStep] = requiredQuests.flatMap(quest => quest.steps).slice(-1);
+    const host = getStepTarget(lastStep);
+    const [bystanderId] = getDistrict(host.districtId).characterIds.filter(id => id !== host.id);
+    const { id: conversationId, lineIds } = getConversation(lastStep.targetId);
+    await removeConversations(page, bystanderId);
+    await openAppWithSave(page, save => {
+      playStory(save, { until: { conversationId } });
+      saveConversationPosition(save, conversationId, lineIds.length - 1);
+    });
+    await enterCity(page, FIRST_CITY.id);
+    await page.getByTestId('quest-guide').tap();
+    await tapTarget(page, { kind: 'gate', id: FIRST_CITY.bossId });
+    await inspectScreen('gate sheet', page.getByRole('dialog'));
+    await closeSheet(page);
+    await tapTarget(page, { kind: 'person', id: bystanderId });
+    await inspectScreen('person sheet', page.getByRole('dialog'));
+    await closeSheet(page);
+    await tapTarget(page, host);
+    await playConversation(page, conversationId, lineIds.length - 1);
+    await inspectScreen('finished quest sheet', page.getByTestId('dismiss-quest'));
   },
 
   'lost duel': async (page, inspectScreen) => {
@@ -101,5 +151,10 @@ export const STORY_TOURS: Record<string, Tour> = {
     await tapButton(page, 'Walk the road home');
     await tapButton(page, 'Pause');
     await inspectScreen('road home', page.getByTestId('road-scene'));
+    await getButton(page, 'Next sign').focus();
+    for (let signIndex = 0; signIndex < listSignsInReverse().length; signIndex++) {
+      await page.keyboard.press('Enter');
+    }
+    await inspectScreen('end of the road', locateText(page, 'It is your road now'));
   },
 };
