@@ -15,6 +15,7 @@ import {
   WRITE_LINE,
   type StoryLine,
 } from '../../dialogue/storyLines';
+import { openRoute } from '../../support/routes';
 import { writeGlyph } from '../../writing/drawOnCanvas';
 import {
   createDeviceFactory,
@@ -132,7 +133,15 @@ export const STORY_CONTROLS: Record<string, Control> = {
   'dialogue summary: Collect': createSummaryControl(getCollectButton),
   'dialogue summary: Collect all': createSummaryControl(createTextQuery('Collect all')),
   'dialogue summary: Done': createSummaryControl(createTextQuery('Done')),
-  'dialogue summary: Leave': createSummaryControl(createLabelQuery('Leave the conversation')),
+  'dialogue summary: Leave': {
+    ...createSummaryControl(createLabelQuery('Leave the conversation')),
+    // A screen underneath, which a second press must not close.
+    route: ['Journal', { cityId: FIRST_CITY.id }],
+    prepareScreen: async () => {
+      await openRoute('Dialogue', { conversationId: LAST_LINE.conversationId });
+      await pressText('Next');
+    },
+  },
   'Journal: Read it to the Masters': {
     createDevice: createFinishedDevice,
     route: ['Journal', { cityId: FIRST_CITY.id }],
