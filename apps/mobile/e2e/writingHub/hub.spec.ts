@@ -5,7 +5,7 @@ import { ORDER_RULES } from '../../src/game/writing/orderRules';
 import { listCityGlyphItems } from '../../src/game/writing/sets';
 import { collectItems } from '../../src/store/collection';
 import { findPracticePosition } from '../../src/store/writing';
-import { tapButton } from '../support/controls';
+import { getButton, tapButton } from '../support/controls';
 import { openAppWithSave, readSave } from '../support/save';
 import { expect, test } from '../support/test';
 import { writeGlyph, writeStrokes, writeWord } from '../support/writing';
@@ -97,6 +97,7 @@ test.describe('sets', () => {
     await tapButton(page, 'Start: あ row');
     await tapTab(page, 'Trace');
     await writeStrokes(page, 'あ', [1, 0, 1, 2]);
+    await expect(getButton(page, 'Next character')).toBeVisible();
     await tapButton(page, 'Back');
     await tapTab(page, 'Sets');
     await tapButton(page, /^My weakest/);
@@ -140,6 +141,7 @@ test('the blank notebook gains a row when a character is written', async ({ page
   await tapButton(page, 'Start: あ row');
   await tapTab(page, 'Trace');
   await writeGlyph(page, 'あ');
+  await expect(getButton(page, 'Next character')).toBeVisible();
   await tapButton(page, 'Back');
   await expect(page.getByTestId('notebook-あ')).toContainText(/First.*Best/);
 });
