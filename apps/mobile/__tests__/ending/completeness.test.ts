@@ -1,11 +1,12 @@
 /** The minimum size of the game, counted from the built content. */
 import { existsSync } from 'node:fs';
 import path from 'node:path';
-import { createCityTable } from '../../src/data/contentTables';
-import { listItems } from '../../src/data/items';
-import { getBoss, getCharacter, getCity, listCities } from '../../src/data/story';
+import { createCityTable, type CityTableName } from '../../src/data/contentTables';
+import { EXAMPLE_JSON, LINE_JSON } from '../../src/data/generated/content';
+import { getExample, listItems } from '../../src/data/items';
+import { getCityId } from '../../src/data/recordIds';
+import { getBoss, getCharacter, getCity, getLine, listCities } from '../../src/data/story';
 import type { Item, ItemKind, Sentence } from '../../src/data/types';
-import type { CityTables } from '../../src/data/types/cityData';
 import { toHiraganaScript } from '../../src/game/language';
 
 const REPOSITORY_DIRECTORY = path.resolve(__dirname, '../../../..');
@@ -22,9 +23,15 @@ const SET_PIECE_STAGES = {
   kumamoto: 'gifts',
 };
 
-function listRecords<Name extends keyof CityTables>(name: Name, cities = listCities()) {
+function listRecords<Name extends CityTableName>(name: Name, cities = listCities()) {
   const getTable = createCityTable(name);
   return cities.flatMap(city => [...getTable(city.id).values()]);
+}
+
+function listLines(cities = listCities()) {
+  return Object.keys(LINE_JSON)
+    .filter(id => cities.some(city => city.id === getCityId(id)))
+    .map(getLine);
 }
 
 function listItemsTaughtBy(kind: ItemKind, lastCityId: string): Item[] {
@@ -37,7 +44,7 @@ function countVoiced(sentences: Sentence[]) {
 }
 
 describe('the whole game', () => {
-  const lines = listRecords('lines');
+  const lines = listLines();
   const people = listRecords('characters').filter(({ sameAsId }) => sameAsId === null);
 
   test.each([
@@ -68,7 +75,9 @@ describe('the whole game', () => {
 
   test('has 700 different voiced examples', () => {
     const examplesByReading = new Map(
-      listRecords('examples').map(example => [example.furigana, example]),
+      Object.keys(EXAMPLE_JSON)
+        .map(getExample)
+        .map(example => [example.furigana, example]),
     );
     expect(countVoiced([...examplesByReading.values()])).toBeGreaterThanOrEqual(700);
   });
@@ -99,7 +108,7 @@ describe.each(listCities())('$name', city => {
   test.each([
     [4, 'districts', city.districtIds.length],
     [38, 'new people', people.length],
-    [215, 'voiced lines', countVoiced(listRecords('lines', [city]))],
+    [215, 'voiced lines', countVoiced(listLines([city]))],
     [5, 'required quests', quests.filter(quest => !quest.hidden).length],
     [2, 'hidden quests', quests.filter(quest => quest.hidden).length],
     [3, 'signs', listRecords('signs', [city]).length],
@@ -116,7 +125,7 @@ describe.each(listCities())('$name', city => {
 });
 
 test.each(Object.entries(SET_PIECE_STAGES))('%s has the set piece "%s"', (cityId, stage) => {
-  const stages = listRecords('lines', [getCity(cityId)]).flatMap(({ activity }) =>
+  const stages = listLines([getCity(cityId)]).flatMap(({ activity }) =>
     activity?.kind === 'set-piece' ? activity.round.stage : [],
   );
   expect(stages).toContain(stage);

@@ -1,8 +1,8 @@
 /** Opens a lesson as a player does: from the line of the conversation that holds it. */
 import type { Page } from '@playwright/test';
 import { playStory } from '../../dev/playStory';
-import { createCityTable } from '../../src/data/contentTables';
-import { getConversation, getLesson } from '../../src/data/story';
+import { LINE_JSON } from '../../src/data/generated/content';
+import { getConversation, getLine } from '../../src/data/story';
 import type { DialogueLine, Difficulty } from '../../src/data/types';
 import { collectItems } from '../../src/store/collection';
 import { updateProfile } from '../../src/store/profile';
@@ -12,8 +12,8 @@ import { openAppWithSave } from '../support/save';
 import { enterCity, followQuestPanel } from '../support/story';
 
 function getLessonLine(lessonId: string): DialogueLine {
-  const lines = createCityTable('lines')(getLesson(lessonId).cityId).values();
-  const line = [...lines].find(
+  const lines = Object.keys(LINE_JSON).map(getLine);
+  const line = lines.find(
     ({ activity }) => activity?.kind === 'lesson' && activity.lessonId === lessonId,
   );
   if (!line) {

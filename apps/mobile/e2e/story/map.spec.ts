@@ -41,7 +41,7 @@ test('the map opens on the current city', async ({ page }) => {
 
 test('the map parses no city script at start-up', async ({ page }) => {
   const scriptTables = Object.values(CITY_JSON)
-    .flatMap(tables => [tables?.quests, tables?.conversations, tables?.lines, tables?.districts])
+    .flatMap(tables => [tables?.quests, tables?.conversations, tables?.districts])
     .filter(json => json !== undefined && json !== '[]');
   await page.addInitScript(
     lengths => {

@@ -58,7 +58,7 @@ const glyphEntries = [...KANA_CHARACTERS, ...kanjiReferences.keys()].map(charact
 
 mkdirSync(GENERATED_DATA_DIRECTORY, { recursive: true });
 writeStringTable('glyphs.json', Object.fromEntries(glyphEntries));
-writeStringTable('kanjiReferences.json', { json: JSON.stringify([...kanjiReferences.values()]) });
+writeStringTable('kanjiReferences.json', { json: stringifyAsAscii([...kanjiReferences.values()]) });
 writeStringTable('lookAlikes.json', { json: JSON.stringify(readLookAlikeGroups()) });
 writeStringTable('fontCoverage.json', {
   missingCharacters: glyphEntries

@@ -1,6 +1,6 @@
 /** Interface text. */
 import { Children, isValidElement, type ReactElement } from 'react';
-import { Text, type TextProps } from 'react-native';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 import {
   JAPANESE_FONT_SIZES,
   MAX_FONT_SCALE,
@@ -8,10 +8,12 @@ import {
   TEXT_STYLES,
   type ColorRole,
 } from '../theme/tokens';
-import { usePalette } from '../theme/usePalette';
+import { useTextColorStyle } from '../theme/useTextColorStyle';
 import { applyJapaneseFont, containsJapanese } from './applyJapaneseFont';
 
 const MIN_JAPANESE_LINE_HEIGHT = JAPANESE_FONT_SIZES.small * MIN_JAPANESE_LINE_HEIGHT_RATIO;
+
+const textStyles = StyleSheet.create(TEXT_STYLES);
 
 interface TypographyProps extends TextProps {
   variant?: keyof typeof TEXT_STYLES;
@@ -25,24 +27,24 @@ export function Typography({
   children,
   ...textProps
 }: TypographyProps): ReactElement {
-  const palette = usePalette();
-  const textStyle = TEXT_STYLES[variant];
+  const colorStyle = useTextColorStyle(color);
+  const textStyle = textStyles[variant];
   const parts = Children.toArray(children);
   const hasJapanese = parts.some(containsJapanese);
   // A screen reader gets the text without the word joiners of `applyJapaneseFont`.
   const plainText = hasJapanese && !parts.some(isValidElement) ? parts.join('') : undefined;
   // Set on the whole text, because iOS takes a paragraph's line height from its first character.
-  const lineHeight = hasJapanese
-    ? Math.max(textStyle.lineHeight, MIN_JAPANESE_LINE_HEIGHT)
-    : textStyle.lineHeight;
+  const japaneseStyle = hasJapanese && {
+    lineHeight: Math.max(textStyle.lineHeight, MIN_JAPANESE_LINE_HEIGHT),
+  };
   return (
     <Text
       aria-label={plainText}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
-      style={[textStyle, { lineHeight, color: palette[color] }, style]}
+      style={[textStyle, japaneseStyle, colorStyle, style]}
       {...textProps}
     >
-      {applyJapaneseFont(children, textStyle.fontSize)}
+      {hasJapanese ? applyJapaneseFont(children, textStyle.fontSize) : children}
     </Text>
   );
 }

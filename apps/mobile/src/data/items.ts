@@ -1,14 +1,21 @@
 /** Read-only access to the built words, kana, kanji and grammar points. */
 import { createLazy } from '../lib/lazy';
-import { createCityTable, createRecordGetter, createSharedTable } from './contentTables';
+import {
+  createCityTable,
+  createSentenceGetter,
+  createSharedTable,
+  throwUnknownId,
+} from './contentTables';
+import { EXAMPLE_JSON, LINE_JSON } from './generated/content';
 import { listCities } from './story';
 import type { Item, KanaItem, KanjiItem } from './types';
 
 export const getCityItems = createCityTable('items');
 const getCityIdsByItemId = createLazy(() => new Map(createSharedTable('cityIdsByItemId')()));
-const getLineIdsByItemId = createLazy(() => new Map(createSharedTable('lineIdsByItemId')()));
+const getLineIndexesByItemId = createSharedTable('lineIndexesByItemId');
+const listLineIds = createLazy(() => Object.keys(LINE_JSON));
 
-export const getExample = createRecordGetter('examples');
+export const getExample = createSentenceGetter('examples', EXAMPLE_JSON);
 
 /** In teaching order. The first call parses the items of every city. */
 export const listItems = createLazy((): Item[] =>
@@ -26,11 +33,7 @@ export function findItem(id: string): Item | undefined {
 }
 
 export function getItem(id: string): Item {
-  const item = findItem(id);
-  if (!item) {
-    throw new RangeError(`The content has no id "${id}" among its items`);
-  }
-  return item;
+  return findItem(id) ?? throwUnknownId(id, 'items');
 }
 
 /** Returns undefined for a character that the story does not teach. */
@@ -41,7 +44,7 @@ export function findGlyphItem(glyph: string): KanaItem | KanjiItem | undefined {
 
 /** Lists the lines that use a word or grammar point, in story order: the teaching line is first. */
 export function listLineIdsUsingItem(itemId: string): string[] {
-  return getLineIdsByItemId().get(itemId) ?? [];
+  return (getLineIndexesByItemId()[itemId] ?? []).map(lineIndex => listLineIds()[lineIndex]);
 }
 
 /** A kana or a kanji: one character that can be written. */

@@ -1,28 +1,35 @@
-/** Parses a generated table, in which each token is an index into one shared list. */
+/** Parses generated JSON, in which a sentence's tokens and item ids are indexes into one shared pool. */
+import { deriveSentenceText } from './sentenceText';
+import type { Sentence } from './types';
 
-/** The fields that hold tokens: `Sentence.tokens` and `TilePuzzle.tiles`. */
+/** The fields that hold indexes: those of a `Sentence`, and `TilePuzzle.tiles`. */
 interface SerializedNode {
   tokens?: unknown[];
+  itemIds?: unknown[];
   tiles?: unknown[][];
 }
 
-// A reviver would do the same, but it makes JSON.parse several times slower.
-function resolveTokens(node: SerializedNode, parseToken: (index: unknown) => unknown): void {
+function resolveIndexes(node: SerializedNode, parseValue: (index: unknown) => unknown): void {
   for (const child of Object.values(node)) {
     if (typeof child === 'object' && child !== null) {
-      resolveTokens(child, parseToken);
+      resolveIndexes(child, parseValue);
     }
   }
   if (node.tokens) {
-    node.tokens = node.tokens.map(parseToken);
+    node.tokens = node.tokens.map(parseValue);
+    node.itemIds = node.itemIds?.map(parseValue);
+    Object.assign(node, deriveSentenceText(node as Sentence));
   }
   if (node.tiles) {
-    node.tiles = node.tiles.map(tile => tile.map(parseToken));
+    node.tiles = node.tiles.map(tile => tile.map(parseValue));
   }
 }
 
-export function parseTable<Table>(tableJson: string, tokenJson: readonly string[]): Table {
+export function parseTable<Table>(tableJson: string, poolJson: readonly string[]): Table {
   const table = JSON.parse(tableJson);
-  resolveTokens(table ?? {}, index => JSON.parse(tokenJson[Number(index)]));
+  // The walk takes longer than the parse, and most tables hold no sentence.
+  if (tableJson.includes('"tokens":')) {
+    resolveIndexes(table, index => JSON.parse(poolJson[Number(index)]));
+  }
   return table;
 }

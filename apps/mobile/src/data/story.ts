@@ -1,5 +1,12 @@
 /** Read-only access to the built story. Every `get` function throws on an unknown id. */
-import { createCityTable, createRecordGetter, createSharedTable } from './contentTables';
+import {
+  createCityTable,
+  createRecordGetter,
+  createSentenceGetter,
+  createSharedTable,
+  throwUnknownId,
+} from './contentTables';
+import { LINE_JSON } from './generated/content';
 import type { City, Ending } from './types';
 
 /** In route order. */
@@ -8,8 +15,7 @@ export const getLetter = createSharedTable('letter');
 export const getDistrict = createRecordGetter('districts');
 export const getCharacter = createRecordGetter('characters');
 export const getConversation = createRecordGetter('conversations');
-export const getCityLines = createCityTable('lines');
-export const getLine = createRecordGetter('lines', getCityLines);
+export const getLine = createSentenceGetter('lines', LINE_JSON);
 export const getCityLessons = createCityTable('lessons');
 export const getLesson = createRecordGetter('lessons', getCityLessons);
 export const getSign = createRecordGetter('signs');
@@ -19,11 +25,7 @@ export const getBoss = createRecordGetter('bosses');
 const findEnding = createSharedTable('ending');
 
 export function getCity(id: string): City {
-  const city = listCities().find(candidate => candidate.id === id);
-  if (!city) {
-    throw new RangeError(`The content has no id "${id}" among its cities`);
-  }
-  return city;
+  return listCities().find(city => city.id === id) ?? throwUnknownId(id, 'cities');
 }
 
 export function getEnding(): Ending {

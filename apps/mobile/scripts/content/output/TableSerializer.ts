@@ -1,31 +1,46 @@
-/** Turns content tables into the JSON strings that the app bundles, storing each token once. */
+/** Turns content into the compact JSON strings that the app bundles. `src/data/parseTable.ts` reads them. */
+import type { Sentence } from '../../../src/data/types';
 import { stringifyAsAscii } from '../../system/stringifyAsAscii';
 import { curlProseQuotes } from './curlQuotes';
 
-function isToken(value: unknown): boolean {
-  return typeof value === 'object' && value !== null && 'startsPhrase' in value;
+function hasField(value: unknown, field: string): boolean {
+  return typeof value === 'object' && value !== null && field in value;
+}
+
+function isSentence(value: unknown): value is Sentence {
+  return hasField(value, 'tokens');
 }
 
 export class TableSerializer {
-  private readonly indexesByTokenJson = new Map<string, number>();
+  private readonly indexesByJson = new Map<string, number>();
 
-  /** Each token is written as its index in `listTokenJson()`. `src/data/parseTable.ts` undoes it. */
   stringifyTables(tables: object): Record<string, string> {
-    const replaceValue = (key: string, value: unknown): unknown =>
-      isToken(value) ? this.getTokenIndex(value) : curlProseQuotes(key, value);
     return Object.fromEntries(
-      Object.entries(tables).map(([name, table]) => [name, stringifyAsAscii(table, replaceValue)]),
+      Object.entries(tables).map(([name, table]) => [
+        name,
+        stringifyAsAscii(table, (key, value) => this.replaceValue(key, value)),
+      ]),
     );
   }
 
-  listTokenJson(): string[] {
-    return [...this.indexesByTokenJson.keys()];
+  /** Each distinct token and item id once. */
+  listPoolJson(): string[] {
+    return [...this.indexesByJson.keys()];
   }
 
-  private getTokenIndex(token: unknown): number {
-    const json = stringifyAsAscii(token, curlProseQuotes);
-    const index = this.indexesByTokenJson.get(json) ?? this.indexesByTokenJson.size;
-    this.indexesByTokenJson.set(json, index);
+  private replaceValue(key: string, value: unknown): unknown {
+    if (isSentence(value)) {
+      const itemIds = value.itemIds.map(itemId => this.getPoolIndex(itemId));
+      return { ...value, itemIds, jp: undefined, furigana: undefined };
+    }
+    const isToken = hasField(value, 'startsPhrase');
+    return isToken ? this.getPoolIndex(value) : curlProseQuotes(key, value);
+  }
+
+  private getPoolIndex(value: unknown): number {
+    const json = stringifyAsAscii(value, curlProseQuotes);
+    const index = this.indexesByJson.get(json) ?? this.indexesByJson.size;
+    this.indexesByJson.set(json, index);
     return index;
   }
 }

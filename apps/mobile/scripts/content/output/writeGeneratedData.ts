@@ -14,33 +14,46 @@ const OUTPUT_PATH_FROM_ROOT = 'apps/mobile/src/data/generated';
 
 function createSharedTables({ cities, letter }: CompiledContent): SharedTables {
   const items = cities.flatMap(({ tables }) => tables.items);
-  const lineIdsByItemId = new Map<string, string[]>();
-  for (const line of cities.flatMap(({ tables }) => tables.lines)) {
-    for (const itemId of line.itemIds) {
-      lineIdsByItemId.set(itemId, [...(lineIdsByItemId.get(itemId) ?? []), line.id]);
-    }
-  }
+  const lineIndexesByItemId: Record<string, number[]> = {};
+  cities
+    .flatMap(({ tables }) => tables.lines)
+    .forEach((line, lineIndex) => {
+      for (const itemId of line.itemIds) {
+        lineIndexesByItemId[itemId] ??= [];
+        lineIndexesByItemId[itemId].push(lineIndex);
+      }
+    });
   return {
     cities: cities.map(({ city }) => city),
     cityIdsByItemId: items.map(item => [item.id, item.cityId]),
-    lineIdsByItemId: [...lineIdsByItemId],
+    lineIndexesByItemId,
     letter,
     ending: cities.findLast(({ ending }) => ending !== null)?.ending ?? null,
   };
 }
 
-/** Each table becomes a JSON string, so that importing the module builds no object graph. */
+/** Each table, line and example becomes a JSON string, so that importing the module builds no object graph. */
 function createContentModule(content: CompiledContent): string {
   const serializer = new TableSerializer();
   const sharedJson = serializer.stringifyTables(createSharedTables(content));
-  const cityJson = Object.fromEntries(
-    content.cities.map(({ city, tables }) => [city.id, serializer.stringifyTables(tables)]),
-  );
+  const cityJson: Record<string, object> = {};
+  const lineJson = {};
+  const exampleJson = {};
+  const stringifyRecords = (records: { id: string }[]): object =>
+    serializer.stringifyTables(Object.fromEntries(records.map(record => [record.id, record])));
+  for (const { city, tables } of content.cities) {
+    const { lines, examples, ...otherTables } = tables;
+    cityJson[city.id] = serializer.stringifyTables(otherTables);
+    Object.assign(lineJson, stringifyRecords(lines));
+    Object.assign(exampleJson, stringifyRecords(examples));
+  }
   return [
     'type JsonTables = Record<string, string>;',
     `export const SHARED_JSON: JsonTables = ${JSON.stringify(sharedJson, null, 2)};`,
     `export const CITY_JSON: Record<string, JsonTables | undefined> = ${JSON.stringify(cityJson, null, 2)};`,
-    `export const TOKEN_JSON: string[] = ${JSON.stringify(serializer.listTokenJson(), null, 2)};`,
+    `export const LINE_JSON: JsonTables = ${JSON.stringify(lineJson, null, 2)};`,
+    `export const EXAMPLE_JSON: JsonTables = ${JSON.stringify(exampleJson, null, 2)};`,
+    `export const POOL_JSON: string[] = ${JSON.stringify(serializer.listPoolJson(), null, 2)};`,
   ].join('\n');
 }
 

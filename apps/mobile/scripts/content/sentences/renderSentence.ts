@@ -1,5 +1,6 @@
 /** Derives the display text, furigana, romaji and speech of resolved tokens. */
 import { createHash } from 'node:crypto';
+import { deriveSentenceText } from '../../../src/data/sentenceText';
 import type { RubySegment, Sentence, Token } from '../../../src/data/types';
 import { joinTokenTexts } from '../../../src/game/dialogue/spelling';
 import {
@@ -112,14 +113,8 @@ export function renderSentence(
   { city, taughtIds, voice }: SentenceContext,
 ): Sentence {
   const tokens = resolvedTokens.map(token => renderToken(token, taughtIds));
-  const joinTokens = (getText: (token: Token) => string): string =>
-    tokens
-      .map(token => (city.isSpaced && token.startsPhrase ? ' ' : '') + getText(token))
-      .join('')
-      .trim();
   return {
-    jp: joinTokens(token => joinTokenTexts([token])),
-    furigana: joinTokens(token => token.reading),
+    ...deriveSentenceText({ tokens, isSpaced: city.isSpaced }),
     en: english,
     audio: requestSpeech(source, resolvedTokens, city, voice),
     tokens,

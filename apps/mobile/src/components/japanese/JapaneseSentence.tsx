@@ -6,6 +6,7 @@ import type { RubySegment, Sentence, Token } from '../../data/types';
 import {
   getLongestClusterLength,
   groupIntoPhrases,
+  type Cluster,
   type Phrase,
 } from '../../game/dialogue/lineBreaks';
 import { useProfile } from '../../hooks/useSave';
@@ -124,15 +125,21 @@ export const JapaneseSentence = memo(function JapaneseSentenceView({
     );
   }
 
+  function renderCluster(cluster: Cluster): ReactElement {
+    return cluster.length === 1 ? (
+      renderToken(cluster[0])
+    ) : (
+      <View key={cluster[0]} style={styles.cluster}>
+        {cluster.map(renderToken)}
+      </View>
+    );
+  }
+
   return (
     <View testID="japanese-sentence" style={[rowsStyle, isCentered && styles.centered]}>
       {phrases.map((phrase, phraseIndex) => (
         <View key={phraseIndex} style={[rowsStyle, hasGapAfter(phrase) && phraseGap]}>
-          {phrase.map(cluster => (
-            <View key={cluster[0]} style={styles.cluster}>
-              {cluster.map(renderToken)}
-            </View>
-          ))}
+          {phrase.map(renderCluster)}
         </View>
       ))}
     </View>

@@ -1,4 +1,5 @@
 /** One stroke that draws itself when mounted. */
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
 import {
   cancelAnimation,
@@ -34,9 +35,11 @@ export function AnimatedStroke({
 }: AnimatedStrokeProps): ReactElement {
   const durationMs = BASE_DURATION_MS + getStrokeLength(stroke) * MS_PER_BOX_UNIT;
   const elapsedMs = useSharedValue(-LEAD_IN_MS);
+  // A covered screen would otherwise keep drawing, and take frames from the brush above it.
+  const isRunning = useIsFocused() && !isPaused;
 
   useEffect(() => {
-    if (isPaused) {
+    if (!isRunning) {
       return;
     }
     const timing = {
@@ -53,7 +56,7 @@ export function AnimatedStroke({
       }),
     );
     return () => cancelAnimation(elapsedMs);
-  }, [durationMs, elapsedMs, isPaused, onEnd, speed]);
+  }, [durationMs, elapsedMs, isRunning, onEnd, speed]);
 
   const outline = useDerivedValue(() => {
     const progress = Math.max(0, elapsedMs.get()) / durationMs;

@@ -4,7 +4,7 @@ import type { Item } from './items';
 import type { Example } from './sentence';
 import type { Boss, Character, City, District, Ending, Letter, Quest, Sign } from './world';
 
-/** Each table of each city is parsed on its own, on first use. */
+/** Each table of each city is parsed on first use. Lines and examples are parsed one at a time. */
 export interface CityTables {
   districts: District[];
   characters: Character[];
@@ -21,7 +21,8 @@ export interface CityTables {
 export interface SharedTables {
   cities: City[];
   cityIdsByItemId: [string, string][];
-  lineIdsByItemId: [string, string[]][];
+  /** Indexes into the lines of all cities, in story order. */
+  lineIndexesByItemId: Record<string, number[] | undefined>;
   letter: Letter;
   ending: Ending | null;
 }

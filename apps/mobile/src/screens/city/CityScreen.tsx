@@ -2,6 +2,7 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { Deferred } from '../../components/Deferred';
 import { useCityFacts, useCityProgress } from '../../components/story/useStory';
 import { getCharacter, getCity, getDistrict } from '../../data/story';
 import {
@@ -34,7 +35,7 @@ export function CityScreen({ route }: StaticScreenProps<{ cityId: string }>): Re
   const city = getCity(route.params.cityId);
   const facts = useCityFacts(city.id);
   const progress = useCityProgress(city);
-  const [size, handleLayout] = useLayoutSize();
+  const [size, handleLayout, viewRef] = useLayoutSize();
   const [sheet, setSheet] = useState<Sheet | null>(null);
   const [entrance, setEntrance] = useState<SceneEntrance>('start');
   const [guideTarget, setGuideTarget] = useState<SceneTarget | null>(null);
@@ -120,17 +121,18 @@ export function CityScreen({ route }: StaticScreenProps<{ cityId: string }>): Re
   }
 
   return (
-    <View testID="city" className="flex-1 bg-page" onLayout={handleLayout}>
+    <View ref={viewRef} testID="city" className="flex-1 bg-page" onLayout={handleLayout}>
       {size && (
-        <DistrictScene
-          key={`${district.id} ${size.width}x${size.height}`}
-          district={district}
-          viewport={size}
-          entrance={entrance}
-          guideTarget={guideTarget?.districtId === district.id ? guideTarget : null}
-          onActivate={activateTarget}
-          onTravel={travelToDistrict}
-        />
+        <Deferred key={`${district.id} ${size.width}x${size.height}`} isUpdateOnly>
+          <DistrictScene
+            district={district}
+            viewport={size}
+            entrance={entrance}
+            guideTarget={guideTarget?.districtId === district.id ? guideTarget : null}
+            onActivate={activateTarget}
+            onTravel={travelToDistrict}
+          />
+        </Deferred>
       )}
       <CityHeader district={district} onOpenDistricts={() => setSheet({ kind: 'districts' })} />
       <QuestPanel

@@ -14,7 +14,6 @@ import { getScene, type SceneRect } from '../../../data/scenes';
 import type { District } from '../../../data/types';
 import type { SceneTarget } from '../../../game/story/nextStep';
 import type { Size } from '../../../hooks/useLayoutSize';
-import { usePreloadedLines } from '../../../hooks/usePreloadedContent';
 import { DistrictExits, type StreetEnd } from './DistrictExits';
 import { ObjectTooltip } from './ObjectTooltip';
 import { SceneTargets } from './SceneTargets';
@@ -60,7 +59,6 @@ export function DistrictScene({
     width: viewport.width / scale,
     height: scene.height,
   };
-  usePreloadedLines(district.cityId);
 
   const panToTarget = useEffectEvent((target: SceneTarget) => {
     const center = getCenter(getTargetRect(target));

@@ -7,10 +7,10 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
 import Animated, { ZoomIn } from 'react-native-reanimated';
 import { Button } from '../../../components/Button';
+import { Deferred } from '../../../components/Deferred';
 import { Icon } from '../../../components/Icon';
 import { SolutionRow } from '../../../components/questions/SolutionRow';
 import { Typography } from '../../../components/Typography';
-import type { DialogueLine } from '../../../data/types';
 import { getSolution } from '../../../game/questions/solution';
 import type { Question } from '../../../game/questions/types';
 import { MAX_BOX, type ItemProgress } from '../../../game/review/schedule';
@@ -24,8 +24,8 @@ import {
   type Outcome,
 } from '../../../store/reviewSession';
 import { MOTION } from '../../../theme/tokens';
-import { useFeedbackAudio } from '../useFeedbackAudio';
 import type { SessionControl } from '../useReviewSession';
+import { FeedbackAudio } from './FeedbackAudio';
 
 const ICON_ENTRANCE = ZoomIn.duration(MOTION.shortMs);
 
@@ -75,14 +75,12 @@ function ScheduleNote({
 interface FeedbackPanelProps extends Pick<SessionControl, 'applyStep'> {
   question: Question;
   outcome: Outcome;
-  teachingLine: DialogueLine | undefined;
   canListen: boolean;
 }
 
 export function FeedbackPanel({
   question,
   outcome,
-  teachingLine,
   canListen,
   applyStep,
 }: FeedbackPanelProps): ReactElement {
@@ -94,12 +92,6 @@ export function FeedbackPanel({
   const { icon, color, surface } = VERDICTS[verdict];
   const title = t(`feedback.${verdict}`);
   useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
-  useFeedbackAudio({
-    isEnabled: canListen,
-    isCorrect: outcome.answer.correct,
-    solutionClip: solution.audio,
-    lineClip: teachingLine?.audio ?? null,
-  });
 
   function renderCorrection(label: string, step: typeof undoTypo): ReactElement {
     return (
@@ -115,6 +107,15 @@ export function FeedbackPanel({
 
   return (
     <View className="gap-2">
+      {canListen && (
+        <Deferred>
+          <FeedbackAudio
+            item={question.item}
+            isCorrect={outcome.answer.correct}
+            solutionClip={solution.audio}
+          />
+        </Deferred>
+      )}
       <View testID="feedback" className={`gap-1 rounded-card px-3.5 py-2.5 ${surface}`}>
         <View className="flex-row flex-wrap items-center justify-between gap-x-2">
           <View className="flex-row items-center gap-1.5">

@@ -7,8 +7,9 @@ import { Section } from '../../../components/Section';
 import { Typography } from '../../../components/Typography';
 import { StrokeOrderPlayer } from '../../../components/writing/StrokeOrderPlayer';
 import { getExample, isGlyphItem } from '../../../data/items';
-import type { DialogueLine, Item } from '../../../data/types';
+import type { Item } from '../../../data/types';
 import type { Question, QuestionResponse } from '../../../game/questions/types';
+import { useTeachingLine } from '../useTeachingLine';
 import { AnswerComparison } from './AnswerComparison';
 import { TeachingLine } from './TeachingLine';
 
@@ -17,14 +18,10 @@ const PAPER_SIZE = 180;
 interface MissExplanationProps {
   question: Question;
   response: QuestionResponse;
-  /** Undefined for an item that no finished conversation taught, such as a word from an object. */
-  teachingLine: DialogueLine | undefined;
 }
 
-function Reminder({
-  item,
-  teachingLine,
-}: { item: Item } & Pick<MissExplanationProps, 'teachingLine'>): ReactElement {
+function Reminder({ item }: { item: Item }): ReactElement {
+  const teachingLine = useTeachingLine(item);
   const { t } = useTranslation('review');
   const line = teachingLine && <TeachingLine line={teachingLine} itemId={item.id} />;
   if (isGlyphItem(item)) {
@@ -49,15 +46,11 @@ function Reminder({
   );
 }
 
-export function MissExplanation({
-  question,
-  response,
-  teachingLine,
-}: MissExplanationProps): ReactElement {
+export function MissExplanation({ question, response }: MissExplanationProps): ReactElement {
   return (
     <View className="gap-2">
       <AnswerComparison question={question} response={response} />
-      <Reminder item={question.item} teachingLine={teachingLine} />
+      <Reminder item={question.item} />
     </View>
   );
 }

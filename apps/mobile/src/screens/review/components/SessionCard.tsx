@@ -1,5 +1,5 @@
 /** One card of a session: the question, and under it the ways out or the feedback. */
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Meter } from '../../../components/Meter';
@@ -7,13 +7,9 @@ import { QuestionView } from '../../../components/questions/QuestionView';
 import { Screen } from '../../../components/Screen';
 import { TopBar } from '../../../components/TopBar';
 import { Typography } from '../../../components/Typography';
-import { findTeachingLine } from '../../../game/questions/metLines';
 import type { Question } from '../../../game/questions/types';
 import { useDoubleTapGuard } from '../../../hooks/useDoubleTapGuard';
-import { usePreloadedLines } from '../../../hooks/usePreloadedContent';
-import { useSave } from '../../../hooks/useSave';
 import type { ClipOutcome } from '../../../store/audio';
-import { readFinishedConversationIds } from '../../../store/questionContext';
 import { replaceListeningQuestion, submitResponse } from '../../../store/reviewSession';
 import { postToast } from '../../../store/toast';
 import type { SessionControl } from '../useReviewSession';
@@ -27,15 +23,8 @@ export function SessionCard({
   applyStep,
 }: SessionControl & { question: Question }): ReactElement {
   const { t } = useTranslation('review');
-  const save = useSave();
   const { cards, cardIndex, questionCount, outcome } = session;
   const isMissed = outcome?.answer.correct === false;
-  const teachingLine = useMemo(
-    () =>
-      isMissed ? findTeachingLine(question.item, readFinishedConversationIds(save)) : undefined,
-    [isMissed, question, save],
-  );
-  usePreloadedLines(question.item.cityId);
   const controlsKey = `${questionCount} ${outcome?.answer.correct}`;
   useDoubleTapGuard(controlsKey);
 
@@ -66,7 +55,6 @@ export function SessionCard({
       key={controlsKey}
       question={question}
       outcome={outcome}
-      teachingLine={teachingLine}
       canListen={session.capabilities.canListen}
       applyStep={applyStep}
     />
@@ -84,13 +72,7 @@ export function SessionCard({
         question={question}
         response={outcome?.response ?? null}
         explanation={
-          isMissed && (
-            <MissExplanation
-              question={question}
-              response={outcome.response}
-              teachingLine={teachingLine}
-            />
-          )
+          isMissed && <MissExplanation question={question} response={outcome.response} />
         }
         onRespond={response => applyStep(submitResponse, response)}
         onClipEnd={handleClipEnd}
