@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import { basename } from 'node:path';
 import { putInBox } from '../../dev/putInBox';
 import { getExample, getItem, listItems } from '../../src/data/items';
+import { insertWordJoiners } from '../../src/lib/japaneseRuns';
 import { DAY_MS, formatTimestamp } from '../../src/lib/time';
 import { openAppWithSave } from '../support/save';
 import { expect, test } from '../support/test';
@@ -67,7 +68,13 @@ test('a search with no match under a tag offers all entries', async ({ page }) =
 
 test('an entry shows its reading, meaning, tags and review state', async ({ page }) => {
   await openEntry(page, VERB.id);
-  for (const expected of [VERB.jp, VERB.reading, VERB.meanings[0], 'JLPT N5', 'Food']) {
+  for (const expected of [
+    insertWordJoiners(VERB.jp),
+    VERB.reading,
+    VERB.meanings[0],
+    'JLPT N5',
+    'Food',
+  ]) {
     await expect(page.getByTestId('headword')).toContainText(expected);
   }
   await expect(page.getByTestId('review-state')).toContainText(/Box 3.*Comes back in 3 days/);
