@@ -1,7 +1,6 @@
 /** The providers and the root navigator. Each entry point hands in its own services. */
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState, type ReactElement } from 'react';
-import { I18nextProvider } from 'react-i18next';
 import { StatusBar, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
@@ -11,6 +10,7 @@ import { ToastHost } from './src/components/ToastHost';
 import { ServicesContext } from './src/hooks/useServices';
 import { createI18n } from './src/i18n';
 import { pickLocale } from './src/i18n/locales';
+import { TranslationProvider } from './src/i18n/TranslationProvider';
 import { BackgroundTasks } from './src/navigation/BackgroundTasks';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { SaveGate } from './src/navigation/SaveGate';
@@ -32,7 +32,7 @@ export function App({ services }: { services: Services }): ReactElement {
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <ServicesContext value={services}>
-          <I18nextProvider i18n={i18n}>
+          <TranslationProvider i18n={i18n}>
             <ThemeScope>
               <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
               <CrashBoundary>
@@ -51,7 +51,7 @@ export function App({ services }: { services: Services }): ReactElement {
               </CrashBoundary>
               <ToastHost />
             </ThemeScope>
-          </I18nextProvider>
+          </TranslationProvider>
         </ServicesContext>
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -4,6 +4,7 @@ import './app.css';
 import { createRoot } from 'react-dom/client';
 import { createMMKV } from 'react-native-mmkv';
 import { App } from '../App';
+import type { Services } from '../src/services';
 import type { KeyValueStorage } from '../src/services/storage';
 import { applyUrlCommands } from './applyUrlCommands';
 import { createPreviewServices } from './previewServices';
@@ -18,9 +19,15 @@ function handlePlayRejection(event: PromiseRejectionEvent): void {
   }
 }
 
-export function renderApp(container: HTMLElement, storage: KeyValueStorage): void {
+export function renderApp(
+  container: HTMLElement,
+  storage: KeyValueStorage,
+  overrides?: Partial<Services>,
+): void {
   window.addEventListener('unhandledrejection', handlePlayRejection);
-  createRoot(container).render(<App services={createPreviewServices(storage)} />);
+  createRoot(container).render(
+    <App services={{ ...createPreviewServices(storage), ...overrides }} />,
+  );
 }
 
 export async function startApp(container: HTMLElement): Promise<void> {

@@ -2,12 +2,12 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { configure, fireEvent, render, screen } from '@testing-library/react-native';
-import { I18nextProvider } from 'react-i18next';
 import { createQueryClient } from '../../src/api/queryClient';
 import { AccountContext } from '../../src/hooks/useAccount';
 import { SaveContext } from '../../src/hooks/useSave';
 import { ServicesContext } from '../../src/hooks/useServices';
 import { createI18n } from '../../src/i18n';
+import { TranslationProvider } from '../../src/i18n/TranslationProvider';
 import { LeaderboardScreen } from '../../src/screens/leaderboard/LeaderboardScreen';
 import { signOut } from '../../src/store/account/actions';
 import { recordScore } from '../../src/store/scores';
@@ -20,7 +20,7 @@ configure({ asyncUtilTimeout: 20_000 });
 function renderLeaderboard(device: TestDevice) {
   render(
     <ServicesContext value={device.services}>
-      <I18nextProvider i18n={createI18n('en')}>
+      <TranslationProvider i18n={createI18n('en')}>
         <QueryClientProvider client={createQueryClient()}>
           <SaveContext value={device.save}>
             <AccountContext value={device}>
@@ -36,7 +36,7 @@ function renderLeaderboard(device: TestDevice) {
             </AccountContext>
           </SaveContext>
         </QueryClientProvider>
-      </I18nextProvider>
+      </TranslationProvider>
     </ServicesContext>,
   );
 }

@@ -10,13 +10,13 @@ import {
 } from '@react-navigation/native-stack';
 import { act, render } from '@testing-library/react-native';
 import { useEffect, type ReactNode } from 'react';
-import { I18nextProvider } from 'react-i18next';
 import { AudioProvider } from '../../src/components/AudioProvider';
 import { Button } from '../../src/components/Button';
 import type { Utterance } from '../../src/game/dialogue/utterances';
 import { SaveContext, useSave } from '../../src/hooks/useSave';
 import { ServicesContext } from '../../src/hooks/useServices';
 import { createI18n } from '../../src/i18n';
+import { TranslationProvider } from '../../src/i18n/TranslationProvider';
 import { createSeededRandom } from '../../src/lib/random';
 import { DIALOGUE_SCREENS } from '../../src/navigation/routes/dialogue';
 import type { Services } from '../../src/services';
@@ -63,7 +63,7 @@ export function renderInStack(save: SaveStore, content: ReactNode = null) {
   };
   render(
     <ServicesContext value={usedServices as Services}>
-      <I18nextProvider i18n={createI18n('en')}>
+      <TranslationProvider i18n={createI18n('en')}>
         <SaveContext value={save}>
           <AudioProvider>
             <NavigationContainer ref={navigationRef}>
@@ -77,7 +77,7 @@ export function renderInStack(save: SaveStore, content: ReactNode = null) {
             </NavigationContainer>
           </AudioProvider>
         </SaveContext>
-      </I18nextProvider>
+      </TranslationProvider>
     </ServicesContext>,
   );
 

@@ -3,11 +3,11 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { render } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
-import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { AudioControllerContext } from '../../src/hooks/useAudio';
 import { SaveContext } from '../../src/hooks/useSave';
 import { createI18n } from '../../src/i18n';
+import { TranslationProvider } from '../../src/i18n/TranslationProvider';
 import { createAudioController } from '../../src/store/audio';
 import { createTestSave } from '../support/testSave';
 
@@ -18,7 +18,7 @@ export function renderExercise(element: ReactElement) {
   const audio = createAudioController({ reportError: jest.fn(), setUserId: jest.fn() }, () => 0);
   render(
     <GestureHandlerRootView>
-      <I18nextProvider i18n={createI18n('en')}>
+      <TranslationProvider i18n={createI18n('en')}>
         <SaveContext value={save}>
           <AudioControllerContext value={audio}>
             <NavigationContainer>
@@ -28,7 +28,7 @@ export function renderExercise(element: ReactElement) {
             </NavigationContainer>
           </AudioControllerContext>
         </SaveContext>
-      </I18nextProvider>
+      </TranslationProvider>
     </GestureHandlerRootView>,
   );
   return { save };

@@ -1,10 +1,10 @@
 /** Stands in for the system's time picker: the time is typed. */
 import moment from 'moment';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { BottomSheet } from '../../src/components/BottomSheet';
 import { Button } from '../../src/components/Button';
 import { TextField } from '../../src/components/TextField';
+import { useTranslation } from '../../src/i18n/useTranslation';
 import type { TimePickerProps } from '../../src/services/reminders';
 
 export function TypedTimePicker({

@@ -1,7 +1,6 @@
 /** A sheet for a decision or a detail. It is open while it is mounted. */
 import X from 'lucide-react-native/icons/x';
 import { useLayoutEffect, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   KeyboardAvoidingView,
   Modal,
@@ -13,6 +12,7 @@ import {
 import Animated, { type CSSStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useHasOpenModal, useModalRegistration } from '../hooks/useOpenModals';
+import { useTranslation } from '../i18n/useTranslation';
 import { activateGuard } from '../store/doubleTapGuard';
 import { ThemeScope } from '../theme/ThemeScope';
 import { MOTION } from '../theme/tokens';

@@ -2,8 +2,8 @@
 import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslation } from '../i18n/useTranslation';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 

@@ -1,8 +1,8 @@
 /** The language and difficulty pickers, which Welcome and Settings share. */
 import { useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { DIFFICULTIES, type Difficulty } from '../data/types';
 import { LOCALE_NAMES, LOCALES, type Locale } from '../i18n/locales';
+import { useTranslation } from '../i18n/useTranslation';
 import { SelectField } from './SelectField';
 
 const LOCALE_OPTIONS = LOCALES.map(locale => ({ value: locale, label: LOCALE_NAMES[locale] }));

@@ -2,8 +2,8 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
+import { useTranslation } from '../i18n/useTranslation';
 import { FONTS, MAX_FONT_SCALE, TEXT_STYLES } from '../theme/tokens';
 import { usePalette } from '../theme/usePalette';
 import { Icon } from './Icon';

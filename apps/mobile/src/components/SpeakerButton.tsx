@@ -3,9 +3,8 @@ import Snail from 'lucide-react-native/icons/snail';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import VolumeOff from 'lucide-react-native/icons/volume-off';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useAudio, useClipStatus } from '../hooks/useAudio';
-import { Deferred } from './Deferred';
+import { useTranslation } from '../i18n/useTranslation';
 import { IconButton } from './IconButton';
 
 interface SpeakerButtonProps {
@@ -30,18 +29,15 @@ function SpeakerButtonView({
     : { icon: Volume2, label: clipLabel ?? t('audio.play') };
   const { icon, label } =
     status === 'failed' ? { icon: VolumeOff, label: t('audio.failed') } : playable;
-  // A clip often starts with a tap's result, which must not wait for this button to change colour.
   return (
-    <Deferred isUpdateOnly>
-      <IconButton
-        icon={icon}
-        label={label}
-        variant="filled"
-        color={status === 'playing' ? 'accent' : 'ink'}
-        isLarge={isLarge}
-        onPress={() => audio.playClip(path, { isSlow })}
-      />
-    </Deferred>
+    <IconButton
+      icon={icon}
+      label={label}
+      variant="filled"
+      color={status === 'playing' ? 'accent' : 'ink'}
+      isLarge={isLarge}
+      onPress={() => audio.playClip(path, { isSlow })}
+    />
   );
 }
 

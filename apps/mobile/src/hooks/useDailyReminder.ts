@@ -1,6 +1,6 @@
 /** Keeps the system's one scheduled reminder equal to the profile's. */
 import { useEffect, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../i18n/useTranslation';
 import { TaskQueue } from '../lib/TaskQueue';
 import { findProfile } from '../store/profile';
 import { getNextTriggerAt, useNotificationPermission } from '../store/reminder';

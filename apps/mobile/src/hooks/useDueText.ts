@@ -1,6 +1,6 @@
 /** Says when an item comes back for review. */
-import { useTranslation } from 'react-i18next';
 import { isDue, type ItemProgress } from '../game/review/schedule';
+import { useTranslation } from '../i18n/useTranslation';
 import { formatTimeUntil } from '../lib/dueTime';
 import { useNow } from './useNow';
 

@@ -1,5 +1,5 @@
 /** Formats a fraction as a whole percentage, in the interface language. */
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../i18n/useTranslation';
 
 export function usePercentFormatter(): (fraction: number) => string {
   const { t } = useTranslation('review');

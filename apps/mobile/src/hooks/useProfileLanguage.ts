@@ -1,6 +1,6 @@
 /** Keeps the interface in the profile's language. */
 import { useLayoutEffect } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../i18n/useTranslation';
 import { findProfile } from '../store/profile';
 import { useSaveSelector } from './useSave';
 

@@ -1,7 +1,7 @@
 /** Tells the player when the cloud has replaced their progress, or their session has expired. */
 import { useEffect, useEffectEvent } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
+import { useTranslation } from '../i18n/useTranslation';
 import { postToast } from '../store/toast';
 import { useAccount } from './useAccount';
 

@@ -3,7 +3,7 @@ import moment from 'moment';
 
 /** "in 10 minutes", "in 3 days". */
 export function formatTimeUntil(timestamp: string, now: number): string {
-  return moment(timestamp).from(now);
+  return moment(Date.parse(timestamp)).from(now);
 }
 
 /** The time of day, followed by the date unless it is today's. */

@@ -1,10 +1,10 @@
 /** Opens the save, and shows its children only when that worked. */
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AccountProvider } from '../components/account/AccountProvider';
 import { useIsForeground } from '../hooks/useIsForeground';
 import { SaveContext } from '../hooks/useSave';
 import { useServices } from '../hooks/useServices';
+import { useTranslation } from '../i18n/useTranslation';
 import { DamagedSaveScreen } from '../screens/recovery/DamagedSaveScreen';
 import { UpdateNeededScreen } from '../screens/recovery/UpdateNeededScreen';
 import { SessionStore } from '../store/account/SessionStore';

@@ -1,10 +1,10 @@
 /** The icon and label of a tab. */
 import type { BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 import { Icon, type IconSource } from '../components/Icon';
 import { Typography } from '../components/Typography';
+import { useTranslation } from '../i18n/useTranslation';
 
 type TabName = 'map' | 'dictionary' | 'kanjidex' | 'review' | 'games' | 'profile';
 

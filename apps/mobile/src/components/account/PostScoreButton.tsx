@@ -2,13 +2,13 @@
 import Trophy from 'lucide-react-native/icons/trophy';
 import Upload from 'lucide-react-native/icons/upload';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Game } from '../../../../server/src/contract/leaderboard';
 import { useAccount, useSession, useSyncState } from '../../hooks/useAccount';
 import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { useRecord, useSaveSelector } from '../../hooks/useSave';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
+import { useTranslation } from '../../i18n/useTranslation';
 import { findQueuedScore, queueBestScore } from '../../store/scores';
 import { Button } from '../Button';
 import { Typography } from '../Typography';

@@ -1,8 +1,8 @@
 /** Welcome's way to restore a cloud save without making an avatar. */
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSession } from '../../hooks/useAccount';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
+import { useTranslation } from '../../i18n/useTranslation';
 import { Button } from '../Button';
 
 export function RestoreButton(): ReactElement {

@@ -1,8 +1,8 @@
 /** Fills the screen while the cloud save is fetched. */
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
+import { useTranslation } from '../../i18n/useTranslation';
 import { usePalette } from '../../theme/usePalette';
 import { EmptyState } from '../EmptyState';
 

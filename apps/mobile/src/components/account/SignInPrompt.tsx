@@ -1,8 +1,8 @@
 /** Asks a signed-out player to sign in before a score is posted. */
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useProfile } from '../../hooks/useSave';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../i18n/useTranslation';
 import { BottomSheet } from '../BottomSheet';
 import { Button } from '../Button';
 import { Typography } from '../Typography';

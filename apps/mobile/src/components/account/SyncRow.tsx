@@ -2,10 +2,10 @@
 import Cloud from 'lucide-react-native/icons/cloud';
 import moment from 'moment';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAccount, useSyncState } from '../../hooks/useAccount';
 import { useSaveSelector } from '../../hooks/useSave';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { SyncOutcome } from '../../store/sync/types';
 import { Button } from '../Button';
 import { Icon } from '../Icon';

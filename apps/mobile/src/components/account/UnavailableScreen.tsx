@@ -1,7 +1,7 @@
 /** Takes the place of a screen that needs the server, in an app built without its address. */
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../i18n/useTranslation';
 import { EmptyState } from '../EmptyState';
 import { Screen } from '../Screen';
 import { TopBar } from '../TopBar';

@@ -1,7 +1,6 @@
 /** The screen-sized form for the name and the avatar, with a live preview. */
 import { useFormik, type FormikErrors } from 'formik';
 import { useCallback, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
   findDisplayNameProblem,
@@ -11,6 +10,7 @@ import {
 import type { Avatar } from '../../data/avatar';
 import { useIsCompact } from '../../hooks/useIsCompact';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
+import { useTranslation } from '../../i18n/useTranslation';
 import { FONTS } from '../../theme/tokens';
 import { Button } from '../Button';
 import { Screen } from '../Screen';

@@ -1,6 +1,5 @@
 /** The tabs of avatar parts, each with its options drawn on the player's own avatar. */
 import { memo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import {
   AVATAR_COLORS,
@@ -12,6 +11,7 @@ import {
   getAvatarLook,
   type Avatar,
 } from '../../data/avatar';
+import { useTranslation } from '../../i18n/useTranslation';
 import { SegmentedControl } from '../SegmentedControl';
 import { AvatarOption } from './AvatarOption';
 

@@ -2,7 +2,6 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { isGlyphItem } from '../../data/items';
 import type { Item, KanjiItem } from '../../data/types';
@@ -11,6 +10,7 @@ import { toRomaji } from '../../game/language';
 import { listMainReadings } from '../../game/language/kanjiReadings';
 import { useTable } from '../../hooks/useSave';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
+import { useTranslation } from '../../i18n/useTranslation';
 import { GlyphText } from '../glyph/GlyphText';
 import { Icon } from '../Icon';
 import { JapaneseLabel } from '../JapaneseLabel';

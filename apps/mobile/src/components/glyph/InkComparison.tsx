@@ -2,10 +2,10 @@
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import moment from 'moment';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { InkSample } from '../../game/writing/progress';
 import { useRecord } from '../../hooks/useSave';
+import { useTranslation } from '../../i18n/useTranslation';
 import { Icon } from '../Icon';
 import { Typography } from '../Typography';
 import { Handwriting } from '../writing/Handwriting';

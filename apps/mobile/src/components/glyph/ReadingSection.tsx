@@ -1,7 +1,7 @@
 /** A kanji's on and kun readings. */
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslation } from '../../i18n/useTranslation';
 import { JapaneseLabel } from '../JapaneseLabel';
 import { Section } from '../Section';
 import { Typography } from '../Typography';

@@ -32,7 +32,8 @@ export function useRenderWindow(rows: readonly GridRow[], cellHeight: number): R
   );
 
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
-    const rowsAbove = rows.filter(row => row.offset + row.height <= nativeEvent.contentOffset.y);
+    const { y } = nativeEvent.contentOffset;
+    const rowsAbove = rows.filter(row => row.offset + row.height <= y);
     startTransition(() => setFirstVisibleIndex(rowsAbove.length));
   }
 

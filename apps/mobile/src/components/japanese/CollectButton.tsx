@@ -2,10 +2,10 @@
 import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, { ZoomIn } from 'react-native-reanimated';
 import { useSaveSelector } from '../../hooks/useSave';
+import { useTranslation } from '../../i18n/useTranslation';
 import { isCollected } from '../../store/collection';
 import { MOTION } from '../../theme/tokens';
 import { Button } from '../Button';

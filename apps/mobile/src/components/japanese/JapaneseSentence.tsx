@@ -1,6 +1,5 @@
 /** The one component that shows a Japanese sentence. Rows break only between words. */
 import { memo, useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { RubySegment, Sentence, Token } from '../../data/types';
 import {
@@ -10,6 +9,7 @@ import {
   type Phrase,
 } from '../../game/dialogue/lineBreaks';
 import { useProfile } from '../../hooks/useSave';
+import { useTranslation } from '../../i18n/useTranslation';
 import { JAPANESE_FONT_SIZES, type ColorRole } from '../../theme/tokens';
 import type { JapaneseSize } from '../JapaneseLabel';
 import { SentenceToken, type TokenEmphasis } from './SentenceToken';

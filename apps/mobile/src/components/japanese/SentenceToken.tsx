@@ -1,19 +1,31 @@
 /** One token of a sentence, with its underline or highlight and its tap target. */
 import type { ComponentProps, ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type ViewStyle } from 'react-native';
 import { joinSegmentTexts } from '../../game/language/segments';
-import { SIZES, type ColorRole } from '../../theme/tokens';
-import { usePalette } from '../../theme/usePalette';
+import { PALETTES, SIZES, type Palette } from '../../theme/tokens';
+import { useThemeName } from '../../theme/usePalette';
 import { Touchable } from '../Touchable';
 import { RubyText } from './RubyText';
 
 export type TokenEmphasis = 'none' | 'tappable' | 'highlighted' | 'gap';
 
-const EMPHASIS_COLORS: Record<TokenEmphasis, { underline?: ColorRole; fill?: ColorRole }> = {
-  none: {},
-  tappable: { underline: 'line' },
-  highlighted: { underline: 'reward', fill: 'reward-tint' },
-  gap: { underline: 'outline', fill: 'inset' },
+function createWordStyles(palette: Palette): Record<TokenEmphasis, ViewStyle> {
+  const shape = { borderBottomWidth: 2, borderTopLeftRadius: 4, borderTopRightRadius: 4 };
+  return StyleSheet.create({
+    none: { ...shape, borderBottomColor: 'transparent' },
+    tappable: { ...shape, borderBottomColor: palette.line },
+    highlighted: {
+      ...shape,
+      borderBottomColor: palette.reward,
+      backgroundColor: palette['reward-tint'],
+    },
+    gap: { ...shape, borderBottomColor: palette.outline, backgroundColor: palette.inset },
+  });
+}
+
+const WORD_STYLES = {
+  light: createWordStyles(PALETTES.light),
+  dark: createWordStyles(PALETTES.dark),
 };
 
 interface SentenceTokenProps extends Omit<ComponentProps<typeof RubyText>, 'wordStyle'> {
@@ -24,7 +36,6 @@ interface SentenceTokenProps extends Omit<ComponentProps<typeof RubyText>, 'word
 }
 
 const styles = StyleSheet.create({
-  word: { borderBottomWidth: 2, borderTopLeftRadius: 4, borderTopRightRadius: 4 },
   target: { minHeight: SIZES.target, justifyContent: 'flex-end', flexShrink: 1, marginRight: 2 },
 });
 
@@ -34,13 +45,7 @@ export function SentenceToken({
   onPress,
   ...rubyProps
 }: SentenceTokenProps): ReactElement {
-  const palette = usePalette();
-  const { underline, fill } = EMPHASIS_COLORS[emphasis];
-  const colors = {
-    borderColor: underline ? palette[underline] : 'transparent',
-    backgroundColor: fill && palette[fill],
-  };
-  const word = <RubyText {...rubyProps} wordStyle={[styles.word, colors]} />;
+  const word = <RubyText {...rubyProps} wordStyle={WORD_STYLES[useThemeName()][emphasis]} />;
   if (!onPress) {
     return word;
   }

@@ -2,12 +2,12 @@
 import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
 import { useMemo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { TilePuzzle, Token } from '../../data/types';
 import { joinTokenTexts } from '../../game/dialogue/spelling';
 import { shuffleTiles } from '../../game/dialogue/tiles';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../i18n/useTranslation';
 import { Icon } from '../Icon';
 import { Touchable, type TouchableProps } from '../Touchable';
 import { Typography } from '../Typography';

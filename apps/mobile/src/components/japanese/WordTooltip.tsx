@@ -1,12 +1,12 @@
 /** A sheet that explains one tapped word, particle or conjugated form, and collects it. */
 import BookOpen from 'lucide-react-native/icons/book-open';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Token } from '../../data/types';
 import { getTokenText } from '../../game/dialogue/spelling';
 import { getTokenDetails } from '../../game/dialogue/tokenDetails';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
+import { useTranslation } from '../../i18n/useTranslation';
 import { BottomSheet } from '../BottomSheet';
 import { Icon } from '../Icon';
 import { Row } from '../Row';

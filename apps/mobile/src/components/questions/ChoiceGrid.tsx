@@ -5,6 +5,7 @@ import type { ChoiceBody, QuestionChoice, QuestionResponse } from '../../game/qu
 import { useIsCompact } from '../../hooks/useIsCompact';
 import { JAPANESE_FONT_SIZES, MAX_FONT_SCALE, SIZES, TEXT_STYLES } from '../../theme/tokens';
 import { ChoiceButton, type ChoiceState } from '../ChoiceButton';
+import { Deferred } from '../Deferred';
 import type { JapaneseSize } from '../JapaneseLabel';
 import { Typography } from '../Typography';
 import { QuestionText } from './QuestionText';
@@ -85,13 +86,16 @@ export function ChoiceGrid({ question, response, onRespond }: ChoiceGridProps): 
               className="grow"
               onPress={() => onRespond({ format: 'choice', choiceIndex })}
             >
-              {japanese ? (
-                <QuestionText text={japanese} size={japaneseSize} color={color} />
-              ) : (
-                <Typography variant={textVariant} color={color} className="text-center">
-                  {text}
-                </Typography>
-              )}
+              {/* The marks show first, and the other choices fade a frame later. */}
+              <Deferred key={text} isUpdateOnly>
+                {japanese ? (
+                  <QuestionText text={japanese} size={japaneseSize} color={color} />
+                ) : (
+                  <Typography variant={textVariant} color={color} className="text-center">
+                    {text}
+                  </Typography>
+                )}
+              </Deferred>
             </ChoiceButton>
           </View>
         );

@@ -1,10 +1,10 @@
 /** What a question shows above its answer: the instruction, and a word, line, picture or clip. */
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { joinSegmentTexts } from '../../game/language/segments';
 import type { JapaneseText, Question } from '../../game/questions/types';
 import { useIsCompact } from '../../hooks/useIsCompact';
+import { useTranslation } from '../../i18n/useTranslation';
 import { JAPANESE_FONT_SIZES, SIZES } from '../../theme/tokens';
 import { JapaneseSentence } from '../japanese/JapaneseSentence';
 import { useEnglishText } from '../japanese/useEnglishText';

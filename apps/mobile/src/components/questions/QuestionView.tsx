@@ -102,7 +102,11 @@ export function QuestionView({
   }
 
   function renderQuestion(): ReactElement {
-    const prompt = <QuestionPrompt question={question} isAnswered={response !== null} />;
+    const prompt = (
+      <Deferred isUpdateOnly>
+        <QuestionPrompt question={question} isAnswered={response !== null} />
+      </Deferred>
+    );
     if (question.format === 'writing') {
       return (
         <View style={{ height: getWritingHeight(viewport, Boolean(explanation)) }}>
@@ -150,7 +154,7 @@ export function QuestionView({
       {renderQuestion()}
       {explanation ? (
         <Deferred>
-          <View className="px-5 py-3" onLayout={scrollToExplanation}>
+          <View testID="explanation" className="px-5 py-3" onLayout={scrollToExplanation}>
             {explanation}
           </View>
         </Deferred>

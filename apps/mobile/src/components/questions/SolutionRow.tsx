@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { joinTokenTexts } from '../../game/dialogue/spelling';
 import type { Solution } from '../../game/questions/solution';
+import { Deferred } from '../Deferred';
 import { JapaneseSentence } from '../japanese/JapaneseSentence';
 import { useEnglishText } from '../japanese/useEnglishText';
 import { SpeakerButton } from '../SpeakerButton';
@@ -25,7 +26,13 @@ export function SolutionRow({ solution }: { solution: Solution }): ReactElement 
         {/* The prompt of a sentence already shows its English. */}
         {!isSentence && english !== '' && <Typography className="shrink">{english}</Typography>}
       </View>
-      {solution.audio !== null && <SpeakerButton path={solution.audio} />}
+      {solution.audio !== null && (
+        <View className="h-target w-target">
+          <Deferred>
+            <SpeakerButton path={solution.audio} />
+          </Deferred>
+        </View>
+      )}
     </View>
   );
 }

@@ -1,8 +1,8 @@
 /** The tile board of a question, with its Check button. */
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { QuestionResponse, TilesBody } from '../../game/questions/types';
+import { useTranslation } from '../../i18n/useTranslation';
 import { Button } from '../Button';
 import { TileBoard } from '../japanese/TileBoard';
 

@@ -3,10 +3,10 @@
  * changing a field's value interrupts a Japanese keyboard's composition.
  */
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, TextInput, View } from 'react-native';
 import { convertTypedText, findTypedReading } from '../../game/questions/typedAnswers';
 import type { QuestionResponse, TypingBody } from '../../game/questions/types';
+import { useTranslation } from '../../i18n/useTranslation';
 import { FONTS, MAX_FONT_SCALE, TEXT_STYLES } from '../../theme/tokens';
 import { usePalette } from '../../theme/usePalette';
 import { Button } from '../Button';

@@ -1,13 +1,13 @@
 /** The frame of the Boss Fight and the last ceremony: a person before a castle, above a sheet. */
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Expression, Look } from '../../data/types';
 import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { useIsCompact } from '../../hooks/useIsCompact';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
+import { useTranslation } from '../../i18n/useTranslation';
 import { RADII, SIZES } from '../../theme/tokens';
 import { Deferred } from '../Deferred';
 import { IconButton } from '../IconButton';

@@ -1,8 +1,8 @@
 /** The culture note of a finished quest. Renders nothing for a quest that has none. */
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Quest } from '../../data/types';
+import { useTranslation } from '../../i18n/useTranslation';
 import { Typography } from '../Typography';
 
 export function CultureNote({ quest: { cultureNote } }: { quest: Quest }): ReactElement | null {

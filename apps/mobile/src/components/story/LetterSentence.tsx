@@ -1,12 +1,12 @@
 /** One sentence of the letter. Its English and its clip appear once all of it is collected. */
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { getItem } from '../../data/items';
 import { getCity } from '../../data/story';
 import type { City, Sentence, Token } from '../../data/types';
 import { isSentenceReadable, isTokenReadable, listMissingItemIds } from '../../game/story/letter';
 import { useSave, useTable } from '../../hooks/useSave';
+import { useTranslation } from '../../i18n/useTranslation';
 import { readCityProgress } from '../../store/story';
 import { JapaneseSentence } from '../japanese/JapaneseSentence';
 import { useEnglishText } from '../japanese/useEnglishText';

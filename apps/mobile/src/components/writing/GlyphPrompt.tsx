@@ -1,6 +1,6 @@
 /** The sound or meaning of the character to write. A kana is spoken when it comes up. */
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../i18n/useTranslation';
 import { SpokenPrompt } from '../glyph/SpokenPrompt';
 import { findGlyphItem } from '../../data/items';
 import { describeGlyph } from './describeGlyph';

@@ -1,7 +1,8 @@
 /** Asks for a whole character from memory, with one free redraw before the model is shown. */
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { getGlyph } from '../../data/glyphs';
+import { useTranslation } from '../../i18n/useTranslation';
+import { Deferred } from '../Deferred';
 import { MarkRow } from './MarkRow';
 import { ModelGlyph } from './ModelGlyph';
 import { Paper } from './Paper';
@@ -53,7 +54,9 @@ export function MemoryQuestion({ glyph, isRevealed, onAnswer }: QuestionProps): 
         note={<TeacherNote title={t('question.model')} detail={t('strokeCount', { count })} />}
         renderPaper={size => (
           <Paper size={size}>
-            <ModelGlyph glyph={glyph} size={size} hasStartMarkers />
+            <Deferred>
+              <ModelGlyph glyph={glyph} size={size} hasStartMarkers />
+            </Deferred>
           </Paper>
         )}
       />

@@ -1,6 +1,5 @@
 /** Shows a character without one stroke and asks for it, with one free redraw. */
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   addStrokeTry,
   findFinalTry,
@@ -8,6 +7,7 @@ import {
   type StrokeTry,
 } from '../../game/writing/missingStroke';
 import { getBrushWidth, getModelInk } from '../../game/writing/modelInk';
+import { useTranslation } from '../../i18n/useTranslation';
 import { usePalette } from '../../theme/usePalette';
 import { Correction } from './Correction';
 import { describeTip } from './describeTip';

@@ -3,7 +3,6 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { getModelInk } from '../../game/writing/modelInk';
 import { usePalette } from '../../theme/usePalette';
-import { Deferred } from '../Deferred';
 import { InkLayer } from './InkLayer';
 import { InkPath } from './InkPath';
 import { StrokeNumbers } from './StrokeNumbers';
@@ -36,11 +35,7 @@ function ModelGlyphView({
         <InkPath strokes={plain} color={color ?? palette.ink} />
         <InkPath strokes={highlighted} color={palette.vermilion} />
       </InkLayer>
-      {hasStartMarkers && (
-        <Deferred>
-          <StrokeNumbers glyph={glyph} inkedCount={strokes.length} />
-        </Deferred>
-      )}
+      {hasStartMarkers && <StrokeNumbers glyph={glyph} inkedCount={strokes.length} />}
     </View>
   );
 }

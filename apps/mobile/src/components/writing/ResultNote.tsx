@@ -1,8 +1,8 @@
 /** The teacher's verdict on graded writing: stars and the single most useful tip. */
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { isFlawless, type WritingAttempt } from '../../game/writing/progress';
 import { useIsCompact } from '../../hooks/useIsCompact';
+import { useTranslation } from '../../i18n/useTranslation';
 import { ICON_SIZES } from '../../theme/tokens';
 import { describeTip } from './describeTip';
 import { StarRating } from './StarRating';

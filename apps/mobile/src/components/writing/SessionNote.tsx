@@ -1,10 +1,10 @@
 /** What the teacher says during a session: the latest fault, or what to write next. */
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { getGlyph } from '../../data/glyphs';
 import { findLatestFault, type WritingSession } from '../../game/writing/session';
 import { useIsCompact } from '../../hooks/useIsCompact';
+import { useTranslation } from '../../i18n/useTranslation';
 import { ICON_SIZES, SIZES } from '../../theme/tokens';
 import { usePalette } from '../../theme/usePalette';
 import { describeTip } from './describeTip';

@@ -1,9 +1,9 @@
 /** Up to three stars. An earned star is filled, so colour is not the only signal. */
 import Star from 'lucide-react-native/icons/star';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { MAX_STARS } from '../../game/writing/progress';
+import { useTranslation } from '../../i18n/useTranslation';
 import { ICON_SIZES } from '../../theme/tokens';
 import { usePalette } from '../../theme/usePalette';
 

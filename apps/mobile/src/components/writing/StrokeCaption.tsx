@@ -1,7 +1,7 @@
 /** Names a stroke of the model and says how it ends. */
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { getGlyph } from '../../data/glyphs';
+import { useTranslation } from '../../i18n/useTranslation';
 import { TeacherNote } from './TeacherNote';
 
 interface StrokeCaptionProps {

@@ -1,9 +1,9 @@
 /** One frame for each stroke. A tap on a frame draws that stroke. */
 import { memo, useEffect, useRef, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { getGlyph } from '../../data/glyphs';
+import { useTranslation } from '../../i18n/useTranslation';
 import { SIZES } from '../../theme/tokens';
 import { Touchable } from '../Touchable';
 import { ModelGlyph } from './ModelGlyph';

@@ -1,9 +1,9 @@
 /** The first guide level: the model writes itself. */
 import Brush from 'lucide-react-native/icons/brush';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { getGlyph } from '../../data/glyphs';
+import { useTranslation } from '../../i18n/useTranslation';
 import { Button } from '../Button';
 import { Typography } from '../Typography';
 import { StrokeOrderPlayer } from './StrokeOrderPlayer';

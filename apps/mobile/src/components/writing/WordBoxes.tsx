@@ -1,9 +1,9 @@
 /** A word as a row of boxes. Small kana are small because their ink and models are. */
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { hasGlyph } from '../../data/glyphs';
 import { SIDE_PADDING, useContentWidth } from '../../hooks/useContentWidth';
+import { useTranslation } from '../../i18n/useTranslation';
 import { clampValue } from '../../lib/math';
 import { usePalette } from '../../theme/usePalette';
 import { JapaneseLabel } from '../JapaneseLabel';

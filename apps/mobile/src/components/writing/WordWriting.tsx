@@ -1,6 +1,5 @@
 /** A word written one character at a time on the large canvas. Every attempt goes into the save. */
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { hasGlyph } from '../../data/glyphs';
 import {
@@ -11,6 +10,7 @@ import {
 import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { useIsCompact } from '../../hooks/useIsCompact';
 import { useSave } from '../../hooks/useSave';
+import { useTranslation } from '../../i18n/useTranslation';
 import { recordWritingAttempt } from '../../store/writing';
 import { Button } from '../Button';
 import { SessionView } from './SessionView';

@@ -1,12 +1,12 @@
 /** The paper that takes handwriting. Its children are the layers under the live ink. */
 import { useCallback, useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 import { isTap } from '../../game/strokes';
 import type { Brush } from '../../game/writing/brush';
 import type { InkStroke } from '../../game/writing/outline';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
+import { useTranslation } from '../../i18n/useTranslation';
 import { BrushLayer } from './BrushLayer';
 import { Paper } from './Paper';
 

@@ -2,7 +2,6 @@
 import Play from 'lucide-react-native/icons/play';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   MAX_STARS,
   type GuideLevel,
@@ -12,6 +11,7 @@ import {
 import { useAudio } from '../../hooks/useAudio';
 import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { useSave } from '../../hooks/useSave';
+import { useTranslation } from '../../i18n/useTranslation';
 import { recordWritingAttempt } from '../../store/writing';
 import { IconButton } from '../IconButton';
 import { SessionView } from './SessionView';

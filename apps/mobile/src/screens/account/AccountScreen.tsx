@@ -1,6 +1,5 @@
 /** The account of a player who has no progress on this device yet, while it is being restored. */
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AccountRows } from '../../components/account/AccountRows';
 import { RestoreIndicator } from '../../components/account/RestoreIndicator';
 import { Button } from '../../components/Button';
@@ -8,6 +7,7 @@ import { Screen } from '../../components/Screen';
 import { TopBar } from '../../components/TopBar';
 import { useSyncState } from '../../hooks/useAccount';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
+import { useTranslation } from '../../i18n/useTranslation';
 
 export function AccountScreen(): ReactElement {
   const { t } = useTranslation('account');

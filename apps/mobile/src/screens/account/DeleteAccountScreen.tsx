@@ -1,9 +1,9 @@
 /** Deletes the account, its cloud save and its scores, after asking for the password. */
 import { useEffect, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { HTTP_STATUS } from '../../api/errors';
 import { useAccount, useSession } from '../../hooks/useAccount';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
+import { useTranslation } from '../../i18n/useTranslation';
 import { deleteAccount } from '../../store/account/actions';
 import { postToast } from '../../store/toast';
 import { AccountFormScreen } from './components/AccountFormScreen';

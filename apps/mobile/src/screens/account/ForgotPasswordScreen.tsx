@@ -1,10 +1,10 @@
 /** Asks the server to mail a reset code. */
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { HTTP_STATUS } from '../../api/errors';
 import { useAccount } from '../../hooks/useAccount';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
+import { useTranslation } from '../../i18n/useTranslation';
 import { AccountFormScreen } from './components/AccountFormScreen';
 import { useAccountForm } from './useAccountForm';
 

@@ -1,10 +1,10 @@
 /** Creates an account under the avatar's name. */
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { HTTP_STATUS } from '../../api/errors';
 import { useAccount } from '../../hooks/useAccount';
 import { useProfile } from '../../hooks/useSave';
+import { useTranslation } from '../../i18n/useTranslation';
 import { registerAccount } from '../../store/account/actions';
 import { AccountFormScreen } from './components/AccountFormScreen';
 import { useAccountForm } from './useAccountForm';

@@ -1,11 +1,11 @@
 /** Sets a new password with the mailed code, and signs in with it. */
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { HTTP_STATUS } from '../../api/errors';
 import { Button } from '../../components/Button';
 import { useAccount } from '../../hooks/useAccount';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
+import { useTranslation } from '../../i18n/useTranslation';
 import { signIn } from '../../store/account/actions';
 import { postToast } from '../../store/toast';
 import { AccountFormScreen } from './components/AccountFormScreen';

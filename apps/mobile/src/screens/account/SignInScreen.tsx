@@ -1,12 +1,12 @@
 /** Signs in with an email and a password. */
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { HTTP_STATUS } from '../../api/errors';
 import { Button } from '../../components/Button';
 import { useAccount } from '../../hooks/useAccount';
 import { useSaveSelector } from '../../hooks/useSave';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
+import { useTranslation } from '../../i18n/useTranslation';
 import { signIn } from '../../store/account/actions';
 import { hasProfile } from '../../store/profile';
 import { AccountFormScreen } from './components/AccountFormScreen';

@@ -1,7 +1,6 @@
 /** Formik for the account forms: the server's own rules for each field, and its refusals in words. */
 import { useFormik, type FormikErrors } from 'formik';
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   currentPasswordSchema,
   emailSchema,
@@ -13,6 +12,7 @@ import {
 } from '../../../../server/src/contract/accounts';
 import { BackendError, hasStatus, HTTP_STATUS } from '../../api/errors';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../i18n/useTranslation';
 
 const FIELD_SCHEMAS = {
   email: emailSchema,

@@ -1,13 +1,13 @@
 /** The conversation so far, opened at its end. Its words can be tapped and its lines replayed. */
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useRef, type ComponentRef, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { TappableSentence } from '../../components/japanese/TappableSentence';
 import { Portrait } from '../../components/people';
 import { Screen } from '../../components/Screen';
 import { TopBar } from '../../components/TopBar';
 import type { Utterance } from '../../game/dialogue/utterances';
+import { useTranslation } from '../../i18n/useTranslation';
 import { SIZES } from '../../theme/tokens';
 import { Narration } from './components/Narration';
 import { SpeakerRow } from './components/SpeakerRow';

@@ -1,7 +1,6 @@
 /** The Dictionary tab: everything that the player has collected. */
 import BookOpenText from 'lucide-react-native/icons/book-open-text';
 import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
@@ -14,6 +13,7 @@ import type { Item } from '../../data/types';
 import { listEntries, matchesFilter, type EntryFilter } from '../../game/dictionary/entries';
 import { useTable } from '../../hooks/useSave';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
+import { useTranslation } from '../../i18n/useTranslation';
 import { EntryList } from './components/EntryList';
 import { FilterChips } from './components/FilterChips';
 import { useDictionarySearch } from './useDictionarySearch';

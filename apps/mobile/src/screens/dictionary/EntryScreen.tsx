@@ -3,7 +3,6 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Brush from 'lucide-react-native/icons/brush';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { ReadingSection } from '../../components/glyph/ReadingSection';
@@ -17,6 +16,7 @@ import type { GrammarItem, Item, KanaItem, KanjiItem } from '../../data/types';
 import { createKanaSample } from '../../game/writing/sampleWords';
 import { useRecord } from '../../hooks/useSave';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
+import { useTranslation } from '../../i18n/useTranslation';
 import { EntryCard } from './components/EntryCard';
 import { ReviewState } from './components/ReviewState';
 

@@ -1,9 +1,9 @@
 /** The Minigames tab. */
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { gameSchema } from '../../../../server/src/contract/leaderboard';
 import { Screen } from '../../components/Screen';
 import { TopBar } from '../../components/TopBar';
+import { useTranslation } from '../../i18n/useTranslation';
 import { GameCard } from './components/GameCard';
 
 export function GamesScreen(): ReactElement {

@@ -2,7 +2,6 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import Brush from 'lucide-react-native/icons/brush';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Deferred } from '../../components/Deferred';
 import { Mnemonic } from '../../components/glyph/Mnemonic';
@@ -21,6 +20,7 @@ import { getGlyphScript } from '../../game/writing/charts';
 import { createKanaSample, createWordSample } from '../../game/writing/sampleWords';
 import { useIsCompact } from '../../hooks/useIsCompact';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
+import { useTranslation } from '../../i18n/useTranslation';
 import { ComponentSection } from './components/ComponentSection';
 import { GlyphHeader } from './components/GlyphHeader';
 import { LookAlikeSection } from './components/LookAlikeSection';

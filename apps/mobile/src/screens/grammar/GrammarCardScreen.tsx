@@ -1,7 +1,6 @@
 /** A grammar point: its pattern, steps, table and examples. A new one is revealed step by step. */
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useRef, useState, type ComponentRef, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View, type LayoutChangeEvent } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { Badge } from '../../components/Badge';
@@ -17,6 +16,7 @@ import { getExample, getItem } from '../../data/items';
 import type { GrammarItem, Sentence } from '../../data/types';
 import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
+import { useTranslation } from '../../i18n/useTranslation';
 import { ConjugationRows } from './components/ConjugationRows';
 
 type GrammarCardScreenProps = StaticScreenProps<{

@@ -1,11 +1,11 @@
 /** The journal: Fumi's letter, the seal book, and each city's quests. */
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { TopBar } from '../../components/TopBar';
+import { useTranslation } from '../../i18n/useTranslation';
 import { LetterPage } from './components/LetterPage';
 import { QuestLog } from './components/QuestLog';
 import { SealBook } from './components/SealBook';

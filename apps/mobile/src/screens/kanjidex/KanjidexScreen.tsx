@@ -1,7 +1,6 @@
 /** The Kanjidex tab: every kanji of the story by city, greyed and locked until it is collected. */
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { GlyphCell } from '../../components/glyph/GlyphCell';
 import { GlyphGrid } from '../../components/glyph/GlyphGrid';
@@ -14,6 +13,7 @@ import { getItem } from '../../data/items';
 import { listCities } from '../../data/story';
 import { listCityGlyphItems } from '../../game/writing/sets';
 import { useSaveSelector } from '../../hooks/useSave';
+import { useTranslation } from '../../i18n/useTranslation';
 import { createLazy } from '../../lib/lazy';
 import { isCollected } from '../../store/collection';
 

@@ -1,13 +1,13 @@
 /** The top 100 of each minigame. */
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { gameSchema, type Game } from '../../../../server/src/contract/leaderboard';
 import { UnavailableScreen } from '../../components/account/UnavailableScreen';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { TopBar } from '../../components/TopBar';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../i18n/useTranslation';
 import { Ranking } from './components/Ranking';
 
 export function LeaderboardScreen({ route }: StaticScreenProps<{ game: Game }>): ReactElement {

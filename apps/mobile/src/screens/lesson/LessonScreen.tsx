@@ -2,7 +2,6 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { Meter } from '../../components/Meter';
@@ -12,6 +11,7 @@ import { getItem } from '../../data/items';
 import { getLesson } from '../../data/story';
 import { getStepKey } from '../../game/lesson/steps';
 import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
+import { useTranslation } from '../../i18n/useTranslation';
 import { DerivedStep } from './components/DerivedStep';
 import { ExplanationStep } from './components/ExplanationStep';
 import { IntroductionStep } from './components/IntroductionStep';

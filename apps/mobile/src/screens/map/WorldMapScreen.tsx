@@ -2,7 +2,6 @@
 import Brush from 'lucide-react-native/icons/brush';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { OverlayBar } from '../../components/story/OverlayBar';
@@ -11,6 +10,7 @@ import { getCurrentCity } from '../../game/story/cities';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useSaveSelector, useTable } from '../../hooks/useSave';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
+import { useTranslation } from '../../i18n/useTranslation';
 import { findUnheardStoryCity } from '../../store/boss';
 import { CityCard } from './components/CityCard';
 import { FinaleBanner } from './components/FinaleBanner';

@@ -1,10 +1,10 @@
 /** Makes the avatar. Saving creates the profile, which switches the navigator to the game. */
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AvatarForm } from '../../components/avatar/AvatarForm';
 import { DEFAULT_AVATAR } from '../../data/avatar';
 import { useSave } from '../../hooks/useSave';
+import { useTranslation } from '../../i18n/useTranslation';
 import { createProfile, type NewProfile } from '../../store/profile';
 
 type AvatarCreatorScreenProps = StaticScreenProps<Pick<NewProfile, 'difficulty' | 'locale'>>;

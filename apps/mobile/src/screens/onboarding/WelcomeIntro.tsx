@@ -1,10 +1,10 @@
 /** The picture, name and premise of the game. The picture takes the height that the screen has spare. */
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
 import heroImage from '../../../assets/map/welcome.webp';
 import { Typography } from '../../components/Typography';
 import { useIsCompact } from '../../hooks/useIsCompact';
+import { useTranslation } from '../../i18n/useTranslation';
 
 const styles = StyleSheet.create({
   hero: { position: 'absolute', width: '100%', height: '100%' },

@@ -1,6 +1,5 @@
 /** First launch: the premise, the interface language and the difficulty. */
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { RestoreButton } from '../../components/account/RestoreButton';
 import { Button } from '../../components/Button';
 import { DifficultyField, LanguageField } from '../../components/PreferenceFields';
@@ -8,6 +7,7 @@ import { Screen } from '../../components/Screen';
 import type { Difficulty } from '../../data/types';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { pickLocale } from '../../i18n/locales';
+import { useTranslation } from '../../i18n/useTranslation';
 import { WelcomeIntro } from './WelcomeIntro';
 
 export function WelcomeScreen(): ReactElement {

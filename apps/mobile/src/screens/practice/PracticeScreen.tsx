@@ -2,7 +2,6 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import Brush from 'lucide-react-native/icons/brush';
 import { useEffect, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { TopBar } from '../../components/TopBar';
@@ -12,6 +11,7 @@ import { addRoundAttempt, advanceRound, createRound } from '../../game/writing/r
 import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { useSave } from '../../hooks/useSave';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
+import { useTranslation } from '../../i18n/useTranslation';
 import { setPracticePosition } from '../../store/writing';
 import { GlyphPractice } from './components/GlyphPractice';
 import { RoundSummary } from './components/RoundSummary';

@@ -1,11 +1,11 @@
 /** Names the source and the licence of each third-party asset. */
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Linking, View } from 'react-native';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { TopBar } from '../../components/TopBar';
 import { Typography } from '../../components/Typography';
+import { useTranslation } from '../../i18n/useTranslation';
 import { postToast } from '../../store/toast';
 import { CREDITS } from './credits';
 

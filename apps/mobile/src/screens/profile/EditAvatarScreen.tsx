@@ -1,9 +1,9 @@
 /** Changes the avatar and the name. */
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AvatarForm } from '../../components/avatar/AvatarForm';
 import { useProfile, useSave } from '../../hooks/useSave';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
+import { useTranslation } from '../../i18n/useTranslation';
 import { updateProfile } from '../../store/profile';
 
 export function EditAvatarScreen(): ReactElement {

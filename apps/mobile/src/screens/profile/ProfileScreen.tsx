@@ -3,7 +3,6 @@ import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Info from 'lucide-react-native/icons/info';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AccountRows } from '../../components/account/AccountRows';
 import { Deferred } from '../../components/Deferred';
@@ -13,6 +12,7 @@ import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { TopBar } from '../../components/TopBar';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
+import { useTranslation } from '../../i18n/useTranslation';
 import { AvatarCard } from './components/AvatarCard';
 import { Settings } from './components/Settings';
 

@@ -3,7 +3,6 @@ import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ErrorNotice } from '../../components/account/ErrorNotice';
 import { Button } from '../../components/Button';
@@ -14,6 +13,7 @@ import { TopBar } from '../../components/TopBar';
 import { Touchable } from '../../components/Touchable';
 import { Typography } from '../../components/Typography';
 import { useAccount, useSession } from '../../hooks/useAccount';
+import { useTranslation } from '../../i18n/useTranslation';
 import { isResetKeyword, RESET_KEYWORD, resetProgress } from '../../store/reset';
 
 export function ResetProgressScreen(): ReactElement {

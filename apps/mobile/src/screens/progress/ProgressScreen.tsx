@@ -1,7 +1,6 @@
 /** What the player has learned, the trend of their accuracy, their streak and their weak items. */
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { Deferred } from '../../components/Deferred';
@@ -18,6 +17,7 @@ import { listWeakest } from '../../game/review/statistics';
 import { usePercentFormatter } from '../../hooks/usePercentFormatter';
 import { useCollection } from '../../hooks/useReviewStatistics';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
+import { useTranslation } from '../../i18n/useTranslation';
 import { Statistics } from './components/Statistics';
 
 export function ProgressScreen(): ReactElement {

@@ -2,10 +2,10 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import type { FallbackProps } from 'react-error-boundary';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
+import { useTranslation } from '../../i18n/useTranslation';
 
 export function CrashScreen({ resetErrorBoundary }: FallbackProps): ReactElement {
   const { t } = useTranslation('recovery');

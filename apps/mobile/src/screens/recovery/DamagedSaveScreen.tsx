@@ -2,12 +2,12 @@
 import { useMutation } from '@tanstack/react-query';
 import FileX from 'lucide-react-native/icons/file-x';
 import { useEffect, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { RestoreIndicator } from '../../components/account/RestoreIndicator';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { SessionStore } from '../../store/account/SessionStore';
 import { discardDamagedSave } from '../../store/save/openSave';
 import { recoverFromCloud } from '../../store/sync/recovery';

@@ -1,7 +1,6 @@
 /** The Review tab: what is due, the coming week, the boxes and the streak. */
 import Layers from 'lucide-react-native/icons/layers';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Deferred } from '../../components/Deferred';
 import { EmptyState } from '../../components/EmptyState';
@@ -10,6 +9,7 @@ import { TopBar } from '../../components/TopBar';
 import { useNow } from '../../hooks/useNow';
 import { useCollection } from '../../hooks/useReviewStatistics';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
+import { useTranslation } from '../../i18n/useTranslation';
 import { BoxCounts } from './components/BoxCounts';
 import { DueCard } from './components/DueCard';
 import { ForecastChart } from './components/ForecastChart';

@@ -2,10 +2,10 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { TopBar } from '../../components/TopBar';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { SessionRequest } from '../../store/reviewSession';
 import { SessionCard } from './components/SessionCard';
 import { SessionSummary } from './components/SessionSummary';

@@ -2,7 +2,6 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import Brush from 'lucide-react-native/icons/brush';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { TappableSentence } from '../../components/japanese/TappableSentence';
@@ -19,6 +18,7 @@ import { useAudio } from '../../hooks/useAudio';
 import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { useProfile, useSave } from '../../hooks/useSave';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
+import { useTranslation } from '../../i18n/useTranslation';
 import { repaintSign } from '../../store/story';
 import { SignCloseUp } from './components/SignCloseUp';
 

@@ -2,7 +2,6 @@
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { memo, useDeferredValue, useEffect, useMemo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
 import { GlyphGrid } from '../../components/glyph/GlyphGrid';
@@ -10,6 +9,7 @@ import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
 import { TopBar } from '../../components/TopBar';
 import { prepareGlyphSearch, searchGlyphs } from '../../game/search/glyphSearch';
+import { useTranslation } from '../../i18n/useTranslation';
 import { PracticeCell } from './components/PracticeCell';
 
 function SearchResultsView({ query }: { query: string }): ReactElement {

@@ -1,6 +1,5 @@
 /** The groups of characters that learners confuse. Each is a practice set. */
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 import { GlyphText } from '../../components/glyph/GlyphText';
 import { Row } from '../../components/Row';
@@ -10,6 +9,7 @@ import { TopBar } from '../../components/TopBar';
 import { listLookAlikeGroups } from '../../data/lookAlikes';
 import { getGlyphScript, GLYPH_SCRIPTS, type GlyphScript } from '../../game/writing/charts';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
+import { useTranslation } from '../../i18n/useTranslation';
 import { WrittenCount } from './components/WrittenCount';
 
 function GroupRow({ glyphs }: { glyphs: string[] }): ReactElement {

@@ -1,7 +1,6 @@
 /** The notebook: the first clean writing of each character beside the best. */
 import BookOpenText from 'lucide-react-native/icons/book-open-text';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { ListRenderItemInfo } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
 import { IncrementalList } from '../../components/IncrementalList';
@@ -10,6 +9,7 @@ import { TopBar } from '../../components/TopBar';
 import { Typography } from '../../components/Typography';
 import { listGlyphCharacters } from '../../data/glyphs';
 import { useSave, useSaveSelector } from '../../hooks/useSave';
+import { useTranslation } from '../../i18n/useTranslation';
 import { ContinueButton } from './components/ContinueButton';
 import { NotebookRow } from './components/NotebookRow';
 

@@ -2,7 +2,6 @@
 import Brush from 'lucide-react-native/icons/brush';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
@@ -13,6 +12,7 @@ import { Typography } from '../../components/Typography';
 import { ORDER_RULES } from '../../game/writing/orderRules';
 import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
+import { useTranslation } from '../../i18n/useTranslation';
 import { RuleExamples } from './components/RuleExamples';
 
 export function StrokeRulesScreen(): ReactElement {

@@ -2,10 +2,10 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import moment from 'moment';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 import { BottomSheet } from '../../components/BottomSheet';
 import { Button } from '../../components/Button';
+import { useTranslation } from '../../i18n/useTranslation';
 import { REMINDER_TIME_FORMAT, type TimePickerProps } from '../reminders';
 
 const parseTime = (time: string): Date => moment(time, REMINDER_TIME_FORMAT).toDate();

@@ -1,9 +1,9 @@
 /** The fields of an account form. The keyboard's return key moves on, and submits from the last. */
 import { useRef, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { TextInput, TextInputProps } from 'react-native';
 import { MIN_PASSWORD_LENGTH } from '../../../../../server/src/contract/accounts';
 import { TextField } from '../../../components/TextField';
+import { useTranslation } from '../../../i18n/useTranslation';
 import type { AccountForm, FieldName } from '../useAccountForm';
 
 const INPUT_PROPS: Record<FieldName, TextInputProps> = {

@@ -1,12 +1,12 @@
 /** One of the two saves in a conflict, with the button that keeps it. */
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Icon, type IconSource } from '../../../components/Icon';
 import { Typography } from '../../../components/Typography';
 import { isLearned, type ItemProgress } from '../../../game/review/schedule';
 import type { CityProgress } from '../../../game/story/cities';
+import { useTranslation } from '../../../i18n/useTranslation';
 
 interface ConflictSideProps {
   icon: IconSource;

@@ -1,10 +1,10 @@
 /** Asks before this device's progress replaces a cloud save that cannot be read. */
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { DeferredSheet } from '../../../components/BottomSheet';
 import { Button } from '../../../components/Button';
 import { Typography } from '../../../components/Typography';
 import { useAccount } from '../../../hooks/useAccount';
+import { useTranslation } from '../../../i18n/useTranslation';
 import type { SyncQuestion } from '../../../store/sync/types';
 
 export function DamagedCloudSheet({ question }: { question: SyncQuestion }): ReactElement {

@@ -1,11 +1,11 @@
 /** Asks before one account's progress and queued scores are used by another. */
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { DeferredSheet } from '../../../components/BottomSheet';
 import { Button } from '../../../components/Button';
 import { Typography } from '../../../components/Typography';
 import { useAccount } from '../../../hooks/useAccount';
 import { useProfile, useSaveSelector } from '../../../hooks/useSave';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { signOut } from '../../../store/account/actions';
 import type { SyncQuestion } from '../../../store/sync/types';
 

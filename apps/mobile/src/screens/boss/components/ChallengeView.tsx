@@ -3,7 +3,6 @@ import Check from 'lucide-react-native/icons/check';
 import Heart from 'lucide-react-native/icons/heart';
 import Timer from 'lucide-react-native/icons/timer';
 import { useEffect, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Icon } from '../../../components/Icon';
@@ -15,6 +14,7 @@ import type { Boss } from '../../../data/types';
 import { LIFE_COUNT, TIME_LIMITS_SEC, WINNING_COUNT } from '../../../game/boss/fight';
 import { useProfile, useSave, useSaveSelector } from '../../../hooks/useSave';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { isConversationFinished } from '../../../store/story';
 import { MasterLayout } from './MasterLayout';
 

@@ -1,6 +1,5 @@
 /** After a loss: what was missed, with practice and a retry. */
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { useCityProgress } from '../../../components/story/useStory';
@@ -10,6 +9,7 @@ import type { Boss } from '../../../data/types';
 import { getScore, listMissedQuestions, WINNING_COUNT, type Fight } from '../../../game/boss/fight';
 import { getDefeatRemark } from '../../../game/boss/remarks';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { MasterLayout } from './MasterLayout';
 import { MissedRow } from './MissedRow';
 import { Remark } from './Remark';

@@ -1,9 +1,9 @@
 /** Asks before an unfinished duel is left. */
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { BottomSheet } from '../../../components/BottomSheet';
 import { Button } from '../../../components/Button';
 import { Typography } from '../../../components/Typography';
+import { useTranslation } from '../../../i18n/useTranslation';
 
 export function LeaveSheet({ onStay, onLeave }: { onStay(): void; onLeave(): void }): ReactElement {
   const { t } = useTranslation('boss');

@@ -2,7 +2,6 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Brush from 'lucide-react-native/icons/brush';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from '../../../components/IconButton';
 import { SolutionRow } from '../../../components/questions/SolutionRow';
@@ -10,6 +9,7 @@ import { getSolution } from '../../../game/questions/solution';
 import type { Question } from '../../../game/questions/types';
 import { useTable } from '../../../hooks/useSave';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
+import { useTranslation } from '../../../i18n/useTranslation';
 
 export function MissedRow({ question }: { question: Question }): ReactElement {
   const { t } = useTranslation('boss');

@@ -1,10 +1,10 @@
 /** A ring and a number that count down the time left for a question. */
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CircularProgress } from 'react-native-circular-progress';
 import { Typography } from '../../../components/Typography';
 import { useCountdown } from '../../../hooks/useCountdown';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { SHADOWS } from '../../../theme/tokens';
 import { usePalette } from '../../../theme/usePalette';
 

@@ -2,11 +2,11 @@
 import Heart from 'lucide-react-native/icons/heart';
 import HeartCrack from 'lucide-react-native/icons/heart-crack';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { Typography } from '../../../components/Typography';
 import { LIFE_COUNT, WINNING_COUNT, type FightScore } from '../../../game/boss/fight';
+import { useTranslation } from '../../../i18n/useTranslation';
 
 export function ScoreBar({ score }: { score: FightScore }): ReactElement {
   const { t } = useTranslation('boss');

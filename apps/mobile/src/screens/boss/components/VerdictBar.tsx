@@ -1,6 +1,5 @@
 /** The result of an answered question, with its sound and the button that moves on. */
 import { useEffect, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Typography } from '../../../components/Typography';
@@ -9,6 +8,7 @@ import type { Question, QuestionResponse } from '../../../game/questions/types';
 import { useAudio } from '../../../hooks/useAudio';
 import { useDoubleTapGuard } from '../../../hooks/useDoubleTapGuard';
 import { useIsCompact } from '../../../hooks/useIsCompact';
+import { useTranslation } from '../../../i18n/useTranslation';
 
 interface VerdictBarProps {
   question: Question;

@@ -1,6 +1,5 @@
 /** After a win: the seal, then the Master's story, then the way to the next city or the ending. */
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { SealAward } from '../../../components/story/SealAward';
 import { Typography } from '../../../components/Typography';
@@ -9,6 +8,7 @@ import type { Boss } from '../../../data/types';
 import { findNextCity } from '../../../game/story/cities';
 import { useSave, useSaveSelector } from '../../../hooks/useSave';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { getEndingStatus } from '../../../store/ending';
 import type { SaveStore } from '../../../store/save/SaveStore';
 import { isConversationFinished } from '../../../store/story';

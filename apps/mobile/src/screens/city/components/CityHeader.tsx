@@ -3,7 +3,6 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
@@ -12,6 +11,7 @@ import { OverlayBar } from '../../../components/story/OverlayBar';
 import { Typography } from '../../../components/Typography';
 import type { District } from '../../../data/types';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
+import { useTranslation } from '../../../i18n/useTranslation';
 
 interface CityHeaderProps {
   district: District;

@@ -2,7 +2,6 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Icon } from '../../../components/Icon';
 import { FloatingButton } from '../../../components/story/FloatingButton';
 import { useCityFacts } from '../../../components/story/useStory';
@@ -11,6 +10,7 @@ import { getScene, type Scene, type SceneRect } from '../../../data/scenes';
 import { getCity } from '../../../data/story';
 import type { District } from '../../../data/types';
 import { listOpenDistricts } from '../../../game/story/exploration';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { hasOverlap } from '../../../lib/rects';
 import { SIZES } from '../../../theme/tokens';
 

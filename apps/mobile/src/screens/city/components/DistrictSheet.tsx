@@ -1,7 +1,6 @@
 /** The city's districts in walking order, each with a picture and what is waiting there. */
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { BottomSheet } from '../../../components/BottomSheet';
 import { Deferred } from '../../../components/Deferred';
@@ -15,6 +14,7 @@ import type { District } from '../../../data/types';
 import { findConversationOffer } from '../../../game/story/exploration';
 import type { NextStep } from '../../../game/story/nextStep';
 import { isConditionMet } from '../../../game/story/quests';
+import { useTranslation } from '../../../i18n/useTranslation';
 
 const THUMBNAIL_SIZE = { width: 56, height: 56 };
 const THUMBNAIL_SCALE = 0.11;

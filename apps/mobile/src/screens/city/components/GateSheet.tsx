@@ -1,6 +1,5 @@
 /** What the closed castle gate still needs. */
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { BottomSheet } from '../../../components/BottomSheet';
 import { Button } from '../../../components/Button';
@@ -9,6 +8,7 @@ import { useCityFacts } from '../../../components/story/useStory';
 import { Typography } from '../../../components/Typography';
 import type { City } from '../../../data/types';
 import { listGateRequirements } from '../../../game/story/quests';
+import { useTranslation } from '../../../i18n/useTranslation';
 
 interface GateSheetProps {
   city: City;

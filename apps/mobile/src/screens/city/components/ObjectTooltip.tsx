@@ -1,6 +1,5 @@
 /** The word for a tapped object, in a bubble that points at the object and stays on screen. */
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { clamp } from 'react-native-reanimated';
 import { Badge } from '../../../components/Badge';
@@ -11,6 +10,7 @@ import { Typography } from '../../../components/Typography';
 import { getItem } from '../../../data/items';
 import type { SceneRect } from '../../../data/sceneTypes';
 import type { Size } from '../../../hooks/useLayoutSize';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { RADII, SHADOWS } from '../../../theme/tokens';
 import type { ObjectTap } from './useObjectTap';
 

@@ -1,11 +1,11 @@
 /** Introduces a person who has no conversation to offer yet. */
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { BottomSheet } from '../../../components/BottomSheet';
 import { Portrait } from '../../../components/people';
 import { Typography } from '../../../components/Typography';
 import { getCharacter } from '../../../data/story';
+import { useTranslation } from '../../../i18n/useTranslation';
 
 const PORTRAIT_SIZE = 72;
 

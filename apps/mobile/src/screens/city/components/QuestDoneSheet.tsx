@@ -1,7 +1,6 @@
 /** Announces each quest that is finished during this visit, with its culture note. */
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { BottomSheet } from '../../../components/BottomSheet';
 import { Button } from '../../../components/Button';
 import { CultureNote } from '../../../components/story/CultureNote';
@@ -9,6 +8,7 @@ import { useCityFacts } from '../../../components/story/useStory';
 import type { City, Quest } from '../../../data/types';
 import { listQuestStatuses } from '../../../game/story/quests';
 import { useAudio } from '../../../hooks/useAudio';
+import { useTranslation } from '../../../i18n/useTranslation';
 
 /** A quest that ends on an object first shows that object's word for this long. */
 const TOOLTIP_READING_MS = 2000;

@@ -5,7 +5,6 @@ import MapIcon from 'lucide-react-native/icons/map';
 import Navigation from 'lucide-react-native/icons/navigation';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../../../components/Icon';
@@ -17,6 +16,7 @@ import type { City } from '../../../data/types';
 import { findNextCity } from '../../../game/story/cities';
 import type { NextStep } from '../../../game/story/nextStep';
 import { useIsCompact } from '../../../hooks/useIsCompact';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { SHADOWS } from '../../../theme/tokens';
 
 const ACTION_ICONS = { resume: Play, show: Navigation, travel: Footprints, map: MapIcon };

@@ -2,7 +2,6 @@
 import Ear from 'lucide-react-native/icons/ear';
 import Navigation from 'lucide-react-native/icons/navigation';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge } from '../../../components/Badge';
 import { BottomSheet } from '../../../components/BottomSheet';
@@ -13,6 +12,7 @@ import { Typography } from '../../../components/Typography';
 import type { City } from '../../../data/types';
 import { listPlayedConversationIds } from '../../../game/story/journal';
 import { listQuestStatuses, type QuestStatus } from '../../../game/story/quests';
+import { useTranslation } from '../../../i18n/useTranslation';
 
 interface QuestSheetProps {
   city: City;

@@ -1,6 +1,5 @@
 /** The gate, sign, objects and people of a district, from back to front, with their markers. */
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { FIGURE_HEIGHT, getTargetRect } from '../../../components/story/sceneGeometry';
 import { SignLettering } from '../../../components/story/SignLettering';
@@ -18,6 +17,7 @@ import {
 import type { SceneTarget } from '../../../game/story/nextStep';
 import { isGateOpen } from '../../../game/story/quests';
 import { useIncrementalCount } from '../../../hooks/useIncrementalCount';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { hasOverlap } from '../../../lib/rects';
 import { ObjectSprite } from './ObjectSprite';
 import type { MarkerKind } from './SceneMarker';

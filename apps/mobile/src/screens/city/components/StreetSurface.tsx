@@ -1,7 +1,7 @@
 /** Takes the taps that hit no target. A screen reader uses its actions to move along the street. */
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet } from 'react-native';
+import { useTranslation } from '../../../i18n/useTranslation';
 
 interface StreetSurfaceProps {
   viewportWidth: number;

@@ -1,7 +1,7 @@
 /** The button that moves the conversation to its next step. */
 import type { ComponentProps, ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
+import { useTranslation } from '../../../i18n/useTranslation';
 import type { ConversationFlow } from '../hooks/useConversationFlow';
 
 interface AdvanceButtonProps extends Pick<

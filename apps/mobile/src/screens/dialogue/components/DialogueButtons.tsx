@@ -2,12 +2,12 @@
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import X from 'lucide-react-native/icons/x';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from '../../../components/IconButton';
 import { getTranscript } from '../../../game/dialogue/flow';
 import type { FlowState } from '../../../game/dialogue/flowTypes';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
+import { useTranslation } from '../../../i18n/useTranslation';
 
 function DialogueButtonsView({ state }: { state: FlowState }): ReactElement {
   const { t } = useTranslation('dialogue');

@@ -1,12 +1,12 @@
 /** The layout of every step: a stage with the screen's buttons, above a sheet. */
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Deferred } from '../../../components/Deferred';
 import { Meter } from '../../../components/Meter';
 import { getConversation } from '../../../data/story';
 import type { FlowState } from '../../../game/dialogue/flowTypes';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { DialogueButtons } from './DialogueButtons';
 
 interface DialogueFrameProps {

@@ -1,13 +1,13 @@
 /** Stands in for the text of a listening line, and reveals it when the line cannot be heard. */
 import Ear from 'lucide-react-native/icons/ear';
 import { useEffect, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Icon } from '../../../components/Icon';
 import { Typography } from '../../../components/Typography';
 import { useClipStatus } from '../../../hooks/useAudio';
 import { useProfile } from '../../../hooks/useSave';
+import { useTranslation } from '../../../i18n/useTranslation';
 
 interface HiddenTextProps {
   clipPath: string;

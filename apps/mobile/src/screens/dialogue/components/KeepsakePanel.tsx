@@ -1,11 +1,11 @@
 /** Names the keepsake that the stage is showing. */
 import { useEffect, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge } from '../../../components/Badge';
 import { Typography } from '../../../components/Typography';
 import type { Keepsake } from '../../../game/dialogue/flowTypes';
 import { useAudio } from '../../../hooks/useAudio';
+import { useTranslation } from '../../../i18n/useTranslation';
 import type { ConversationFlow } from '../hooks/useConversationFlow';
 import { AdvanceButton } from './AdvanceButton';
 import { Panel } from './Panel';

@@ -2,11 +2,11 @@
 import { useFocusEffect } from '@react-navigation/native';
 import Brush from 'lucide-react-native/icons/brush';
 import { useCallback, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { getLesson } from '../../../data/story';
 import { useSave } from '../../../hooks/useSave';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { isLessonFinished } from '../../../store/story';
 
 interface LessonButtonProps {

@@ -1,11 +1,11 @@
 /** Who is speaking, with the buttons that replay what they said. */
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Deferred } from '../../../components/Deferred';
 import { SpeakerButton } from '../../../components/SpeakerButton';
 import { Typography } from '../../../components/Typography';
 import type { Utterance } from '../../../game/dialogue/utterances';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { useSpeaker } from '../hooks/useSpeaker';
 
 interface SpeakerRowProps {

@@ -1,6 +1,5 @@
 /** The current utterance: its speaker, its tappable Japanese and its English. */
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { TappableSentence } from '../../../components/japanese/TappableSentence';
 import type { JapaneseSize } from '../../../components/JapaneseLabel';
@@ -10,6 +9,7 @@ import { needsWordCoaching } from '../../../game/dialogue/coaching';
 import { getCurrentUtterance, isSolved } from '../../../game/dialogue/flow';
 import { useIsCompact } from '../../../hooks/useIsCompact';
 import { useTable } from '../../../hooks/useSave';
+import { useTranslation } from '../../../i18n/useTranslation';
 import type { ConversationFlow } from '../hooks/useConversationFlow';
 import { HiddenText } from './HiddenText';
 import { Note } from './Note';

@@ -1,6 +1,5 @@
 /** Offers the conversation's uncollected words, one by one or all at once. */
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { CollectButton } from '../../../components/japanese/CollectButton';
@@ -11,6 +10,7 @@ import { Typography } from '../../../components/Typography';
 import { WordPicture } from '../../../components/WordPicture';
 import type { WordItem } from '../../../data/types';
 import { useSaveSelector } from '../../../hooks/useSave';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { isCollected } from '../../../store/collection';
 import { postToast } from '../../../store/toast';
 import type { ConversationFlow } from '../hooks/useConversationFlow';

@@ -1,7 +1,6 @@
 /** A sentence's English: shown on Easy, and behind a tap on the other difficulties. */
 import Eye from 'lucide-react-native/icons/eye';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Icon } from '../../../components/Icon';
 import { useEnglishText } from '../../../components/japanese/useEnglishText';
 import { Touchable } from '../../../components/Touchable';
@@ -9,6 +8,7 @@ import { Typography } from '../../../components/Typography';
 import type { Sentence } from '../../../data/types';
 import { hasEnglishByDefault } from '../../../game/difficulty';
 import { useProfile } from '../../../hooks/useSave';
+import { useTranslation } from '../../../i18n/useTranslation';
 
 export function Translation({ sentence }: { sentence: Sentence }): ReactElement {
   const { t } = useTranslation('dialogue');

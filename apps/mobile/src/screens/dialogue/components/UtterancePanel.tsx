@@ -3,9 +3,9 @@
  * A choice is asked here too, so that the speech stays mounted.
  */
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { getCurrentUtterance, isSolved } from '../../../game/dialogue/flow';
 import { hasQuestion } from '../../../game/dialogue/hasQuestion';
+import { useTranslation } from '../../../i18n/useTranslation';
 import type { ConversationFlow } from '../hooks/useConversationFlow';
 import { ChoiceQuestion } from '../questions/ChoiceQuestion';
 import { AdvanceButton } from './AdvanceButton';

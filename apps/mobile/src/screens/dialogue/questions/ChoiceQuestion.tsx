@@ -1,6 +1,5 @@
 /** Two to four answers, in Japanese or English. Those already tried stay marked. */
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ChoiceButton, type ChoiceState } from '../../../components/ChoiceButton';
 import { JapaneseSentence } from '../../../components/japanese/JapaneseSentence';
@@ -8,6 +7,7 @@ import { Typography } from '../../../components/Typography';
 import type { Choice } from '../../../data/types';
 import { isSolved } from '../../../game/dialogue/flow';
 import type { FlowState } from '../../../game/dialogue/flowTypes';
+import { useTranslation } from '../../../i18n/useTranslation';
 import type { ConversationFlow } from '../hooks/useConversationFlow';
 import { QuestionLayout } from './QuestionLayout';
 

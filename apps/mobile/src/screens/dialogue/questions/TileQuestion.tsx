@@ -1,11 +1,11 @@
 /** An answer built from word tiles. A wrong order stays on the board, to be corrected. */
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { TileBoard } from '../../../components/japanese/TileBoard';
 import { isSolved } from '../../../game/dialogue/flow';
 import { getBuiltSentence, isAcceptedOrder, type TileActivity } from '../../../game/dialogue/tiles';
 import { useDoubleTapGuard } from '../../../hooks/useDoubleTapGuard';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { AdvanceButton } from '../components/AdvanceButton';
 import { Panel } from '../components/Panel';
 import { Speech } from '../components/Speech';

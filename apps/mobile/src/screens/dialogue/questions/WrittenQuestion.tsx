@@ -1,6 +1,5 @@
 /** An answer written by hand: over outlines on Easy, and from memory otherwise. */
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { SpeakerButton } from '../../../components/SpeakerButton';
@@ -10,6 +9,7 @@ import type { Sentence } from '../../../data/types';
 import { isSolved } from '../../../game/dialogue/flow';
 import { joinTokenTexts } from '../../../game/dialogue/spelling';
 import { useProfile } from '../../../hooks/useSave';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { Panel } from '../components/Panel';
 import { UtterancePanel } from '../components/UtterancePanel';
 import type { ConversationFlow } from '../hooks/useConversationFlow';

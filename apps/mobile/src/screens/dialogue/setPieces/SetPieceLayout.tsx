@@ -1,11 +1,11 @@
 /** A set piece's stage, above a sheet with the spoken line, the controls and each attempt's result. */
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { ExampleRow } from '../../../components/japanese/ExampleRow';
 import { useEnglishText } from '../../../components/japanese/useEnglishText';
 import { useDoubleTapGuard } from '../../../hooks/useDoubleTapGuard';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { AdvanceButton } from '../components/AdvanceButton';
 import { DialogueFrame } from '../components/DialogueFrame';
 import { Note } from '../components/Note';

@@ -1,6 +1,5 @@
 /** The head of an entry: its picture, spelling, reading, sound, meanings and tags. */
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge } from '../../../components/Badge';
 import { Card } from '../../../components/Card';
@@ -16,6 +15,7 @@ import { getDisplayedSpelling } from '../../../game/dialogue/spelling';
 import { listTags } from '../../../game/dictionary/entries';
 import { useIsCompact } from '../../../hooks/useIsCompact';
 import { useTable } from '../../../hooks/useSave';
+import { useTranslation } from '../../../i18n/useTranslation';
 
 const PICTURE_SIZES = { compact: 72, regular: 104 };
 /** The card's padding and border, on both sides. */

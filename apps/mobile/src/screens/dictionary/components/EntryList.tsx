@@ -1,7 +1,6 @@
 /** The virtualised list of the entries that match the search and the filter. */
 import SearchX from 'lucide-react-native/icons/search-x';
 import { memo, useEffect, useRef, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, type FlatList, type ListRenderItemInfo } from 'react-native';
 import { Badge } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
@@ -12,6 +11,7 @@ import type { Item } from '../../../data/types';
 import type { EntryFilter } from '../../../game/dictionary/entries';
 import { MAX_BOX } from '../../../game/review/schedule';
 import { useRecord } from '../../../hooks/useSave';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { usePalette } from '../../../theme/usePalette';
 
 const CollectedRow = memo(function CollectedRowView({ item }: { item: Item }): ReactElement {

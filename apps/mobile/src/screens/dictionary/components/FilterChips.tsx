@@ -1,11 +1,11 @@
 /** The filters of the Dictionary, in one row that scrolls sideways. */
 import { memo, useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { Chip } from '../../../components/Chip';
 import { Incremental } from '../../../components/Incremental';
 import type { Item } from '../../../data/types';
 import { listFilters, type EntryFilter } from '../../../game/dictionary/entries';
+import { useTranslation } from '../../../i18n/useTranslation';
 
 /** About as many as fit a phone's width. */
 const INITIAL_CHIP_COUNT = 5;

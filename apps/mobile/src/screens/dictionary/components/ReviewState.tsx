@@ -1,12 +1,12 @@
 /** An item's box, when it is due, and how its answers have gone. */
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge } from '../../../components/Badge';
 import { Section } from '../../../components/Section';
 import { Typography } from '../../../components/Typography';
 import { isLearned, isWeak, MAX_BOX, type ItemProgress } from '../../../game/review/schedule';
 import { useDueText } from '../../../hooks/useDueText';
+import { useTranslation } from '../../../i18n/useTranslation';
 
 export function ReviewState({ progress }: { progress: ItemProgress }): ReactElement {
   const { t } = useTranslation(['dictionary', 'review']);

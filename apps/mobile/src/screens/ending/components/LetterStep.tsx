@@ -1,6 +1,5 @@
 /** Fumi's whole letter, at first without reading aids. The ceremony conversation follows it. */
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { Screen } from '../../../components/Screen';
 import { Letter } from '../../../components/story/Letter';
@@ -9,6 +8,7 @@ import { Typography } from '../../../components/Typography';
 import { getEnding } from '../../../data/story';
 import { useSave } from '../../../hooks/useSave';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { collectLetterItems } from '../../../store/ending';
 import { isConversationFinished } from '../../../store/story';
 

@@ -1,7 +1,6 @@
 /** The player picks a reply to Fumi and writes it by hand. The last stroke records the ending. */
 import { usePreventRemove } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { JapaneseSentence } from '../../../components/japanese/JapaneseSentence';
 import { Screen } from '../../../components/Screen';
 import { SpeakerButton } from '../../../components/SpeakerButton';
@@ -14,6 +13,7 @@ import { getStoryWritingLevel } from '../../../game/difficulty';
 import { useDoubleTapGuard } from '../../../hooks/useDoubleTapGuard';
 import { useProfile, useSave } from '../../../hooks/useSave';
 import { useSentenceVoice } from '../../../hooks/useSentenceVoice';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { recordEnding } from '../../../store/ending';
 
 function ReplyWriting({

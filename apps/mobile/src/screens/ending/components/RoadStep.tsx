@@ -4,7 +4,6 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import { useEffect, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -22,6 +21,7 @@ import { useDoubleTapGuard } from '../../../hooks/useDoubleTapGuard';
 import { useIsForeground } from '../../../hooks/useIsForeground';
 import { useLayoutSize } from '../../../hooks/useLayoutSize';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { RoadScenes } from './RoadScenes';
 
 const SIGN_DURATION_MS = 3200;

@@ -1,6 +1,5 @@
 /** The eight seals are stamped one by one in route order, and their readings form a sentence. */
 import { useEffect, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { JapaneseSentence } from '../../../components/japanese/JapaneseSentence';
@@ -16,6 +15,7 @@ import { getSealMessage, listBosses } from '../../../game/story/ending';
 import { useContentWidth } from '../../../hooks/useContentWidth';
 import { useIsCompact } from '../../../hooks/useIsCompact';
 import { useSentenceVoice } from '../../../hooks/useSentenceVoice';
+import { useTranslation } from '../../../i18n/useTranslation';
 
 const STAMP_INTERVAL_MS = 600;
 const SEAL_WIDTH_RATIO = 0.2;

@@ -1,6 +1,5 @@
 /** The ninth seal names the player a Grand Master, above the reply in their own handwriting. */
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { CastleLayout } from '../../../components/story/CastleLayout';
@@ -11,6 +10,7 @@ import { getEnding } from '../../../data/story';
 import { NINTH_SEAL_GLYPH } from '../../../game/story/ending';
 import { useContentWidth } from '../../../hooks/useContentWidth';
 import { useProfile } from '../../../hooks/useSave';
+import { useTranslation } from '../../../i18n/useTranslation';
 import type { WrittenGlyphs } from '../../../store/tables/story';
 
 export function TitleStep({

@@ -2,7 +2,6 @@
 import Play from 'lucide-react-native/icons/play';
 import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Game } from '../../../../../server/src/contract/leaderboard';
 import { Badge } from '../../../components/Badge';
@@ -11,6 +10,7 @@ import { Card } from '../../../components/Card';
 import { Typography } from '../../../components/Typography';
 import { useRecord } from '../../../hooks/useSave';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { GamePreview } from './GamePreview';
 
 export function GameCard({ game }: { game: Game }): ReactElement {

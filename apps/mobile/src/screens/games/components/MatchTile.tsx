@@ -3,7 +3,6 @@ import Check from 'lucide-react-native/icons/check';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { JapaneseLabel } from '../../../components/JapaneseLabel';
@@ -13,6 +12,7 @@ import { WordPicture } from '../../../components/WordPicture';
 import type { Tile, TileState } from '../../../game/minigames/kanjiMatch';
 import { getMeaningLabel } from '../../../game/questions/meanings';
 import { useIsCompact } from '../../../hooks/useIsCompact';
+import { useTranslation } from '../../../i18n/useTranslation';
 
 const PICTURE_SIZES = { compact: 28, regular: 44 };
 

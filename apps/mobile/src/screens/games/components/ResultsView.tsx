@@ -2,7 +2,6 @@
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Timer from 'lucide-react-native/icons/timer';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Game } from '../../../../../server/src/contract/leaderboard';
 import { PostScoreButton } from '../../../components/account/PostScoreButton';
@@ -20,6 +19,7 @@ import { useIsCompact } from '../../../hooks/useIsCompact';
 import { useRecord } from '../../../hooks/useSave';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
 import { useTimeout } from '../../../hooks/useTimeout';
+import { useTranslation } from '../../../i18n/useTranslation';
 
 /** The actions appear where the player was tapping, so they ignore touches for this long. */
 const ACTION_LOCK_MS = 1200;

@@ -1,13 +1,13 @@
 /** The time left in a round, as a bar and in seconds. */
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { Meter } from '../../../components/Meter';
 import { Typography } from '../../../components/Typography';
 import { ROUND_DURATION_SEC } from '../../../game/minigames/scoring';
 import { useCountdown } from '../../../hooks/useCountdown';
+import { useTranslation } from '../../../i18n/useTranslation';
 
 const WARNING_SEC = 10;
 

@@ -1,7 +1,6 @@
 /** A round of either minigame: the clock, the score and the pause. */
 import Pause from 'lucide-react-native/icons/pause';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Game } from '../../../../../server/src/contract/leaderboard';
 import { Button } from '../../../components/Button';
@@ -15,6 +14,7 @@ import { useDoubleTapGuard } from '../../../hooks/useDoubleTapGuard';
 import { useIsForeground } from '../../../hooks/useIsForeground';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
 import { useStopwatch } from '../../../hooks/useStopwatch';
+import { useTranslation } from '../../../i18n/useTranslation';
 import type { BoardProps } from './boardProps';
 import { KanaRushBoard } from './KanaRushBoard';
 import { KanjiMatchBoard } from './KanjiMatchBoard';

@@ -1,7 +1,6 @@
 /** Before a round: how to play, and the characters in it that the player has not collected. */
 import Play from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Game } from '../../../../../server/src/contract/leaderboard';
 import { Button } from '../../../components/Button';
@@ -14,6 +13,7 @@ import { Typography } from '../../../components/Typography';
 import type { Item } from '../../../data/types';
 import { BASE_POINTS, MAX_BONUS, ROUND_DURATION_SEC } from '../../../game/minigames/scoring';
 import { useIsCompact } from '../../../hooks/useIsCompact';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { GamePreview } from './GamePreview';
 
 /** Five kana make a row of the kana chart. A kanji's meaning needs a wider cell. */

@@ -1,12 +1,12 @@
 /** The running score, the points of the last answer and the streak. */
 import Flame from 'lucide-react-native/icons/flame';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, { ZoomIn } from 'react-native-reanimated';
 import { Icon } from '../../../components/Icon';
 import { Typography } from '../../../components/Typography';
 import { getPoints, type Tally } from '../../../game/minigames/scoring';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { MOTION } from '../../../theme/tokens';
 
 const MIN_SHOWN_STREAK = 2;

@@ -1,6 +1,5 @@
 /** A kanji's components, drawn from its own strokes because the font lacks some of them. */
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Section } from '../../../components/Section';
 import { Touchable } from '../../../components/Touchable';
@@ -11,6 +10,7 @@ import { getGlyph, type GlyphComponent } from '../../../data/glyphs';
 import { findKanjiReference } from '../../../data/kanjiReference';
 import { findGlyphCaption } from '../../../game/writing/charts';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { usePalette } from '../../../theme/usePalette';
 
 const PAPER_SIZE = 80;

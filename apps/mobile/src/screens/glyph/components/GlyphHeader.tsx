@@ -1,6 +1,5 @@
 /** A character with its sound or meanings, its stroke count, its levels and where it is collected. */
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge } from '../../../components/Badge';
 import { describeKanjiGroup } from '../../../components/glyph/describeKanjiGroup';
@@ -14,6 +13,7 @@ import { findKanjiReference } from '../../../data/kanjiReference';
 import { getCity } from '../../../data/story';
 import type { Item } from '../../../data/types';
 import { useRecord } from '../../../hooks/useSave';
+import { useTranslation } from '../../../i18n/useTranslation';
 
 function CollectionBadge({ item }: { item: Item }): ReactElement {
   const { t } = useTranslation('glyph');

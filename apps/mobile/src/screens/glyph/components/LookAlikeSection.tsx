@@ -1,12 +1,12 @@
 /** The characters that this one is confused with, and what tells each pair apart. */
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ModelTile } from '../../../components/glyph/ModelTile';
 import { Row } from '../../../components/Row';
 import { Section } from '../../../components/Section';
 import { Typography } from '../../../components/Typography';
 import { findLookAlikeTip, listLookAlikes } from '../../../data/lookAlikes';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
+import { useTranslation } from '../../../i18n/useTranslation';
 
 const TILE_SIZE = 56;
 

@@ -1,6 +1,5 @@
 /** How the player writes this character: stars, guide level, most-missed stroke and kept ink. */
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { InkComparison } from '../../../components/glyph/InkComparison';
 import { ModelTile } from '../../../components/glyph/ModelTile';
@@ -10,6 +9,7 @@ import { Typography } from '../../../components/Typography';
 import { StarRating } from '../../../components/writing/StarRating';
 import { findMostMissedStroke } from '../../../game/writing/progress';
 import { useRecord } from '../../../hooks/useSave';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { ICON_SIZES } from '../../../theme/tokens';
 
 const INK_PAPER_SIZE = 118;

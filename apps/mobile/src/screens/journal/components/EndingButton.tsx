@@ -1,9 +1,9 @@
 /** Opens the ending once the last Master has told their story, and replays it afterwards. */
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { useSaveSelector } from '../../../hooks/useSave';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { getEndingStatus } from '../../../store/ending';
 
 export function EndingButton(): ReactElement | null {

@@ -1,6 +1,5 @@
 /** The letter, under a count of the words that the player can read. */
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Meter } from '../../../components/Meter';
 import { Letter } from '../../../components/story/Letter';
@@ -8,6 +7,7 @@ import { Typography } from '../../../components/Typography';
 import { getLetter } from '../../../data/story';
 import { countLetterWords } from '../../../game/story/letter';
 import { useTable } from '../../../hooks/useSave';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { EndingButton } from './EndingButton';
 
 export function LetterPage(): ReactElement {

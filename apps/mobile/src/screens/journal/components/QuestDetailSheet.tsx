@@ -1,12 +1,12 @@
 /** One quest in the journal: its next step or its culture note, and its conversations so far. */
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { BottomSheet } from '../../../components/BottomSheet';
 import { Section } from '../../../components/Section';
 import { CultureNote } from '../../../components/story/CultureNote';
 import { Typography } from '../../../components/Typography';
 import { listPlayedConversationIds } from '../../../game/story/journal';
 import type { QuestStatus } from '../../../game/story/quests';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { ConversationList } from './ConversationList';
 
 interface QuestDetailSheetProps {

@@ -1,7 +1,6 @@
 /** The quests and small talk of each city that the player has reached. */
 import Footprints from 'lucide-react-native/icons/footprints';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Chip } from '../../../components/Chip';
 import { Deferred } from '../../../components/Deferred';
@@ -17,6 +16,7 @@ import { listPlayedSideConversationIds } from '../../../game/story/journal';
 import { listQuestStatuses, type QuestStatus } from '../../../game/story/quests';
 import { useTable } from '../../../hooks/useSave';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { ConversationList } from './ConversationList';
 import { QuestDetailSheet } from './QuestDetailSheet';
 

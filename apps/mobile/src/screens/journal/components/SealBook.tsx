@@ -1,6 +1,5 @@
 /** A page with a space for each Grand Master's seal. An earned seal replays what its Master told. */
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Incremental } from '../../../components/Incremental';
 import { Seal } from '../../../components/story/Seal';
@@ -11,6 +10,7 @@ import type { City } from '../../../data/types';
 import { getCityProgress } from '../../../game/story/cities';
 import { useTable } from '../../../hooks/useSave';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
+import { useTranslation } from '../../../i18n/useTranslation';
 
 const SEAL_SIZE = 88;
 const INITIAL_SEAL_COUNT = 4;

@@ -1,6 +1,5 @@
 /** The player's own best rank, or how to get one. */
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Game, Leaderboard } from '../../../../../server/src/contract/leaderboard';
 import { PostScoreButton } from '../../../components/account/PostScoreButton';
@@ -9,6 +8,7 @@ import { Typography } from '../../../components/Typography';
 import { useSession } from '../../../hooks/useAccount';
 import { useRecord } from '../../../hooks/useSave';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
+import { useTranslation } from '../../../i18n/useTranslation';
 
 export function OwnRank({ game, entry }: { game: Game; entry: Leaderboard['me'] }): ReactElement {
   const { t } = useTranslation('leaderboard');

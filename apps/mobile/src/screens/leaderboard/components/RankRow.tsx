@@ -1,10 +1,10 @@
 /** One player on the leaderboard. */
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge } from '../../../components/Badge';
 import { Row } from '../../../components/Row';
 import { Typography } from '../../../components/Typography';
+import { useTranslation } from '../../../i18n/useTranslation';
 
 const PODIUM_SIZE = 3;
 

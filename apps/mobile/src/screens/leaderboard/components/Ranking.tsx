@@ -2,12 +2,12 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, FlatList, ScrollView, View } from 'react-native';
 import type { Game } from '../../../../../server/src/contract/leaderboard';
 import { isConnectionError } from '../../../api/errors';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { usePalette } from '../../../theme/usePalette';
 import { useLeaderboard } from '../useLeaderboard';
 import { OwnRank } from './OwnRank';

@@ -1,7 +1,6 @@
 /** The kana that follow from a rule, each beside the kana that it is made from. */
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { ModelTile } from '../../../components/glyph/ModelTile';
@@ -13,6 +12,7 @@ import { getGlyph } from '../../../data/glyphs';
 import { getItem } from '../../../data/items';
 import type { KanaItem } from '../../../data/types';
 import { findBaseKana } from '../../../game/lesson/material';
+import { useTranslation } from '../../../i18n/useTranslation';
 import type { StepProps } from '../useLessonFlow';
 import { StepLayout } from './StepLayout';
 

@@ -1,10 +1,10 @@
 /** The lesson's characters and its explanation, with the test where the difficulty allows one. */
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { NumberedStep } from '../../../components/NumberedStep';
 import { getLessonMode } from '../../../game/difficulty';
 import { useProfile } from '../../../hooks/useSave';
+import { useTranslation } from '../../../i18n/useTranslation';
 import type { StepProps } from '../useLessonFlow';
 import { GlyphTiles } from './GlyphTiles';
 import { StepLayout } from './StepLayout';

@@ -1,7 +1,6 @@
 /** One new character: its sound or meaning, its mnemonic, the brush writing it, and words with it. */
 import Brush from 'lucide-react-native/icons/brush';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Mnemonic } from '../../../components/glyph/Mnemonic';
@@ -14,6 +13,7 @@ import { listTeachingWords } from '../../../game/lesson/material';
 import { createKanaSample, createWordSample } from '../../../game/writing/sampleWords';
 import { useIsCompact } from '../../../hooks/useIsCompact';
 import { useTable } from '../../../hooks/useSave';
+import { useTranslation } from '../../../i18n/useTranslation';
 import type { StepProps } from '../useLessonFlow';
 import { ItemPrompt } from './ItemPrompt';
 import { StepLayout } from './StepLayout';

@@ -1,11 +1,11 @@
 /** Names the character being taught, and speaks it: a kana alone, a kanji inside a known word. */
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { SpokenPrompt } from '../../../components/glyph/SpokenPrompt';
 import { GlyphPrompt } from '../../../components/writing/GlyphPrompt';
 import type { Item } from '../../../data/types';
 import { listTeachingWords } from '../../../game/lesson/material';
 import { useTable } from '../../../hooks/useSave';
+import { useTranslation } from '../../../i18n/useTranslation';
 
 export function ItemPrompt({ item }: { item: Item }): ReactElement {
   const { t } = useTranslation('lesson');

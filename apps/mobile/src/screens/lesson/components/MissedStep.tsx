@@ -1,7 +1,7 @@
 /** After the test: the characters that are left to learn. */
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
+import { useTranslation } from '../../../i18n/useTranslation';
 import type { StepProps } from '../useLessonFlow';
 import { GlyphTiles } from './GlyphTiles';
 import { StepLayout } from './StepLayout';

@@ -1,9 +1,9 @@
 /** On Hard, a lesson opens by offering its test. */
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { listLaterKanaLessons } from '../../../game/lesson/laterLessons';
 import { listLessonItemIds } from '../../../game/lesson/steps';
+import { useTranslation } from '../../../i18n/useTranslation';
 import type { StepProps } from '../useLessonFlow';
 import { GlyphTiles } from './GlyphTiles';
 import { StepLayout } from './StepLayout';

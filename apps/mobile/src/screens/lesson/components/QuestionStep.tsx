@@ -1,6 +1,5 @@
 /** One question of the test. A right answer moves on by itself; a wrong one waits to be read. */
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { QuestionView } from '../../../components/questions/QuestionView';
@@ -13,6 +12,7 @@ import { useDoubleTapGuard } from '../../../hooks/useDoubleTapGuard';
 import { useSave } from '../../../hooks/useSave';
 import { useServices } from '../../../hooks/useServices';
 import { useTimeout } from '../../../hooks/useTimeout';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { recordTestAnswer } from '../../../store/lesson';
 import { readQuestionContext } from '../../../store/questionContext';
 import type { StepProps } from '../useLessonFlow';

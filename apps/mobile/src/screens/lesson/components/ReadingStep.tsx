@@ -1,7 +1,6 @@
 /** Real words to read. The player guesses one; a tap speaks it, reveals it and adds the next. */
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { WordRow } from '../../../components/glyph/WordRow';
@@ -11,6 +10,7 @@ import type { Sentence } from '../../../data/types';
 import { createSentenceSample } from '../../../game/writing/sampleWords';
 import { useAudio } from '../../../hooks/useAudio';
 import { useDoubleTapGuard } from '../../../hooks/useDoubleTapGuard';
+import { useTranslation } from '../../../i18n/useTranslation';
 import type { StepProps } from '../useLessonFlow';
 import { StepLayout } from './StepLayout';
 

@@ -1,6 +1,5 @@
 /** The end of a lesson: the collected characters in the player's own hand, with a hanamaru. */
 import { useEffect, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Typography } from '../../../components/Typography';
@@ -10,6 +9,7 @@ import { listLessonItemIds } from '../../../game/lesson/steps';
 import { useAudio } from '../../../hooks/useAudio';
 import { useSaveSelector } from '../../../hooks/useSave';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { isLessonFinished } from '../../../store/story';
 import type { StepProps } from '../useLessonFlow';
 import { GlyphTiles } from './GlyphTiles';

@@ -1,9 +1,9 @@
 /** Tracing one character. The step is stored as completed at the last pen-up. */
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { WritingExercise } from '../../../components/writing/WritingExercise';
 import type { Item } from '../../../data/types';
+import { useTranslation } from '../../../i18n/useTranslation';
 import type { StepProps } from '../useLessonFlow';
 import { ItemPrompt } from './ItemPrompt';
 

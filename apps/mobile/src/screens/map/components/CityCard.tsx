@@ -3,7 +3,6 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Icon } from '../../../components/Icon';
@@ -14,6 +13,7 @@ import { getCity, listCities } from '../../../data/story';
 import type { City } from '../../../data/types';
 import { findNextCity } from '../../../game/story/cities';
 import { useIsCompact } from '../../../hooks/useIsCompact';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { SHADOWS } from '../../../theme/tokens';
 
 const STEP_ICONS = { previous: ChevronLeft, next: ChevronRight };

@@ -2,7 +2,6 @@
 import Check from 'lucide-react-native/icons/check';
 import Lock from 'lucide-react-native/icons/lock';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
 import { CircularProgress } from 'react-native-circular-progress';
 import { Icon } from '../../../components/Icon';
@@ -11,6 +10,7 @@ import { Typography } from '../../../components/Typography';
 import type { ScenePoint } from '../../../data/sceneTypes';
 import type { City } from '../../../data/types';
 import type { CityProgress } from '../../../game/story/cities';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { SHADOWS } from '../../../theme/tokens';
 import { usePalette } from '../../../theme/usePalette';
 import { CITY_ARTWORK } from '../mapArtwork';

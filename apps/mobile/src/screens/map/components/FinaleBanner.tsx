@@ -2,7 +2,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import MailOpen from 'lucide-react-native/icons/mail-open';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { Seal } from '../../../components/story/Seal';
@@ -12,6 +11,7 @@ import { getBoss } from '../../../data/story';
 import { NINTH_SEAL_GLYPH } from '../../../game/story/ending';
 import { useProfile, useSaveSelector } from '../../../hooks/useSave';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { findUnheardStoryCity } from '../../../store/boss';
 import { getEndingStatus } from '../../../store/ending';
 import { SHADOWS } from '../../../theme/tokens';

@@ -1,7 +1,6 @@
 /** One character of a practice round: its prompt, the choice of level and the exercise. */
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
@@ -20,6 +19,7 @@ import {
   type WritingLevel,
 } from '../../../game/writing/progress';
 import { useIsCompact } from '../../../hooks/useIsCompact';
+import { useTranslation } from '../../../i18n/useTranslation';
 
 interface GlyphPracticeProps {
   glyph: string;

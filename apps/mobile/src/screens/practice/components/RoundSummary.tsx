@@ -1,6 +1,5 @@
 /** The page that a set ends on: the player's best writing of each character, with its stars. */
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, useWindowDimensions, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Screen } from '../../../components/Screen';
@@ -14,6 +13,7 @@ import { StarRating } from '../../../components/writing/StarRating';
 import { MAX_STARS, type WritingAttempt } from '../../../game/writing/progress';
 import { listImperfectGlyphs, listRoundGlyphs, type Round } from '../../../game/writing/round';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { SIZES } from '../../../theme/tokens';
 
 const COLUMN_COUNT = 3;

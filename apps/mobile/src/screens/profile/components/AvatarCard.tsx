@@ -2,7 +2,6 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import moment from 'moment';
 import { useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '../../../components/Card';
 import { Deferred } from '../../../components/Deferred';
@@ -13,6 +12,7 @@ import { getAvatarLook } from '../../../data/avatar';
 import { useIsCompact } from '../../../hooks/useIsCompact';
 import { useProfile } from '../../../hooks/useSave';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
+import { useTranslation } from '../../../i18n/useTranslation';
 
 const PORTRAIT_SIZES = { compact: 60, regular: 80 };
 

@@ -1,13 +1,13 @@
 /** The daily reminder: its switch, its time, and the note for a refused permission. */
 import moment from 'moment';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Row } from '../../../components/Row';
 import { Typography } from '../../../components/Typography';
 import { useProfile, useSave } from '../../../hooks/useSave';
 import { useServices } from '../../../hooks/useServices';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { REMINDER_TIME_FORMAT } from '../../../services/reminders';
 import { updateProfile } from '../../../store/profile';
 import { enableReminder, useNotificationPermission } from '../../../store/reminder';

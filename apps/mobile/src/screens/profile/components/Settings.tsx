@@ -1,9 +1,9 @@
 /** The settings. Each is saved as soon as it changes. */
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { DifficultyField, LanguageField } from '../../../components/PreferenceFields';
 import { useProfile, useSave } from '../../../hooks/useSave';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { updateProfile } from '../../../store/profile';
 import { ReminderRows } from './ReminderRows';
 import { SwitchRow } from './SwitchRow';

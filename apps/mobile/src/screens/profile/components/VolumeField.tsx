@@ -1,11 +1,11 @@
 /** The voice volume in steps. Each step plays a sound at its level. */
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Chip } from '../../../components/Chip';
 import { Field } from '../../../components/Field';
 import { useAudio } from '../../../hooks/useAudio';
 import { useProfile, useSave } from '../../../hooks/useSave';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { updateProfile } from '../../../store/profile';
 
 const VOLUME_STEPS = [0, 0.25, 0.5, 0.75, 1];

@@ -1,13 +1,13 @@
 /** The accuracy of each day. A day without answers is a gap. */
 import moment from 'moment';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { BarChart } from '../../../components/BarChart';
 import { Section } from '../../../components/Section';
 import { Typography } from '../../../components/Typography';
 import type { DailyAccuracy } from '../../../game/review/statistics';
 import { usePercentFormatter } from '../../../hooks/usePercentFormatter';
+import { useTranslation } from '../../../i18n/useTranslation';
 
 const CHART_HEIGHT = 112;
 /** From the top down. */

@@ -1,12 +1,12 @@
 /** How many of a group of items are learned. */
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Meter } from '../../../components/Meter';
 import { Typography } from '../../../components/Typography';
 import type { Item } from '../../../data/types';
 import { countLearned } from '../../../game/progress/summary';
 import { useTable } from '../../../hooks/useSave';
+import { useTranslation } from '../../../i18n/useTranslation';
 
 export function LearnedRow({ label, items }: { label: string; items: Item[] }): ReactElement {
   const { t } = useTranslation('progress');

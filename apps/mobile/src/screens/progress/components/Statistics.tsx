@@ -1,6 +1,5 @@
 /** The figures, the chart and the meters of the Progress screen. */
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '../../../components/Card';
 import { Deferred } from '../../../components/Deferred';
@@ -15,6 +14,7 @@ import { useNow } from '../../../hooks/useNow';
 import { usePercentFormatter } from '../../../hooks/usePercentFormatter';
 import { useStreak } from '../../../hooks/useReviewStatistics';
 import { useSave, useTable } from '../../../hooks/useSave';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { AccuracyChart } from './AccuracyChart';
 import { LearnedRow } from './LearnedRow';
 

@@ -2,7 +2,6 @@
 import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { JapaneseSentence } from '../../../components/japanese/JapaneseSentence';
@@ -15,6 +14,7 @@ import { compareTexts, findClosestReading } from '../../../game/questions/textDi
 import { convertTypedText } from '../../../game/questions/typedAnswers';
 import type { Question, QuestionChoice, QuestionResponse } from '../../../game/questions/types';
 import { useTable } from '../../../hooks/useSave';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { TextDifference } from './TextDifference';
 
 const SIDES = {

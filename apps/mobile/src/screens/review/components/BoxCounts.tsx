@@ -1,13 +1,13 @@
 /** How many items each box holds, and how long they rest in it. */
 import moment from 'moment';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Meter } from '../../../components/Meter';
 import { Section } from '../../../components/Section';
 import { Typography } from '../../../components/Typography';
 import { BOX_INTERVALS_MS, MAX_BOX, type ItemProgress } from '../../../game/review/schedule';
 import { countByBox } from '../../../game/review/statistics';
+import { useTranslation } from '../../../i18n/useTranslation';
 
 export function BoxCounts({ collection }: { collection: readonly ItemProgress[] }): ReactElement {
   const { t } = useTranslation('review');

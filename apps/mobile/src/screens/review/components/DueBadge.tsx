@@ -1,11 +1,11 @@
 /** The due count on the Review tab's button. */
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Typography } from '../../../components/Typography';
 import { countDue } from '../../../game/review/statistics';
 import { useNow } from '../../../hooks/useNow';
 import { useCollection } from '../../../hooks/useReviewStatistics';
+import { useTranslation } from '../../../i18n/useTranslation';
 
 const MAX_SHOWN_COUNT = 99;
 

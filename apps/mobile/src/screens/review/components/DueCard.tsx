@@ -2,7 +2,6 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Layers from 'lucide-react-native/icons/layers';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
@@ -12,6 +11,7 @@ import type { ItemProgress } from '../../../game/review/schedule';
 import { estimateMinutes, MAX_SESSION_SIZE } from '../../../game/review/sessionCards';
 import { countDue, findNextDueAt } from '../../../game/review/statistics';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { formatDueTime } from '../../../lib/dueTime';
 
 function CardHeading({ icon, children }: { icon: IconSource; children: ReactNode }): ReactElement {

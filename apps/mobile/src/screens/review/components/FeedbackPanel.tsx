@@ -3,8 +3,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import { useEffect, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import Animated, { ZoomIn } from 'react-native-reanimated';
 import { Button } from '../../../components/Button';
 import { Deferred } from '../../../components/Deferred';
@@ -16,6 +15,7 @@ import type { Question } from '../../../game/questions/types';
 import { MAX_BOX, type ItemProgress } from '../../../game/review/schedule';
 import { useDueText } from '../../../hooks/useDueText';
 import { useTable } from '../../../hooks/useSave';
+import { useTranslation } from '../../../i18n/useTranslation';
 import {
   advanceSession,
   isMissOfFormat,
@@ -23,11 +23,13 @@ import {
   undoTypo,
   type Outcome,
 } from '../../../store/reviewSession';
-import { MOTION } from '../../../theme/tokens';
+import { ICON_SIZES, MOTION } from '../../../theme/tokens';
 import type { SessionControl } from '../useReviewSession';
 import { FeedbackAudio } from './FeedbackAudio';
 
 const ICON_ENTRANCE = ZoomIn.duration(MOTION.shortMs);
+
+const styles = StyleSheet.create({ icon: { width: ICON_SIZES.medium, height: ICON_SIZES.medium } });
 
 const VERDICTS = {
   correct: { icon: CircleCheck, color: 'accent', surface: 'bg-accent-tint' },
@@ -119,9 +121,13 @@ export function FeedbackPanel({
       <View testID="feedback" className={`gap-1 rounded-card px-3.5 py-2.5 ${surface}`}>
         <View className="flex-row flex-wrap items-center justify-between gap-x-2">
           <View className="flex-row items-center gap-1.5">
-            <Animated.View entering={ICON_ENTRANCE}>
-              <Icon source={icon} color={color} />
-            </Animated.View>
+            <View style={styles.icon}>
+              <Deferred>
+                <Animated.View entering={ICON_ENTRANCE}>
+                  <Icon source={icon} color={color} />
+                </Animated.View>
+              </Deferred>
+            </View>
             <Typography variant="subtitle" color={color}>
               {title}
             </Typography>

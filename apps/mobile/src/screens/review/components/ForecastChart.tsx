@@ -1,11 +1,11 @@
 /** How many items fall due on each of the next seven days. */
 import moment from 'moment';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { BarChart } from '../../../components/BarChart';
 import { Section } from '../../../components/Section';
 import type { ItemProgress } from '../../../game/review/schedule';
 import { getForecast } from '../../../game/review/statistics';
+import { useTranslation } from '../../../i18n/useTranslation';
 
 interface ForecastChartProps {
   collection: readonly ItemProgress[];

@@ -1,6 +1,5 @@
 /** Teaches a missed item again: the two answers side by side, its line, and its stroke order. */
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ExampleRow } from '../../../components/japanese/ExampleRow';
 import { Section } from '../../../components/Section';
@@ -9,6 +8,7 @@ import { StrokeOrderPlayer } from '../../../components/writing/StrokeOrderPlayer
 import { getExample, isGlyphItem } from '../../../data/items';
 import type { Item } from '../../../data/types';
 import type { Question, QuestionResponse } from '../../../game/questions/types';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { useTeachingLine } from '../useTeachingLine';
 import { AnswerComparison } from './AnswerComparison';
 import { TeachingLine } from './TeachingLine';

@@ -1,9 +1,9 @@
 /** "I don't know", and the way out of a listening or writing card. */
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import type { Question } from '../../../game/questions/types';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { disableCapability, submitResponse } from '../../../store/reviewSession';
 import { postToast } from '../../../store/toast';
 import type { SessionControl } from '../useReviewSession';

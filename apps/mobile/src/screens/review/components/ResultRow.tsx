@@ -1,6 +1,5 @@
 /** One item of a session's summary, with the box that it moved to. */
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Badge } from '../../../components/Badge';
 import { JapaneseSentence } from '../../../components/japanese/JapaneseSentence';
 import { Row } from '../../../components/Row';
@@ -9,6 +8,7 @@ import { describeItem } from '../../../game/questions/solution';
 import { getResultGroup, type CardResult } from '../../../game/review/sessionCards';
 import { useTable } from '../../../hooks/useSave';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
+import { useTranslation } from '../../../i18n/useTranslation';
 
 const TONES = { demoted: 'error', missed: 'neutral', promoted: 'accent', kept: 'neutral' } as const;
 

@@ -1,7 +1,7 @@
 /** One card of a session: the question, and under it the ways out or the feedback. */
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Deferred } from '../../../components/Deferred';
 import { Meter } from '../../../components/Meter';
 import { QuestionView } from '../../../components/questions/QuestionView';
 import { Screen } from '../../../components/Screen';
@@ -9,6 +9,7 @@ import { TopBar } from '../../../components/TopBar';
 import { Typography } from '../../../components/Typography';
 import type { Question } from '../../../game/questions/types';
 import { useDoubleTapGuard } from '../../../hooks/useDoubleTapGuard';
+import { useTranslation } from '../../../i18n/useTranslation';
 import type { ClipOutcome } from '../../../store/audio';
 import { replaceListeningQuestion, submitResponse } from '../../../store/reviewSession';
 import { postToast } from '../../../store/toast';
@@ -36,19 +37,21 @@ export function SessionCard({
   }
 
   const header = (
-    <TopBar
-      leading="close"
-      trailing={
-        <Typography variant="label" color="muted" className="px-2">
-          {t('session.position', { number: cardIndex + 1, total: cards.length })}
-        </Typography>
-      }
-    >
-      <Meter
-        fraction={(cardIndex + (outcome ? 1 : 0)) / cards.length}
-        label={t('session.progress')}
-      />
-    </TopBar>
+    <Deferred isUpdateOnly>
+      <TopBar
+        leading="close"
+        trailing={
+          <Typography variant="label" color="muted" className="px-2">
+            {t('session.position', { number: cardIndex + 1, total: cards.length })}
+          </Typography>
+        }
+      >
+        <Meter
+          fraction={(cardIndex + (outcome ? 1 : 0)) / cards.length}
+          label={t('session.progress')}
+        />
+      </TopBar>
+    </Deferred>
   );
   const feedback = outcome && (
     <FeedbackPanel

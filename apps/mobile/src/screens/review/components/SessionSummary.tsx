@@ -1,6 +1,5 @@
 /** The end of a session: its accuracy, what moved, and what to do next. */
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CircularProgress } from 'react-native-circular-progress';
 import { Button } from '../../../components/Button';
@@ -21,6 +20,7 @@ import { useIsCompact } from '../../../hooks/useIsCompact';
 import { useNow } from '../../../hooks/useNow';
 import { useCollection } from '../../../hooks/useReviewStatistics';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { usePalette } from '../../../theme/usePalette';
 import { ResultRow } from './ResultRow';
 import { StreakBadge } from './StreakBadge';

@@ -1,11 +1,11 @@
 /** The number of days in a row with answers. Shows nothing without a streak. */
 import Flame from 'lucide-react-native/icons/flame';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { Typography } from '../../../components/Typography';
 import { useStreak } from '../../../hooks/useReviewStatistics';
+import { useTranslation } from '../../../i18n/useTranslation';
 
 export function StreakBadge(): ReactElement | null {
   const { t } = useTranslation('review');

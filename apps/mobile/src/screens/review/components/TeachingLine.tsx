@@ -1,6 +1,5 @@
 /** The person and the line that taught an item. */
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ExampleRow } from '../../../components/japanese/ExampleRow';
 import { Portrait } from '../../../components/people';
@@ -9,6 +8,7 @@ import { getAvatarLook } from '../../../data/avatar';
 import { getCharacter, getCity, getConversation } from '../../../data/story';
 import { PLAYER_ID, type DialogueLine } from '../../../data/types';
 import { useProfile } from '../../../hooks/useSave';
+import { useTranslation } from '../../../i18n/useTranslation';
 
 const PORTRAIT_SIZE = 52;
 

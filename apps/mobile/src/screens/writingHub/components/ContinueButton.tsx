@@ -1,11 +1,11 @@
 /** Opens practice where the player left off, or on the first row of hiragana. */
 import Brush from 'lucide-react-native/icons/brush';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { describeGlyph } from '../../../components/writing/describeGlyph';
 import { useSaveSelector } from '../../../hooks/useSave';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { findPracticePosition } from '../../../store/writing';
 
 const FIRST_ROW = ['あ', 'い', 'う', 'え', 'お'];

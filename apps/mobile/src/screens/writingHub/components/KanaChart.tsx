@@ -1,11 +1,11 @@
 /** A kana chart with a column for each vowel. Each row is also a practice set. */
 import Brush from 'lucide-react-native/icons/brush';
 import { useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { GlyphGrid } from '../../../components/glyph/GlyphGrid';
 import { IconButton } from '../../../components/IconButton';
 import { KANA_COLUMN_COUNT, listKanaSections, type Syllabary } from '../../../game/writing/charts';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { PracticeCell } from './PracticeCell';
 import { WrittenCount } from './WrittenCount';
 

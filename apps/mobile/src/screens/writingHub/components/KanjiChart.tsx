@@ -1,11 +1,11 @@
 /** The jōyō kanji of one JLPT level or one school grade. */
 import { useMemo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { Chip } from '../../../components/Chip';
 import { describeKanjiGroup } from '../../../components/glyph/describeKanjiGroup';
 import { GlyphGrid } from '../../../components/glyph/GlyphGrid';
 import { KANJI_GROUPS, listGroupKanji } from '../../../game/writing/charts';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { PracticeCell } from './PracticeCell';
 import { WrittenCount } from './WrittenCount';
 

@@ -1,6 +1,5 @@
 /** One character of the notebook: its first writing beside its best. */
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { GlyphText } from '../../../components/glyph/GlyphText';
 import { InkComparison } from '../../../components/glyph/InkComparison';
@@ -9,6 +8,7 @@ import { Typography } from '../../../components/Typography';
 import { describeGlyph } from '../../../components/writing/describeGlyph';
 import { useContentWidth } from '../../../hooks/useContentWidth';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
+import { useTranslation } from '../../../i18n/useTranslation';
 
 const PAPER_WIDTH_SHARE = 0.34;
 

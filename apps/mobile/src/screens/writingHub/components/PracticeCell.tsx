@@ -1,12 +1,12 @@
 /** A character of a chart, with its sound or meaning and the stars that it has earned. */
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { GlyphCell } from '../../../components/glyph/GlyphCell';
 import { describeGlyph } from '../../../components/writing/describeGlyph';
 import { findGlyphCaption } from '../../../game/writing/charts';
 import { useRecord } from '../../../hooks/useSave';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { usePalette } from '../../../theme/usePalette';
 
 const STAR_SIZE = 12;

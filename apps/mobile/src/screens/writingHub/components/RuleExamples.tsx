@@ -1,6 +1,5 @@
 /** The examples of one stroke-order rule. The selected one writes itself, and again on each tap. */
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { ModelTile } from '../../../components/glyph/ModelTile';
@@ -13,6 +12,7 @@ import { getModelInk } from '../../../game/writing/modelInk';
 import type { OrderExample } from '../../../game/writing/orderRules';
 import { useContentWidth } from '../../../hooks/useContentWidth';
 import { useIsCompact } from '../../../hooks/useIsCompact';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { usePalette } from '../../../theme/usePalette';
 
 const PAPER_HEIGHT_SHARE = 0.36;

@@ -4,7 +4,6 @@ import BookMarked from 'lucide-react-native/icons/book-marked';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Target from 'lucide-react-native/icons/target';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { GlyphText } from '../../../components/glyph/GlyphText';
 import { Icon } from '../../../components/Icon';
@@ -23,6 +22,7 @@ import {
 import { useTable } from '../../../hooks/useSave';
 import { useServices } from '../../../hooks/useServices';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { WrittenCount } from './WrittenCount';
 
 function SetSymbol({ children }: { children: ReactNode }): ReactElement {

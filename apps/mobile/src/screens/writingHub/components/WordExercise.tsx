@@ -1,7 +1,6 @@
 /** One word of a word set: its picture, sound and meaning over the boxes and the canvas. */
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { SpokenPrompt } from '../../../components/glyph/SpokenPrompt';
@@ -14,6 +13,7 @@ import { GUIDE_LEVELS, type WritingLevel } from '../../../game/writing/progress'
 import { getSampleText, type SampleWord } from '../../../game/writing/sampleWords';
 import { useAudio } from '../../../hooks/useAudio';
 import { useIsCompact } from '../../../hooks/useIsCompact';
+import { useTranslation } from '../../../i18n/useTranslation';
 
 const WRITING_LEVELS = GUIDE_LEVELS.filter(level => level !== 'watch');
 

@@ -1,8 +1,8 @@
 /** How many of `glyphs` the player has written cleanly. */
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Typography } from '../../../components/Typography';
 import { useSaveSelector } from '../../../hooks/useSave';
+import { useTranslation } from '../../../i18n/useTranslation';
 
 export function WrittenCount({ glyphs }: { glyphs: string[] }): ReactElement {
   const { t } = useTranslation('writingHub');

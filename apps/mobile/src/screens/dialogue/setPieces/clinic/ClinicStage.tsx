@@ -1,10 +1,10 @@
 /** The clinic: the patient shows where it hurts, and the doctor bandages the part that is named. */
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { getBodyPartOffset } from '../../../../components/people';
 import type { Point } from '../../../../data/glyphs';
 import type { BodyPart, Look } from '../../../../data/types';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { useSpeaker } from '../../hooks/useSpeaker';
 import { Actor, RECEIVER_EXPRESSIONS, SENDER_EXPRESSIONS } from '../canvas/Actor';
 import { ReactionBubble } from '../canvas/ReactionBubble';

@@ -1,6 +1,5 @@
 /** The fish market: the player puts the spoken price on the tray. A retry keeps the tray. */
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { readNumber } from '../../../../game/language';
 import {
   addPiece,
@@ -11,6 +10,7 @@ import {
   removePiece,
   type Tray,
 } from '../../../../game/setPieces/coins';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { Actor, RECEIVER_EXPRESSIONS } from '../canvas/Actor';
 import { Halo } from '../canvas/Halo';
 import { ReactionBubble } from '../canvas/ReactionBubble';

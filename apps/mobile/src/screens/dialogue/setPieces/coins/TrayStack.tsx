@@ -1,11 +1,11 @@
 /** The pieces of one denomination on the tray. A tap takes one back. */
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { Typography } from '../../../../components/Typography';
 import type { Point } from '../../../../data/glyphs';
 import { NOTE_DENOMINATION, type Denomination } from '../../../../game/setPieces/coins';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { MOTION } from '../../../../theme/tokens';
 import { CanvasButton } from '../canvas/Sprite';
 import { useCanvasLayout } from '../canvas/useCanvasLayout';

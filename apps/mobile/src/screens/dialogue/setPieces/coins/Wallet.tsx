@@ -1,6 +1,5 @@
 /** The player's coins and notes, and the button that pays what is on the tray. */
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../../../components/Button';
 import { Touchable } from '../../../../components/Touchable';
@@ -13,6 +12,7 @@ import {
   type Tray,
 } from '../../../../game/setPieces/coins';
 import { useContentWidth } from '../../../../hooks/useContentWidth';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { Money } from './Money';
 
 interface WalletProps {

@@ -1,6 +1,6 @@
 /** The comedy hall: the partner says the cue card that the player picks, and the audience reacts. */
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { Actor, RECEIVER_EXPRESSIONS, SENDER_EXPRESSIONS } from '../canvas/Actor';
 import { SentenceCards } from '../SentenceCards';
 import { SetPieceLayout } from '../SetPieceLayout';

@@ -1,6 +1,5 @@
 /** The gifts to choose from, the chosen recipient, and the button that hands the gift over. */
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../../../components/Button';
 import { Touchable } from '../../../../components/Touchable';
@@ -9,6 +8,7 @@ import { WordPicture } from '../../../../components/WordPicture';
 import { getItem } from '../../../../data/items';
 import type { Character } from '../../../../data/types';
 import { useIsCompact } from '../../../../hooks/useIsCompact';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 const PICTURE_SIZES = { compact: 30, regular: 48 };
 

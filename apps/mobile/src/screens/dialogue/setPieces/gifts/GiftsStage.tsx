@@ -1,10 +1,10 @@
 /** The inn: the player picks up a gift, carries it to a Master's door and hands it over. */
 import { Fragment, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Typography } from '../../../../components/Typography';
 import { getCharacter } from '../../../../data/story';
 import { PLAYER_ID, type Character } from '../../../../data/types';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { Actor, RECEIVER_EXPRESSIONS, SENDER_EXPRESSIONS } from '../canvas/Actor';
 import { Halo } from '../canvas/Halo';
 import { ReactionBubble } from '../canvas/ReactionBubble';

@@ -1,8 +1,8 @@
 /** The kissaten: the player orders aloud for the speaker, and the dish that was named arrives. */
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { SlideInRight } from 'react-native-reanimated';
 import { PLAYER_ID } from '../../../../data/types';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { Actor, RECEIVER_EXPRESSIONS, SENDER_EXPRESSIONS } from '../canvas/Actor';
 import { ReactionBubble } from '../canvas/ReactionBubble';
 import { MOVE_DURATION_MS, WordSprite } from '../canvas/Sprite';

@@ -1,9 +1,9 @@
 /** A location to search. A marker covers it, and a dashed outline shows that it was empty. */
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import Svg, { Circle } from 'react-native-svg';
 import type { Point } from '../../../../data/glyphs';
 import type { RoomLocation } from '../../../../data/types';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { SIZES } from '../../../../theme/tokens';
 import { QuestionMark } from '../canvas/ReactionBubble';
 import { CanvasButton } from '../canvas/Sprite';

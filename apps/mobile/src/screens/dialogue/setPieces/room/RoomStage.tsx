@@ -1,8 +1,8 @@
 /** The tatami room: the player searches the location that the line describes. */
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Circle, Path } from 'react-native-svg';
 import { ROOM_LOCATIONS, type RoomLocation } from '../../../../data/types';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { Note } from '../../components/Note';
 import { Halo } from '../canvas/Halo';
 import { POP_IN, SvgSprite, WordSprite } from '../canvas/Sprite';

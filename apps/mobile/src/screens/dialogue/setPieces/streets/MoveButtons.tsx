@@ -4,7 +4,6 @@ import CornerUpLeft from 'lucide-react-native/icons/corner-up-left';
 import CornerUpRight from 'lucide-react-native/icons/corner-up-right';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '../../../../components/Icon';
 import { IconButton } from '../../../../components/IconButton';
@@ -12,6 +11,7 @@ import { Touchable } from '../../../../components/Touchable';
 import { Typography } from '../../../../components/Typography';
 import type { StreetMove } from '../../../../data/types';
 import { getHeadingDegrees, type Route } from '../../../../game/setPieces/streets';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 const BUTTONS = [
   { move: 'left', icon: CornerUpLeft },

@@ -1,11 +1,11 @@
 /** Kyoto's grid: the player walks the spoken route, and only then sees what stands at its end. */
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 import { Circle } from 'react-native-svg';
 import type { Point } from '../../../../data/glyphs';
 import type { StreetMove } from '../../../../data/types';
 import { getLandmarkItemId, traceRoute, type Waypoint } from '../../../../game/setPieces/streets';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { Halo } from '../canvas/Halo';
 import { ReactionBubble } from '../canvas/ReactionBubble';
 import { POP_IN, SvgSprite, WordSprite } from '../canvas/Sprite';

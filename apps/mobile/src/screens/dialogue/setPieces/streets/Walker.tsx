@@ -1,6 +1,5 @@
 /** The player on the street grid, with their trail and markers for ahead, left and right. */
 import { useEffect, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Circle, Path, Polyline, Text as SvgText } from 'react-native-svg';
 import type { Pose } from '../../../../components/people';
 import { PLAYER_ID, STREET_MOVES, type StreetMove } from '../../../../data/types';
@@ -11,6 +10,7 @@ import {
   type Waypoint,
 } from '../../../../game/setPieces/streets';
 import { interpolatePoint } from '../../../../game/strokes/geometry';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { FONTS, SIZES } from '../../../../theme/tokens';
 import { Actor, SENDER_EXPRESSIONS } from '../canvas/Actor';
 import { Artwork } from '../canvas/Artwork';
