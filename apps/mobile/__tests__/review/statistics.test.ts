@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { createCollectedProgress, type ItemProgress } from '../../src/game/review/schedule';
 import {
   countByBox,
@@ -9,7 +10,14 @@ import {
   listWeakest,
 } from '../../src/game/review/statistics';
 import { formatDueTime, formatTimeUntil } from '../../src/lib/dueTime';
-import { DAY_MS, formatTimestamp, HOUR_MS, MINUTE_MS } from '../../src/lib/time';
+import {
+  addDays,
+  DAY_MS,
+  formatLocalDate,
+  formatTimestamp,
+  HOUR_MS,
+  MINUTE_MS,
+} from '../../src/lib/time';
 
 /** Noon on Monday 2027-01-11 in the local time zone. */
 const NOW = new Date(2027, 0, 11, 12).getTime();
@@ -81,4 +89,19 @@ test.each([
   [DAY_MS, '12:00 PM, Tue 12 Jan'],
 ])('a due time %i ms ahead reads "%s"', (offsetMs, expected) => {
   expect(formatDueTime(formatTimestamp(NOW + offsetMs), NOW)).toBe(expected);
+});
+
+test('the streak ends at the latest gap, whatever dates precede it', () => {
+  const today = formatLocalDate(NOW);
+  fc.assert(
+    fc.property(fc.nat(800), fc.array(fc.nat(50)), (streakDayCount, earlierOffsets) => {
+      const offsets = [
+        ...Array.from({ length: streakDayCount }, (_, offset) => offset),
+        ...earlierOffsets.map(offset => Math.max(streakDayCount, 1) + 1 + offset),
+      ];
+      const dates = new Set(offsets.map(offset => addDays(today, -offset)));
+      expect(getStreak(dates, NOW)).toBe(streakDayCount);
+    }),
+    { seed: 1 },
+  );
 });

@@ -1,4 +1,5 @@
 /** KANJIDIC readings, meanings and levels of the jōyō kanji, parsed on first use. */
+import { isKana } from 'wanakana';
 import { createLazy } from '../lib/lazy';
 import packedReferences from './generated/kanjiReferences.json';
 import type { KanjiReference } from './types/glyph';
@@ -16,5 +17,6 @@ const getReferencesByCharacter = createLazy(
 );
 
 export function findKanjiReference(character: string): KanjiReference | undefined {
-  return getReferencesByCharacter().get(character);
+  // Checked first, so that a screen of kana leaves the table unparsed.
+  return isKana(character) ? undefined : getReferencesByCharacter().get(character);
 }

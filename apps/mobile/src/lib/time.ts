@@ -20,5 +20,9 @@ export function formatLocalDate(epochMs: number): string {
 
 /** Calendar arithmetic, unaffected by time zones and daylight saving. */
 export function addDays(localDate: string, dayCount: number): string {
-  return moment.utc(localDate).add(dayCount, 'days').format(LOCAL_DATE_FORMAT);
+  // A date parses as midnight UTC.
+  return formatTimestamp(Date.parse(localDate) + dayCount * DAY_MS).slice(
+    0,
+    LOCAL_DATE_FORMAT.length,
+  );
 }

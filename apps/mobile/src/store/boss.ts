@@ -18,9 +18,17 @@ import { readQuestionContext } from './questionContext';
 import type { SaveStore } from './save/SaveStore';
 import { getCityFacts, readCityProgress, recordBossAttempt, recordBossWin } from './story';
 
+export function drawFight(save: SaveStore, boss: Boss, random: RandomSource): Fight {
+  return createFight(drawQuestions(boss, readQuestionContext(save, random)));
+}
+
 /** Counts the attempt now, so that it counts once however the fight ends, a closed app included. */
-export function startFight(save: SaveStore, boss: Boss, random: RandomSource): Fight {
-  const fight = createFight(drawQuestions(boss, readQuestionContext(save, random)));
+export function startFight(
+  save: SaveStore,
+  boss: Boss,
+  random: RandomSource,
+  fight = drawFight(save, boss, random),
+): Fight {
   recordBossAttempt(save, boss.cityId);
   return fight;
 }

@@ -12,6 +12,7 @@ import {
   type Avatar,
 } from '../../data/avatar';
 import { useTranslation } from '../../i18n/useTranslation';
+import { Incremental } from '../Incremental';
 import { SegmentedControl } from '../SegmentedControl';
 import { AvatarOption } from './AvatarOption';
 
@@ -59,25 +60,30 @@ export const AvatarPartPicker = memo(
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"
         >
-          {PARTS_BY_TAB[tab].map(part => (
-            <View
-              key={part}
-              role="radiogroup"
-              aria-label={t(`avatar.parts.${part}`)}
-              className="flex-row flex-wrap justify-center gap-1.5"
-            >
-              {VALUES_BY_PART[part].map((value, index) => (
-                <AvatarOption
-                  key={value}
-                  part={part}
-                  look={getAvatarLook({ ...avatar, [part]: value })}
-                  label={t('avatar.option', { part: t(`avatar.parts.${part}`), number: index + 1 })}
-                  isSelected={avatar[part] === value}
-                  onPress={() => onChange({ ...avatar, [part]: value })}
-                />
-              ))}
-            </View>
-          ))}
+          <Incremental>
+            {PARTS_BY_TAB[tab].map(part => (
+              <View
+                key={part}
+                role="radiogroup"
+                aria-label={t(`avatar.parts.${part}`)}
+                className="flex-row flex-wrap justify-center gap-1.5"
+              >
+                {VALUES_BY_PART[part].map((value, index) => (
+                  <AvatarOption
+                    key={value}
+                    part={part}
+                    look={getAvatarLook({ ...avatar, [part]: value })}
+                    label={t('avatar.option', {
+                      part: t(`avatar.parts.${part}`),
+                      number: index + 1,
+                    })}
+                    isSelected={avatar[part] === value}
+                    onPress={() => onChange({ ...avatar, [part]: value })}
+                  />
+                ))}
+              </View>
+            ))}
+          </Incremental>
         </ScrollView>
       </>
     );

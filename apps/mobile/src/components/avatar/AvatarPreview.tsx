@@ -3,6 +3,8 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path, Rect } from 'react-native-svg';
 import { getAvatarLook, type Avatar } from '../../data/avatar';
+import { Incremental } from '../Incremental';
+import { FIGURE_ASPECT_RATIO } from '../people';
 import { StandingFigure } from '../story/StandingFigure';
 
 interface AvatarPreviewProps {
@@ -36,7 +38,12 @@ export function AvatarPreview({ avatar, figureHeight }: AvatarPreviewProps): Rea
   return (
     <View className="items-center overflow-hidden rounded-card px-4 py-2">
       <Landscape />
-      <StandingFigure look={getAvatarLook(avatar)} height={figureHeight} />
+      <View style={{ width: figureHeight * FIGURE_ASPECT_RATIO, height: figureHeight }}>
+        {/* Not Deferred: a new choice must show on this figure at once. */}
+        <Incremental initialCount={0} batchSize={1}>
+          <StandingFigure look={getAvatarLook(avatar)} height={figureHeight} />
+        </Incremental>
+      </View>
     </View>
   );
 }

@@ -94,7 +94,11 @@ export function GlyphGrid({
       scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
       onScroll={handleScroll}
     >
-      <View className="mb-3" style={{ height: getSum(rows.map(row => row.height)) }}>
+      <View
+        testID="grid-rows"
+        className="mb-3"
+        style={{ height: getSum(rows.map(row => row.height)) }}
+      >
         {renderedRows.map(row => (
           <MemoizedGridRow key={row.offset} row={row} {...parts} />
         ))}

@@ -37,7 +37,7 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
   },
   annotated: { alignItems: 'center' },
-  plain: { flexShrink: 1 },
+  plain: { flexShrink: 1, maxWidth: '100%' },
   romaji: { paddingHorizontal: 2 },
 });
 
@@ -58,26 +58,36 @@ export function RubyText({
   isStartAligned = false,
   wordStyle,
 }: RubyTextProps): ReactElement {
-  const word = (
-    <View style={[styles.segments, wordStyle]}>
-      {segments.map(({ text, reading }, index) =>
-        hasFurigana && reading !== null ? (
-          <View key={index} testID="ruby" style={styles.annotated}>
-            <JapaneseLabel aria-hidden color="muted" style={getFuriganaStyle(size)}>
-              {reading}
-            </JapaneseLabel>
-            <JapaneseLabel size={size} color={color}>
-              {text}
-            </JapaneseLabel>
-          </View>
-        ) : (
-          <JapaneseLabel key={index} size={size} color={color} style={styles.plain}>
-            {text}
-          </JapaneseLabel>
-        ),
-      )}
-    </View>
-  );
+  function renderSegment(
+    { text, reading }: RubySegment,
+    index: number,
+    style?: StyleProp<ViewStyle>,
+  ): ReactElement {
+    return hasFurigana && reading !== null ? (
+      <View key={index} testID="ruby" style={[styles.annotated, style]}>
+        <JapaneseLabel aria-hidden color="muted" style={getFuriganaStyle(size)}>
+          {reading}
+        </JapaneseLabel>
+        <JapaneseLabel size={size} color={color}>
+          {text}
+        </JapaneseLabel>
+      </View>
+    ) : (
+      <JapaneseLabel key={index} size={size} color={color} style={[styles.plain, style]}>
+        {text}
+      </JapaneseLabel>
+    );
+  }
+
+  // Most words are one segment, and a view less for each shortens the render of every line.
+  const word =
+    segments.length === 1 ? (
+      renderSegment(segments[0], 0, wordStyle)
+    ) : (
+      <View style={[styles.segments, wordStyle]}>
+        {segments.map((segment, index) => renderSegment(segment, index))}
+      </View>
+    );
   if (romaji === null) {
     return word;
   }

@@ -69,12 +69,16 @@ function GlyphPlayer({ glyph, paperSize }: StrokeOrderPlayerProps): ReactElement
           </Paper>
         )}
       </View>
-      <PlayerControls
-        playback={playback}
-        dispatch={dispatch}
-        speed={speed}
-        onSpeedChange={setSpeed}
-      />
+      <View className="min-h-target">
+        <Deferred>
+          <PlayerControls
+            playback={playback}
+            dispatch={dispatch}
+            speed={speed}
+            onSpeedChange={setSpeed}
+          />
+        </Deferred>
+      </View>
       <View className="h-target">
         <Deferred>
           <StrokeStrip glyph={glyph} currentIndex={strokeIndex} onSelect={showStroke} />

@@ -59,7 +59,9 @@ export function WritingLayout({
       </View>
       {marks}
       {toolbar ? (
-        <View className="min-h-control flex-row items-center gap-2">{toolbar}</View>
+        <View className="min-h-control flex-row items-center gap-2">
+          <Deferred>{toolbar}</Deferred>
+        </View>
       ) : null}
     </View>
   );

@@ -10,9 +10,11 @@ import {
   type Fight,
 } from '../../game/boss/fight';
 import type { QuestionResponse } from '../../game/questions/types';
+import { PRELOAD_DELAY_MS } from '../../hooks/usePreloadedContent';
 import { useSave } from '../../hooks/useSave';
 import { useServices } from '../../hooks/useServices';
-import { startFight, submitResponse } from '../../store/boss';
+import { useTimeout } from '../../hooks/useTimeout';
+import { drawFight, startFight, submitResponse } from '../../store/boss';
 import { readQuestionContext } from '../../store/questionContext';
 
 export interface FightActions {
@@ -27,6 +29,14 @@ export function useFight(boss: Boss): { fight: Fight | null; actions: FightActio
   const { random } = useServices();
   const [fight, setFight] = useState<Fight | null>(null);
   const latestFight = useRef(fight);
+  // The first fight is drawn while the player reads the challenge, so that it starts at once.
+  const firstFight = useRef<Fight>(undefined);
+  useTimeout(
+    () => {
+      firstFight.current = drawFight(save, boss, random);
+    },
+    fight ? null : PRELOAD_DELAY_MS,
+  );
 
   function storeFight(nextFight: Fight): void {
     latestFight.current = nextFight;
@@ -42,7 +52,8 @@ export function useFight(boss: Boss): { fight: Fight | null; actions: FightActio
   const actions: FightActions = {
     beginFight: () => {
       if (!latestFight.current || getScore(latestFight.current).outcome !== null) {
-        storeFight(startFight(save, boss, random));
+        storeFight(startFight(save, boss, random, firstFight.current));
+        firstFight.current = undefined;
       }
     },
     answerQuestion: (response, ms) =>

@@ -134,14 +134,18 @@ export function CityScreen({ route }: StaticScreenProps<{ cityId: string }>): Re
           />
         </Deferred>
       )}
-      <CityHeader district={district} onOpenDistricts={() => setSheet({ kind: 'districts' })} />
-      <QuestPanel
-        city={city}
-        nextStep={nextStep}
-        districtId={district.id}
-        onOpenQuests={() => setSheet({ kind: 'quests' })}
-        onFollow={followNextStep}
-      />
+      <Deferred isUpdateOnly>
+        <CityHeader district={district} onOpenDistricts={() => setSheet({ kind: 'districts' })} />
+      </Deferred>
+      <Deferred>
+        <QuestPanel
+          city={city}
+          nextStep={nextStep}
+          districtId={district.id}
+          onOpenQuests={() => setSheet({ kind: 'quests' })}
+          onFollow={followNextStep}
+        />
+      </Deferred>
       <QuestDoneSheet city={city} isPaused={sheet !== null} />
       {sheet?.kind === 'districts' && (
         <DistrictSheet

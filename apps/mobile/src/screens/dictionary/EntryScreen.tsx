@@ -5,6 +5,7 @@ import Brush from 'lucide-react-native/icons/brush';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
+import { Deferred } from '../../components/Deferred';
 import { ReadingSection } from '../../components/glyph/ReadingSection';
 import { WordRow } from '../../components/glyph/WordRow';
 import { ExampleRow } from '../../components/japanese/ExampleRow';
@@ -69,22 +70,24 @@ export function EntryScreen({ route }: StaticScreenProps<{ itemId: string }>): R
       footer={item.kind !== 'word' && <EntryActions item={item} />}
     >
       <EntryCard item={item} />
-      {item.kind === 'kanji' && (
-        <ReadingSection onReadings={item.onReadings} kunReadings={item.kunReadings} />
-      )}
-      {(item.kind === 'kana' || item.exampleIds.length > 0) && (
-        <Section title={t('examples')}>
-          {item.kind === 'kana' && <WordRow word={createKanaSample(item)} />}
-          {item.exampleIds.map(exampleId => (
-            <ExampleRow
-              key={exampleId}
-              sentence={getExample(exampleId)}
-              highlightedItemId={item.id}
-            />
-          ))}
-        </Section>
-      )}
-      {progress && <ReviewState progress={progress} />}
+      <Deferred>
+        {item.kind === 'kanji' && (
+          <ReadingSection onReadings={item.onReadings} kunReadings={item.kunReadings} />
+        )}
+        {(item.kind === 'kana' || item.exampleIds.length > 0) && (
+          <Section title={t('examples')}>
+            {item.kind === 'kana' && <WordRow word={createKanaSample(item)} />}
+            {item.exampleIds.map(exampleId => (
+              <ExampleRow
+                key={exampleId}
+                sentence={getExample(exampleId)}
+                highlightedItemId={item.id}
+              />
+            ))}
+          </Section>
+        )}
+        {progress && <ReviewState progress={progress} />}
+      </Deferred>
     </Screen>
   );
 }

@@ -6,6 +6,7 @@ import {
   searchDictionary,
   type DictionaryIndex,
 } from '../../game/dictionary/searchIndex';
+import { PRELOAD_DELAY_MS } from '../../hooks/usePreloadedContent';
 
 /** Returns every entry for blank `input`, and null while `input` waits for the first index. */
 export function useDictionarySearch(entries: Item[], input: string): Item[] | null {
@@ -13,13 +14,15 @@ export function useDictionarySearch(entries: Item[], input: string): Item[] | nu
 
   useEffect(() => {
     let isCurrent = true;
-    buildDictionaryIndex(entries).then(newIndex => {
+    const timer = setTimeout(async () => {
+      const newIndex = await buildDictionaryIndex(entries);
       if (isCurrent) {
         setIndex(newIndex);
       }
-    });
+    }, PRELOAD_DELAY_MS);
     return () => {
       isCurrent = false;
+      clearTimeout(timer);
     };
   }, [entries]);
 

@@ -1,5 +1,5 @@
 /** The current utterance: its speaker, its tappable Japanese and its English. */
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { TappableSentence } from '../../../components/japanese/TappableSentence';
 import type { JapaneseSize } from '../../../components/JapaneseLabel';
@@ -38,12 +38,16 @@ export function Speech({ flow: { state, revealText }, heading }: SpeechProps): R
   const items = useTable('items');
   const isCompact = useIsCompact();
   const utterance = getCurrentUtterance(state);
-  const { sentence } = utterance;
+  const { sentence, newItemIds } = utterance;
   const isQuestion = state.step.kind === 'question';
   const isListening = sentence === state.line && state.line.isListening && !isSolved(state);
   // A grammar point is collected as its line appears, and still stands out there.
-  const highlightedItemIds = utterance.newItemIds.filter(
-    itemId => !items.get(itemId)?.collected || getItem(itemId).kind === 'grammar',
+  const highlightedItemIds = useMemo(
+    () =>
+      newItemIds.filter(
+        itemId => !items.get(itemId)?.collected || getItem(itemId).kind === 'grammar',
+      ),
+    [items, newItemIds],
   );
   const isCoaching =
     !isQuestion &&

@@ -4,6 +4,8 @@ import { ScrollView, View } from 'react-native';
 import { Chip } from '../../../components/Chip';
 import { describeKanjiGroup } from '../../../components/glyph/describeKanjiGroup';
 import { GlyphGrid } from '../../../components/glyph/GlyphGrid';
+import { Incremental } from '../../../components/Incremental';
+import { KANJI_JLPT_LEVELS } from '../../../data/kanjiReference';
 import { KANJI_GROUPS, listGroupKanji } from '../../../game/writing/charts';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { PracticeCell } from './PracticeCell';
@@ -24,14 +26,16 @@ export function KanjiChart(): ReactElement {
           showsHorizontalScrollIndicator={false}
           contentContainerClassName="gap-1 px-5 pb-1 pt-3"
         >
-          {KANJI_GROUPS.map(group => (
-            <Chip
-              key={group}
-              label={typeof group === 'string' ? group : describeKanjiGroup(t, group)}
-              isSelected={group === selectedGroup}
-              onPress={() => setSelectedGroup(group)}
-            />
-          ))}
+          <Incremental initialCount={KANJI_JLPT_LEVELS.length} batchSize={KANJI_GROUPS.length}>
+            {KANJI_GROUPS.map(group => (
+              <Chip
+                key={group}
+                label={typeof group === 'string' ? group : describeKanjiGroup(t, group)}
+                isSelected={group === selectedGroup}
+                onPress={() => setSelectedGroup(group)}
+              />
+            ))}
+          </Incremental>
         </ScrollView>
       </View>
       <GlyphGrid
