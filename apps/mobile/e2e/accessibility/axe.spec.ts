@@ -1,5 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
+import { waitForBackgroundRendering } from '../support/rendering';
 import { expect, test } from '../support/test';
 import { TOURS } from './tours';
 
@@ -27,6 +28,7 @@ for (const [tourName, runTour] of Object.entries(TOURS)) {
   test(`${tourName}: axe finds nothing serious or critical`, async ({ page }) => {
     await runTour(page, async (screenName, landmark) => {
       await expect(landmark.filter({ visible: true }).first(), screenName).toBeVisible();
+      await waitForBackgroundRendering(page);
       // Polling lets a fade-in end, during which text has less than its final contrast.
       await expect.poll(() => listSeriousViolations(page, screenName), screenName).toEqual([]);
     });

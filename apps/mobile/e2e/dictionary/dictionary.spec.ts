@@ -82,7 +82,8 @@ test('an entry shows its reading, meaning, tags and review state', async ({ page
 
 test('an example is voiced', async ({ page }) => {
   await openEntry(page, VERB.id);
-  const { audio } = getExample(VERB.exampleIds[VERB.exampleIds.length - 1]);
+  const { audio, en } = getExample(VERB.exampleIds[VERB.exampleIds.length - 1]);
+  await expect(page.getByText(en)).toBeVisible();
   const responsePromise = page.waitForResponse(response =>
     response.url().includes(basename(audio, '.mp3')),
   );

@@ -40,6 +40,8 @@ test.describe('with one item due in an hour', () => {
   });
 
   test('the count and the badge appear as time passes', async ({ page }) => {
+    // The badge mounts in the background, no later than the forecast does.
+    await expect(page.getByRole('heading', { name: 'Next seven days' })).toBeVisible();
     await page.clock.fastForward(2 * HOUR_MS);
     await expect(page.getByText('1 item due')).toBeVisible();
     await expect(page.getByTestId('due-badge')).toHaveText('1');
