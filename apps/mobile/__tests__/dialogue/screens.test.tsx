@@ -219,6 +219,11 @@ describe('Dialogue', () => {
     expect(screen.getByText('Yours to keep')).toBeOnTheScreen();
   });
 
+  test('a line shows neither its choices nor the lines after it', () => {
+    openLine(CHOICE_LINE);
+    expect(screen.getAllByTestId('japanese-sentence')).toHaveLength(1);
+  });
+
   test("the player's Japanese answer is voiced", () => {
     const { correctChoice } = CHOICE_LINE.value;
     const { playedPaths } = openLine(CHOICE_LINE);

@@ -1,5 +1,5 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { AccessibilityInfo, AppState } from 'react-native';
 import { playStory } from '../../dev/playStory';
 import { putInBox } from '../../dev/putInBox';
 import { DAY_MS, formatTimestamp } from '../../src/lib/time';
@@ -37,6 +37,24 @@ test('the badge is current after returning to the app', async () => {
   clock.advanceTime(DAY_MS);
   await setAppState('active');
   expect(screen.getByTestId('due-badge')).toHaveTextContent('1');
+});
+
+test('an open question hides its solution', async () => {
+  await startReview('kana:ぬ', 0, 'reading');
+  expect(screen.queryByTestId('solution')).toBeNull();
+});
+
+test('an open question announces no verdict', async () => {
+  jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+  await startReview('kana:ぬ', 0, 'reading');
+  expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalled();
+});
+
+test('an answer announces its verdict once', async () => {
+  await startReview('kana:ぬ', 0, 'reading');
+  const announce = jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+  pressChoice('correct-choice');
+  expect(announce.mock.calls).toEqual([['Correct']]);
 });
 
 test('a finished session shows its summary', async () => {

@@ -28,7 +28,7 @@ import { expect, test } from '../support/test';
 import { writeWord } from '../support/writing';
 
 function getSpokenSentence(page: Page) {
-  return page.getByTestId('speech').getByTestId('japanese-sentence');
+  return page.getByTestId('speech').getByTestId('japanese-sentence').filter({ visible: true });
 }
 
 test('acceptance 2: a word collected in Dialogue is in the Dictionary in box 0, and due in Review', async ({

@@ -1,5 +1,5 @@
 /** The right answer with all of its reading aids, its English and its sound. */
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { joinTokenTexts } from '../../game/dialogue/spelling';
 import type { Solution } from '../../game/questions/solution';
@@ -11,7 +11,7 @@ import { Typography } from '../Typography';
 
 const MAX_MEDIUM_TEXT_LENGTH = 6;
 
-export function SolutionRow({ solution }: { solution: Solution }): ReactElement {
+function SolutionRowView({ solution }: { solution: Solution }): ReactElement {
   const english = useEnglishText(solution);
   const isSentence = solution.tokens.length > 1;
   const textLength = joinTokenTexts(solution.tokens).length;
@@ -36,3 +36,5 @@ export function SolutionRow({ solution }: { solution: Solution }): ReactElement 
     </View>
   );
 }
+
+export const SolutionRow = memo(SolutionRowView);

@@ -17,6 +17,9 @@ export interface Utterance {
   newItemIds: readonly string[];
 }
 
+/** One array, so that two utterances of the same reply give a component equal props. */
+const NO_ITEM_IDS: readonly string[] = [];
+
 export function createLineUtterance(line: DialogueLine): Utterance {
   const { npcId, expression, narration, newItemIds } = line;
   return { speakerId: npcId, expression, narration, sentence: line, newItemIds };
@@ -24,7 +27,7 @@ export function createLineUtterance(line: DialogueLine): Utterance {
 
 export function createReplyUtterance(sentence: Sentence, isCorrect: boolean): Utterance {
   const expression = isCorrect ? 'happy' : 'neutral';
-  return { speakerId: PLAYER_ID, expression, narration: null, sentence, newItemIds: [] };
+  return { speakerId: PLAYER_ID, expression, narration: null, sentence, newItemIds: NO_ITEM_IDS };
 }
 
 function findCorrectReply({ choices, activity }: DialogueLine): Sentence | null {

@@ -3,6 +3,7 @@
  * A choice is asked here too, so that the speech stays mounted.
  */
 import type { ReactElement } from 'react';
+import { Prerendered } from '../../../components/Prerendered';
 import { getCurrentUtterance, isSolved } from '../../../game/dialogue/flow';
 import { hasQuestion } from '../../../game/dialogue/hasQuestion';
 import { useTranslation } from '../../../i18n/useTranslation';
@@ -19,14 +20,8 @@ export function UtterancePanel({ flow }: { flow: ConversationFlow }): ReactEleme
   const { t } = useTranslation('dialogue');
   const { step, stepId, line } = flow.state;
   const { narration } = getCurrentUtterance(flow.state);
-  if (step.kind === 'question' && line.choices) {
-    return (
-      <Panel footer={isSolved(flow.state) && <AdvanceButton flow={flow} />}>
-        <Speech key="speech" flow={flow} />
-        <ChoiceQuestion flow={flow} choices={line.choices} />
-      </Panel>
-    );
-  }
+  const isQuestion = step.kind === 'question';
+  const isAnswered = isSolved(flow.state);
   const footer =
     step.kind === 'line' && step.pendingLessonId !== null ? (
       <LessonButton lessonId={step.pendingLessonId} onDone={flow.advanceStep} />
@@ -37,10 +32,18 @@ export function UtterancePanel({ flow }: { flow: ConversationFlow }): ReactEleme
       />
     );
   return (
-    <Panel footer={footer} scrollKey={stepId}>
-      {isSolved(flow.state) && <Note kind="correct" text={t('correct')} />}
-      {narration !== null && <Narration text={narration} />}
-      <Speech key="speech" flow={flow} />
+    <Panel
+      footer={isQuestion && !isAnswered ? null : footer}
+      scrollKey={isQuestion ? undefined : stepId}
+    >
+      {!isQuestion && isAnswered && <Note kind="correct" text={t('correct')} />}
+      {!isQuestion && narration !== null && <Narration text={narration} />}
+      <Speech flow={flow} />
+      {line.choices && (
+        <Prerendered key={line.id} isVisible={isQuestion} className="grow">
+          <ChoiceQuestion flow={flow} choices={line.choices} />
+        </Prerendered>
+      )}
     </Panel>
   );
 }

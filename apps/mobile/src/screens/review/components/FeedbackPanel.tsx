@@ -2,19 +2,20 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useMemo, type ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import Animated, { ZoomIn } from 'react-native-reanimated';
 import { Button } from '../../../components/Button';
 import { Deferred } from '../../../components/Deferred';
 import { Icon } from '../../../components/Icon';
+import { Prerendered } from '../../../components/Prerendered';
 import { SolutionRow } from '../../../components/questions/SolutionRow';
 import { Typography } from '../../../components/Typography';
 import { getSolution } from '../../../game/questions/solution';
 import type { Question } from '../../../game/questions/types';
 import { MAX_BOX, type ItemProgress } from '../../../game/review/schedule';
 import { useDueText } from '../../../hooks/useDueText';
-import { useTable } from '../../../hooks/useSave';
+import { useRecord, useSave } from '../../../hooks/useSave';
 import { useTranslation } from '../../../i18n/useTranslation';
 import {
   advanceSession,
@@ -76,7 +77,8 @@ function ScheduleNote({
 
 interface FeedbackPanelProps extends Pick<SessionControl, 'applyStep'> {
   question: Question;
-  outcome: Outcome;
+  /** Null while the question is open. The panel is then hidden. */
+  outcome: Outcome | null;
   canListen: boolean;
 }
 
@@ -87,13 +89,17 @@ export function FeedbackPanel({
   applyStep,
 }: FeedbackPanelProps): ReactElement {
   const { t } = useTranslation(['review', 'common']);
-  const items = useTable('items');
-  const progress = items.get(question.item.id);
-  const solution = getSolution(question, items);
-  const verdict = getVerdict(outcome);
+  const save = useSave();
+  const progress = useRecord('items', question.item.id);
+  const solution = useMemo(() => getSolution(question, save.getTable('items')), [question, save]);
+  const verdict = outcome ? getVerdict(outcome) : 'skipped';
   const { icon, color, surface } = VERDICTS[verdict];
   const title = t(`feedback.${verdict}`);
-  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
+  useEffect(() => {
+    if (outcome) {
+      AccessibilityInfo.announceForAccessibility(title);
+    }
+  }, [outcome, title]);
 
   function renderCorrection(label: string, step: typeof undoTypo): ReactElement {
     return (
@@ -108,8 +114,8 @@ export function FeedbackPanel({
   }
 
   return (
-    <View className="gap-2">
-      {canListen && (
+    <Prerendered isVisible={outcome !== null} className="gap-2">
+      {outcome && canListen && (
         <Deferred>
           <FeedbackAudio
             item={question.item}
@@ -123,27 +129,32 @@ export function FeedbackPanel({
           <View className="flex-row items-center gap-1.5">
             <View style={styles.icon}>
               <Deferred>
-                <Animated.View entering={ICON_ENTRANCE}>
-                  <Icon source={icon} color={color} />
-                </Animated.View>
+                {outcome && (
+                  <Animated.View entering={ICON_ENTRANCE}>
+                    <Icon source={icon} color={color} />
+                  </Animated.View>
+                )}
               </Deferred>
             </View>
             <Typography variant="subtitle" color={color}>
               {title}
             </Typography>
           </View>
-          {progress && <ScheduleNote progress={progress} isSaved={outcome.receipt !== null} />}
+          {progress && <ScheduleNote progress={progress} isSaved={outcome?.receipt !== null} />}
         </View>
         <SolutionRow solution={solution} />
-        {isHeldForWriting(outcome) && (
+        {outcome && isHeldForWriting(outcome) && (
           <Typography variant="note" color="muted">
             {t('feedback.writingNeeded')}
           </Typography>
         )}
       </View>
       <View className="flex-row gap-2">
-        {isMissOfFormat(outcome, 'typing') && renderCorrection(t('feedback.undoTypo'), undoTypo)}
-        {isMissOfFormat(outcome, 'writing') &&
+        {outcome &&
+          isMissOfFormat(outcome, 'typing') &&
+          renderCorrection(t('feedback.undoTypo'), undoTypo)}
+        {outcome &&
+          isMissOfFormat(outcome, 'writing') &&
           renderCorrection(t('feedback.overrule'), overruleMiss)}
         <Button
           label={t('common:continue')}
@@ -151,6 +162,6 @@ export function FeedbackPanel({
           onPress={() => applyStep(advanceSession)}
         />
       </View>
-    </View>
+    </Prerendered>
   );
 }

@@ -26,8 +26,7 @@ export function SessionCard({
   const { t } = useTranslation('review');
   const { cards, cardIndex, questionCount, outcome } = session;
   const isMissed = outcome?.answer.correct === false;
-  const controlsKey = `${questionCount} ${outcome?.answer.correct}`;
-  useDoubleTapGuard(controlsKey);
+  useDoubleTapGuard(`${questionCount} ${outcome?.answer.correct}`);
 
   function handleClipEnd(clipOutcome: ClipOutcome): void {
     if (clipOutcome === 'failed' || clipOutcome === 'muted') {
@@ -53,9 +52,9 @@ export function SessionCard({
       </TopBar>
     </Deferred>
   );
-  const feedback = outcome && (
+  const feedback = (
     <FeedbackPanel
-      key={controlsKey}
+      key={questionCount}
       question={question}
       outcome={outcome}
       canListen={session.capabilities.canListen}
@@ -63,13 +62,24 @@ export function SessionCard({
     />
   );
   const actions = !outcome && (
-    <QuestionActions key={questionCount} question={question} applyStep={applyStep} />
+    <QuestionActions key={`actions ${questionCount}`} question={question} applyStep={applyStep} />
   );
   // The keyboard leaves a small phone no room for a footer, so the actions scroll with the card.
   const isTyping = question.format === 'typing' && !outcome;
 
   return (
-    <Screen layout="fixed" header={header} footer={isTyping ? null : (feedback ?? actions)}>
+    <Screen
+      layout="fixed"
+      header={header}
+      footer={
+        isTyping ? null : (
+          <>
+            {feedback}
+            {actions}
+          </>
+        )
+      }
+    >
       <QuestionView
         key={questionCount}
         question={question}
