@@ -48,9 +48,10 @@ test('the map parses no city script at start-up', async ({ page }) => {
       const parseJson = JSON.parse;
       sessionStorage.parsedTableCount = 0;
       JSON.parse = (text, reviver) => {
+        const isLine = text.startsWith('{"id":') && text.includes('"conversationId":');
         sessionStorage.parsedTableCount =
           Number(sessionStorage.parsedTableCount) +
-          Number(lengths.includes(text.length) && text[0] === '[');
+          Number(isLine || (lengths.includes(text.length) && text[0] === '['));
         return parseJson(text, reviver);
       };
     },
