@@ -1,10 +1,10 @@
 /** One option of an avatar part: a colour swatch, or a thumbnail of the avatar wearing it. */
 import Check from 'lucide-react-native/icons/check';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Avatar } from '../../data/avatar';
 import type { Look } from '../../data/types';
-import { Deferred } from '../Deferred';
+import { DeferredBox } from '../DeferredBox';
 import { Icon } from '../Icon';
 import {
   FIGURE_ASPECT_RATIO,
@@ -35,35 +35,24 @@ function ColorSample({ color }: { color: string }): ReactElement {
   );
 }
 
-interface ThumbnailProps {
-  height: number;
-  aspectRatio: number;
-  children: ReactNode;
-}
-
 /** Each choice redraws every thumbnail, so they follow the large preview. */
-function Thumbnail({ height, aspectRatio, children }: ThumbnailProps): ReactElement {
-  return (
-    <View style={{ width: height * aspectRatio, height }}>
-      <Deferred>{children}</Deferred>
-    </View>
-  );
-}
-
 function OptionPreview({ part, look }: Pick<AvatarOptionProps, 'part' | 'look'>): ReactElement {
   switch (part) {
     case 'hair':
     case 'face':
       return (
-        <Thumbnail height={THUMBNAIL_SIZES[part]} aspectRatio={1}>
+        <DeferredBox height={THUMBNAIL_SIZES[part]}>
           <Portrait look={look} size={THUMBNAIL_SIZES[part]} />
-        </Thumbnail>
+        </DeferredBox>
       );
     case 'outfit':
       return (
-        <Thumbnail height={THUMBNAIL_SIZES.outfit} aspectRatio={FIGURE_ASPECT_RATIO}>
+        <DeferredBox
+          height={THUMBNAIL_SIZES.outfit}
+          width={THUMBNAIL_SIZES.outfit * FIGURE_ASPECT_RATIO}
+        >
           <PersonFigure look={look} height={THUMBNAIL_SIZES.outfit} />
-        </Thumbnail>
+        </DeferredBox>
       );
     case 'hairColor':
       return <ColorSample color={HAIR_PALETTE[look.hairColor].base} />;

@@ -3,7 +3,8 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { joinTokenTexts } from '../../game/dialogue/spelling';
 import type { Solution } from '../../game/questions/solution';
-import { Deferred } from '../Deferred';
+import { SIZES } from '../../theme/tokens';
+import { DeferredBox } from '../DeferredBox';
 import { JapaneseSentence } from '../japanese/JapaneseSentence';
 import { useEnglishText } from '../japanese/useEnglishText';
 import { SpeakerButton } from '../SpeakerButton';
@@ -27,11 +28,9 @@ function SolutionRowView({ solution }: { solution: Solution }): ReactElement {
         {!isSentence && english !== '' && <Typography className="shrink">{english}</Typography>}
       </View>
       {solution.audio !== null && (
-        <View className="h-target w-target">
-          <Deferred>
-            <SpeakerButton path={solution.audio} />
-          </Deferred>
-        </View>
+        <DeferredBox height={SIZES.target}>
+          <SpeakerButton path={solution.audio} />
+        </DeferredBox>
       )}
     </View>
   );

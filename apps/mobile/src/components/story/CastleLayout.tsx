@@ -9,7 +9,7 @@ import { useIsCompact } from '../../hooks/useIsCompact';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { useTranslation } from '../../i18n/useTranslation';
 import { RADII, SIZES } from '../../theme/tokens';
-import { Deferred } from '../Deferred';
+import { DeferredBox } from '../DeferredBox';
 import { IconButton } from '../IconButton';
 import { Portrait } from '../people';
 import { OverlayBar } from './OverlayBar';
@@ -68,16 +68,14 @@ export function CastleLayout({
           {/* On a low stage the padding keeps the face clear of the Close button. */}
           <View className={aside && isCompact ? 'pl-7' : 'pl-0'}>
             {/* A portrait is slow to draw, so it follows the sheet by a frame. */}
-            <View style={{ width: portraitSize }}>
-              <Deferred>
-                <Portrait
-                  look={look}
-                  expression={expression}
-                  size={portraitSize}
-                  hasBackdrop={false}
-                />
-              </Deferred>
-            </View>
+            <DeferredBox height={portraitSize}>
+              <Portrait
+                look={look}
+                expression={expression}
+                size={portraitSize}
+                hasBackdrop={false}
+              />
+            </DeferredBox>
           </View>
           {aside ? (
             <View className="h-full flex-1 items-center justify-center py-1.5 pr-3">{aside}</View>

@@ -1,6 +1,7 @@
 /** Finds the corner of the paper where a mark keeps clear of a character's strokes. */
 import { GLYPH_SIZE } from '../../data/glyphs';
 import { getReferencePoints } from '../strokes';
+import { measureSegment } from './outline';
 
 export interface Corner {
   vertical: 'top' | 'bottom';
@@ -24,7 +25,7 @@ export function findFreeCorner(glyph: string, radius: number): Corner {
   const clearances = CORNERS.map(({ vertical, horizontal }) => {
     const centerX = horizontal === 'left' ? radius : GLYPH_SIZE - radius;
     const centerY = vertical === 'top' ? radius : GLYPH_SIZE - radius;
-    const distances = points.map(({ x, y }) => Math.hypot(x - centerX, y - centerY));
+    const distances = points.map(point => measureSegment(point, { x: centerX, y: centerY }));
     return Math.min(radius + STROKE_MARGIN, ...distances);
   });
   return CORNERS[clearances.indexOf(Math.max(...clearances))];

@@ -1,7 +1,7 @@
 /** The buttons over the stage: leave, and earlier lines. */
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import X from 'lucide-react-native/icons/x';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { IconButton } from '../../../components/IconButton';
 import { getTranscript } from '../../../game/dialogue/flow';
@@ -9,7 +9,7 @@ import type { FlowState } from '../../../game/dialogue/flowTypes';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
 import { useTranslation } from '../../../i18n/useTranslation';
 
-function DialogueButtonsView({ state }: { state: FlowState }): ReactElement {
+export function DialogueButtons({ state }: { state: FlowState }): ReactElement {
   const { t } = useTranslation('dialogue');
   const navigation = useStackNavigation();
   const utterances = getTranscript(state);
@@ -38,5 +38,3 @@ function DialogueButtonsView({ state }: { state: FlowState }): ReactElement {
     </>
   );
 }
-
-export const DialogueButtons = memo(DialogueButtonsView);

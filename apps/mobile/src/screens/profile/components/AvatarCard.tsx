@@ -4,7 +4,7 @@ import moment from 'moment';
 import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Card } from '../../../components/Card';
-import { Deferred } from '../../../components/Deferred';
+import { DeferredBox } from '../../../components/DeferredBox';
 import { IconButton } from '../../../components/IconButton';
 import { Portrait } from '../../../components/people';
 import { Typography } from '../../../components/Typography';
@@ -25,11 +25,9 @@ export function AvatarCard(): ReactElement {
   const size = PORTRAIT_SIZES[isCompact ? 'compact' : 'regular'];
   return (
     <Card className="flex-row items-center gap-3">
-      <View style={{ width: size, height: size }}>
-        <Deferred>
-          <Portrait look={look} size={size} />
-        </Deferred>
-      </View>
+      <DeferredBox height={size}>
+        <Portrait look={look} size={size} />
+      </DeferredBox>
       <View className="flex-1">
         <Typography variant={isCompact ? 'subtitle' : 'title'}>{displayName}</Typography>
         <Typography variant="note" color="muted">

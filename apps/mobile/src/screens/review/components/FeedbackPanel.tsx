@@ -3,10 +3,11 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import { useEffect, useMemo, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import Animated, { ZoomIn } from 'react-native-reanimated';
 import { Button } from '../../../components/Button';
 import { Deferred } from '../../../components/Deferred';
+import { DeferredBox } from '../../../components/DeferredBox';
 import { Icon } from '../../../components/Icon';
 import { Prerendered } from '../../../components/Prerendered';
 import { SolutionRow } from '../../../components/questions/SolutionRow';
@@ -29,8 +30,6 @@ import type { SessionControl } from '../useReviewSession';
 import { FeedbackAudio } from './FeedbackAudio';
 
 const ICON_ENTRANCE = ZoomIn.duration(MOTION.shortMs);
-
-const styles = StyleSheet.create({ icon: { width: ICON_SIZES.medium, height: ICON_SIZES.medium } });
 
 const VERDICTS = {
   correct: { icon: CircleCheck, color: 'accent', surface: 'bg-accent-tint' },
@@ -127,15 +126,13 @@ export function FeedbackPanel({
       <View testID="feedback" className={`gap-1 rounded-card px-3.5 py-2.5 ${surface}`}>
         <View className="flex-row flex-wrap items-center justify-between gap-x-2">
           <View className="flex-row items-center gap-1.5">
-            <View style={styles.icon}>
-              <Deferred>
-                {outcome && (
-                  <Animated.View entering={ICON_ENTRANCE}>
-                    <Icon source={icon} color={color} />
-                  </Animated.View>
-                )}
-              </Deferred>
-            </View>
+            <DeferredBox height={ICON_SIZES.medium}>
+              {outcome && (
+                <Animated.View entering={ICON_ENTRANCE}>
+                  <Icon source={icon} color={color} />
+                </Animated.View>
+              )}
+            </DeferredBox>
             <Typography variant="subtitle" color={color}>
               {title}
             </Typography>
