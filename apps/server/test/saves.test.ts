@@ -1,8 +1,14 @@
 // The cloud save: versions, compression and limits.
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { describe, it } from 'node:test';
 import { gzipSync } from 'node:zlib';
-import { cloudSaveSchema, MAX_SAVE_BYTES, MAX_SAVE_DEPTH } from '../src/contract/saves';
+import {
+  cloudSaveSchema,
+  MAX_EARLIER_VERSION_COUNT,
+  MAX_SAVE_BYTES,
+  MAX_SAVE_DEPTH,
+} from '../src/contract/saves';
 import { type Client, createUpload, listSortedStatuses, runConcurrently } from './support/client';
 import { setUpServer } from './support/fixture';
 
@@ -12,6 +18,11 @@ function compressUpload(data: unknown) {
 
 function putGzip(client: Client, body: Buffer) {
   return client.sendRaw('PUT', '/save', body, { 'content-encoding': 'gzip' });
+}
+
+function putSaveFromVersion(client: Client, version: number, versionId: string) {
+  const { data, meta } = createUpload({}, version);
+  return client.sendJson('PUT', '/save', { data, meta: { ...meta, versionId } });
 }
 
 function createDataOfSize(byteCount: number) {
@@ -36,9 +47,16 @@ describe('cloud save', () => {
   it('returns the upload with its version and device', async () => {
     const player = await server.registerPlayer();
     const data = { format: 1, items: ['猫', '🐈'] };
-    const { updatedAt } = (await player.putSave(data, 0, 'tablet')).body;
+    const { versionId, updatedAt } = (await player.putSave(data, 0, 'tablet')).body;
     const save = cloudSaveSchema.parse((await player.getSave()).body);
-    assert.deepEqual(save, { version: 1, deviceId: 'tablet', updatedAt, data });
+    assert.deepEqual(save, {
+      version: 1,
+      versionId,
+      earlierVersionIds: [],
+      deviceId: 'tablet',
+      updatedAt,
+      data,
+    });
   });
 
   it('accepts an upload from the current version', async () => {
@@ -64,6 +82,37 @@ describe('cloud save', () => {
       assert.deepEqual(listSortedStatuses(responses), [200, 409, 409]);
     });
   }
+
+  it('accepts an upload from the current version id', async () => {
+    const player = await server.registerPlayer();
+    const { version, versionId } = (await player.putSave({})).body;
+    assert.equal((await putSaveFromVersion(player, version, versionId)).status, 200);
+  });
+
+  it('refuses an upload from the current version number with another id', async () => {
+    const player = await server.registerPlayer();
+    const { version } = (await player.putSave({})).body;
+    assert.equal((await putSaveFromVersion(player, version, randomUUID())).status, 409);
+  });
+
+  it('lists the ids of earlier versions, newest first', async () => {
+    const player = await server.registerPlayer();
+    const first = (await player.putSave({}, 0)).body;
+    const second = (await player.putSave({}, 1)).body;
+    await player.putSave({}, 2);
+    const { earlierVersionIds } = (await player.getSave()).body;
+    assert.deepEqual(earlierVersionIds, [second.versionId, first.versionId]);
+  });
+
+  it('drops the oldest version id at the limit', async () => {
+    const player = await server.registerPlayer();
+    const { versionId } = (await player.putSave({})).body;
+    const storedIds = Array.from({ length: MAX_EARLIER_VERSION_COUNT }, () => randomUUID());
+    await server.database.query('update saves set earlier_version_ids = $1', [storedIds]);
+    await player.putSave({}, 1);
+    const { earlierVersionIds } = (await player.getSave()).body;
+    assert.deepEqual(earlierVersionIds, [versionId, ...storedIds.slice(0, -1)]);
+  });
 
   it('answers 404 after a deletion', async () => {
     const player = await server.registerPlayer();

@@ -9,7 +9,7 @@ const STEP_COUNT = 250;
 const SETTLE_ROUND_COUNT = 6;
 
 /** Plays random steps on two devices, then ends the faults and syncs until nothing changes. */
-async function simulateDevices(seed: number) {
+async function simulateDevices(seed: number, hasServerRestores: boolean) {
   const random = createSeededRandom(seed);
   const { backend: server, device: firstDevice } = await createSyncedDevice();
   const devices = [firstDevice, await restoreOnNewDevice(server)];
@@ -26,6 +26,7 @@ async function simulateDevices(seed: number) {
     selfConflictCount: 0,
   };
   let sequenceNumber = 0;
+  let restoreSaves = server.backUpSaves();
 
   async function restartApp(device) {
     connections.get(device)?.closeConnection();
@@ -71,6 +72,10 @@ async function simulateDevices(seed: number) {
     device.sync.requestSync();
   }
 
+  function backUpSaves() {
+    restoreSaves = server.backUpSaves();
+  }
+
   const steps = [
     restartApp,
     collectNewItem,
@@ -79,6 +84,7 @@ async function simulateDevices(seed: number) {
     ...Array(3).fill(requestSync),
     ...Array(6).fill(answerConflict),
     ...Array(20).fill(() => network.deliverRandomMessage()),
+    ...(hasServerRestores ? [backUpSaves, () => restoreSaves()] : []),
   ];
 
   await Promise.all(devices.map(restartApp));
@@ -110,18 +116,27 @@ function flushPromises() {
   return new Promise(resolve => setImmediate(resolve));
 }
 
-describe('two devices under random timeouts, lost responses, 500s and restarts', () => {
-  const runs = [];
+const faultRuns = [];
+const restoreRuns = [];
 
-  beforeAll(async () => {
-    // With a frozen clock no loop yields to a timer, so a seed always gives the same run.
-    const nowSpy = jest.spyOn(Date, 'now').mockReturnValue(0);
-    for (let seed = 0; seed < SEED_COUNT; seed++) {
-      runs.push({ seed, ...(await simulateDevices(seed)) });
-    }
-    nowSpy.mockRestore();
-  });
+beforeAll(async () => {
+  // With a frozen clock no loop yields to a timer, so a seed always gives the same run.
+  const nowSpy = jest.spyOn(Date, 'now').mockReturnValue(0);
+  for (let seed = 0; seed < SEED_COUNT; seed++) {
+    faultRuns.push({ seed, ...(await simulateDevices(seed, false)) });
+    restoreRuns.push({ seed, ...(await simulateDevices(seed, true)) });
+  }
+  nowSpy.mockRestore();
+});
 
+test('without a server restore, a device never conflicts with its own upload', () => {
+  expect(faultRuns.filter(run => run.selfConflictCount > 0).map(run => run.seed)).toEqual([]);
+});
+
+describe.each([
+  { faults: 'random timeouts, lost responses, 500s and restarts', runs: faultRuns },
+  { faults: 'those faults and server restores', runs: restoreRuns },
+])('two devices under $faults', ({ runs }) => {
   test('meet conflicts', () => {
     expect(getSum(runs.map(run => run.conflictCount))).toBeGreaterThan(SEED_COUNT);
   });
@@ -138,10 +153,6 @@ describe('two devices under random timeouts, lost responses, 500s and restarts',
       const cloudItemIds = await listCloudItemIds(server);
       expect(devices.map(device => device.listItemIds())).toEqual([cloudItemIds, cloudItemIds]);
     }
-  });
-
-  test('never conflict with their own upload', () => {
-    expect(runs.filter(run => run.selfConflictCount > 0).map(run => run.seed)).toEqual([]);
   });
 
   test('post their last queued score', () => {

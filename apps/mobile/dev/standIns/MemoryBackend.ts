@@ -20,6 +20,7 @@ import {
   type PostScoreRequest,
 } from '../../../server/src/contract/leaderboard';
 import {
+  MAX_EARLIER_VERSION_COUNT,
   putSaveRequestSchema,
   type CloudSave,
   type PutSaveRequest,
@@ -33,6 +34,8 @@ interface Account extends RegisterRequest {
   userId: string;
   saveJson: string | null;
   saveVersion: number;
+  /** Newest first. */
+  saveVersionIds: string[];
 }
 
 function refuseRequest(status: number | null): never {
@@ -51,9 +54,18 @@ export class MemoryBackend implements Backend {
   constructor(private readonly sendResetCode?: (email: string, code: string) => void) {}
 
   addAccount(request: RegisterRequest, userId: string = createUuid()): Account {
-    const account = { ...request, userId, saveJson: null, saveVersion: 0 };
+    const account = { ...request, userId, saveJson: null, saveVersion: 0, saveVersionIds: [] };
     this.accountsByEmail.set(request.email, account);
     return account;
+  }
+
+  /** Returns a function that rolls every save back to now, as restoring a database backup does. */
+  backUpSaves(): () => void {
+    const copies = [...this.accountsByEmail.values()].map(account => ({
+      account,
+      copy: { ...account },
+    }));
+    return () => copies.forEach(({ account, copy }) => Object.assign(account, copy));
   }
 
   async registerAccount(request: RegisterRequest): Promise<Session> {
@@ -113,13 +125,28 @@ export class MemoryBackend implements Backend {
   async putSave(token: string, request: PutSaveRequest): Promise<PutSaveResponse> {
     const account = this.acceptToken(token);
     const { data, meta } = this.acceptBody(putSaveRequestSchema, request);
-    const isStale = account.saveJson !== null && account.saveVersion !== meta.version;
+    const isBaseVersion =
+      account.saveVersion === meta.version &&
+      (!meta.versionId || account.saveVersionIds[0] === meta.versionId);
+    const isStale = account.saveJson !== null && !isBaseVersion;
     if (isStale || this.failure === 409) {
       refuseRequest(409);
     }
     account.saveVersion = Math.max(account.saveVersion, meta.version) + 1;
-    const response = { version: account.saveVersion, updatedAt: new Date().toISOString() };
-    account.saveJson = JSON.stringify({ ...response, deviceId: meta.deviceId, data });
+    const earlierVersionIds = account.saveVersionIds.slice(0, MAX_EARLIER_VERSION_COUNT);
+    const versionId = createUuid();
+    account.saveVersionIds = [versionId, ...earlierVersionIds];
+    const response = {
+      version: account.saveVersion,
+      versionId,
+      updatedAt: new Date().toISOString(),
+    };
+    account.saveJson = JSON.stringify({
+      ...response,
+      earlierVersionIds,
+      deviceId: meta.deviceId,
+      data,
+    });
     return response;
   }
 

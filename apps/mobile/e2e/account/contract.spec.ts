@@ -78,7 +78,12 @@ for (const targetName of ['stand-in', 'server']) {
       const { token } = await registerPlayer(backend);
       const upload = createUpload(0);
       const stored = await backend.putSave(token, upload);
-      const expected = { ...stored, deviceId: 'device-a', data: upload.data };
+      const expected = {
+        ...stored,
+        earlierVersionIds: [],
+        deviceId: 'device-a',
+        data: upload.data,
+      };
       expect(await backend.getSave(token)).toEqual(expected);
     });
 
@@ -86,6 +91,21 @@ for (const targetName of ['stand-in', 'server']) {
       const { token } = await registerPlayer(backend);
       await backend.putSave(token, createUpload(0));
       await expectStatus(backend.putSave(token, createUpload(0)), 409);
+    });
+
+    test('refuses an upload from another version id', async ({ target: { backend } }) => {
+      const { token } = await registerPlayer(backend);
+      const { version } = await backend.putSave(token, createUpload(0));
+      const { data, meta } = createUpload(version);
+      const upload = { data, meta: { ...meta, versionId: randomUUID() } };
+      await expectStatus(backend.putSave(token, upload), 409);
+    });
+
+    test('lists the id of the replaced version', async ({ target: { backend } }) => {
+      const { token } = await registerPlayer(backend);
+      const { version, versionId } = await backend.putSave(token, createUpload(0));
+      await backend.putSave(token, createUpload(version));
+      expect((await backend.getSave(token)).earlierVersionIds).toEqual([versionId]);
     });
 
     test('repeats no version after the save is deleted', async ({ target: { backend } }) => {

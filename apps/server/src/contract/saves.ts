@@ -5,6 +5,7 @@ import { clientIdSchema, timestampSchema } from './common';
 /** The limit on `data` as uncompressed UTF-8 JSON. */
 export const MAX_SAVE_BYTES = 5 * 1024 * 1024;
 export const MAX_SAVE_DEPTH = 32;
+export const MAX_EARLIER_VERSION_COUNT = 1000;
 
 function isWithinDepth(value: unknown, maxDepth: number): boolean {
   if (typeof value !== 'object' || value === null) {
@@ -27,6 +28,8 @@ const saveDataSchema = z.record(z.string(), z.unknown());
 const saveMetaSchema = z.object({
   /** The cloud version that this device last saw, or 0. */
   version: z.int().min(0),
+  /** The id of that version. Without it, only the numbers are compared. */
+  versionId: z.uuid().nullish(),
   deviceId: clientIdSchema,
   lastSyncedAt: timestampSchema.nullable(),
   dirty: z.boolean(),
@@ -42,10 +45,14 @@ export const putSaveRequestSchema = z.object({
 
 export const putSaveResponseSchema = z.object({
   version: z.int().min(1),
+  /** Unlike `version`, this does not repeat after the database is restored from a backup. */
+  versionId: z.uuid(),
   updatedAt: timestampSchema,
 });
 
 export const cloudSaveSchema = putSaveResponseSchema.extend({
+  /** The ids of the versions before this one, newest first. */
+  earlierVersionIds: z.array(z.uuid()),
   deviceId: clientIdSchema,
   data: saveDataSchema,
 });

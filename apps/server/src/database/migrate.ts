@@ -4,7 +4,7 @@ import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import { runWithConnection } from './connection';
 
-const MIGRATIONS_DIRECTORY = join(__dirname, '../../migrations');
+export const MIGRATIONS_DIRECTORY = join(__dirname, '../../migrations');
 
 export async function applyMigrations(databaseUrl: string): Promise<void> {
   await runWithConnection(databaseUrl, async client => {

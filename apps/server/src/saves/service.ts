@@ -1,7 +1,8 @@
 // The cloud save, with optimistic concurrency on its version.
-import { eq, isNull, or, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { and, eq, isNull, or, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import {
   type CloudSave,
+  MAX_EARLIER_VERSION_COUNT,
   MAX_SAVE_BYTES,
   type PutSaveRequest,
   type PutSaveResponse,
@@ -17,6 +18,8 @@ export async function getSave(database: Database, accountId: string): Promise<Cl
   }
   return {
     version: save.version,
+    versionId: save.versionId,
+    earlierVersionIds: save.earlierVersionIds,
     deviceId: save.deviceId,
     updatedAt: save.updatedAt.toISOString(),
     data: JSON.parse(save.dataJson),
@@ -39,6 +42,10 @@ export async function putSave(
   if (Buffer.byteLength(dataJson) > MAX_SAVE_BYTES) {
     throw new HttpError(413, `body/data exceeds ${MAX_SAVE_BYTES} bytes`);
   }
+  const isBaseVersion = and(
+    eq(saves.version, meta.version),
+    meta.versionId ? eq(saves.versionId, meta.versionId) : undefined,
+  );
   const [stored] = await database
     .insert(saves)
     .values({
@@ -52,17 +59,19 @@ export async function putSave(
       target: saves.accountId,
       set: {
         version: getNextVersion(saves.version, meta.version),
+        versionId: sql`excluded.version_id`,
+        earlierVersionIds: sql`(${saves.versionId} || ${saves.earlierVersionIds})[1:${MAX_EARLIER_VERSION_COUNT}]`,
         deviceId: meta.deviceId,
         updatedAt: sql`now()`,
         dataJson: sql`excluded.data_json`,
       },
-      setWhere: or(eq(saves.version, meta.version), isNull(saves.dataJson)),
+      setWhere: or(isBaseVersion, isNull(saves.dataJson)),
     })
-    .returning({ version: saves.version, updatedAt: saves.updatedAt });
+    .returning({ version: saves.version, versionId: saves.versionId, updatedAt: saves.updatedAt });
   if (stored === undefined) {
     throw new HttpError(409, 'The cloud save has changed since this device last synced.');
   }
-  return { version: stored.version, updatedAt: stored.updatedAt.toISOString() };
+  return { ...stored, updatedAt: stored.updatedAt.toISOString() };
 }
 
 export async function deleteSave(database: Database, accountId: string): Promise<void> {

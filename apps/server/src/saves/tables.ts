@@ -7,6 +7,8 @@ export const saves = pgTable('saves', {
     .primaryKey()
     .references(() => accounts.id, { onDelete: 'cascade' }),
   version: bigint('version', { mode: 'number' }).notNull(),
+  versionId: uuid('version_id').notNull().defaultRandom(),
+  earlierVersionIds: uuid('earlier_version_ids').array().notNull().default([]),
   deviceId: text('device_id').notNull(),
   updatedAt: timestamp('updated_at', { withTimezone: true }).notNull(),
   // Text, because jsonb rejects \u0000 and lone surrogates. Null after a deletion: the row

@@ -12,6 +12,8 @@ const RECORD_KEY_PREFIX = 'record/';
 const saveMetaSchema = z.object({
   /** The cloud version that this device last saw; 0 if none. */
   version: countSchema,
+  /** The server's id of that version. Null if there is none, or if an earlier release saw it. */
+  versionId: z.uuid().nullable().default(null),
   deviceId: z.string().min(1),
   lastSyncedAt: timestampSchema.nullable(),
   dirty: z.boolean(),
@@ -37,6 +39,7 @@ export const headerSchema = z.object({
 });
 
 export type SaveMeta = z.infer<typeof saveMetaSchema>;
+export type CloudVersion = Pick<SaveMeta, 'version' | 'versionId'>;
 export type SaveHeader = z.infer<typeof headerSchema>;
 
 export interface RecordAddress {
@@ -47,6 +50,7 @@ export interface RecordAddress {
 export function createMeta(): SaveMeta {
   return {
     version: 0,
+    versionId: null,
     deviceId: createUuid(),
     lastSyncedAt: null,
     dirty: false,

@@ -16,9 +16,10 @@ export function keepDeviceSave(
     assignOwner(save, question.userId);
     return;
   }
-  backUpCloudData(storage, question.cloudSave.data);
+  const { data, version, versionId } = question.cloudSave;
+  backUpCloudData(storage, data);
   // Only the version that the player saw may be overwritten. A later one is a new conflict.
-  save.updateMeta({ version: question.cloudSave.version, dirty: true, sentDisplayName: null });
+  save.updateMeta({ version, versionId, dirty: true, sentDisplayName: null });
 }
 
 export function keepCloudSave(
@@ -32,7 +33,7 @@ export function keepCloudSave(
   save.retryPendingWrites();
   backUpStoredSave(storage);
   if (question.kind === 'conflict') {
-    adoptCloudSave(save, question.snapshot, question.cloudSave.version);
+    adoptCloudSave(save, question.snapshot, question.cloudSave);
   } else {
     clearSave(save);
   }

@@ -2,6 +2,7 @@
 import type { CloudSave } from '../../../../server/src/contract/saves';
 import { formatTimestamp } from '../../lib/time';
 import type { CrashReporter } from '../../services/crashReporter';
+import type { CloudVersion } from '../save/layout';
 import { NewerFormatError } from '../save/migrations';
 import type { SaveStore } from '../save/SaveStore';
 import { parseSnapshotInSlices, type SaveSnapshot } from '../save/snapshot';
@@ -27,11 +28,16 @@ export async function parseCloudSave(
   }
 }
 
-export function adoptCloudSave(save: SaveStore, snapshot: SaveSnapshot, version: number): void {
+export function adoptCloudSave(
+  save: SaveStore,
+  snapshot: SaveSnapshot,
+  { version, versionId }: CloudVersion,
+): void {
   save.runTransaction(() => {
     replaceSave(save, snapshot);
     save.updateMeta({
       version,
+      versionId,
       dirty: false,
       lastSyncedAt: formatTimestamp(save.getNow()),
       unconfirmedUploadIds: [],

@@ -9,6 +9,7 @@ export function assignOwner(save: SaveStore, ownerId: string | null): void {
     save.updateMeta({
       ownerId,
       version: 0,
+      versionId: null,
       dirty: true,
       lastSyncedAt: null,
       unconfirmedUploadIds: [],

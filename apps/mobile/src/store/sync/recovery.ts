@@ -36,6 +36,7 @@ export async function recoverFromCloud(
         ...createMeta(),
         ownerId: userId,
         version: cloudSave.version,
+        versionId: cloudSave.versionId,
         lastSyncedAt: formatTimestamp(clock.getNow()),
       });
       return 'restored';

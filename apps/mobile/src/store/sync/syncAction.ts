@@ -4,15 +4,22 @@ import type { SaveMeta } from '../save/layout';
 
 export type SyncAction = 'none' | 'upload' | 'download' | 'conflict';
 
+/** False if the server lost the device's version, because its database was restored from a backup. */
+function includesDeviceVersion(meta: SaveMeta, cloudSave: CloudSave): boolean {
+  return meta.versionId === null
+    ? cloudSave.version >= meta.version
+    : [cloudSave.versionId, ...cloudSave.earlierVersionIds].includes(meta.versionId);
+}
+
 /** For a local save that has a profile. */
 export function chooseSyncAction(meta: SaveMeta, cloudSave: CloudSave): SyncAction {
-  if (cloudSave.version === meta.version) {
+  const isSameHistory = includesDeviceVersion(meta, cloudSave);
+  if (isSameHistory && cloudSave.version === meta.version) {
     return meta.dirty || meta.damagedRecords.length > 0 ? 'upload' : 'none';
   }
   // The cloud holds an earlier state of this very save, whose response was lost.
   if (meta.unconfirmedUploadIds.some(uploadId => uploadId === cloudSave.data.uploadId)) {
     return 'upload';
   }
-  // A lower version means that the server's database was restored from an older backup.
-  return meta.dirty || cloudSave.version < meta.version ? 'conflict' : 'download';
+  return isSameHistory && !meta.dirty ? 'download' : 'conflict';
 }

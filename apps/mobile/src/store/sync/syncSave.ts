@@ -32,7 +32,7 @@ async function receiveCloudSave(context: SyncContext, cloudSave: CloudSave): Pro
   if (hasProfile(save) && chooseSyncAction(save.getMeta(), cloudSave) === 'conflict') {
     return { kind: 'conflict', cloudSave, snapshot };
   }
-  adoptCloudSave(save, snapshot, cloudSave.version);
+  adoptCloudSave(save, snapshot, cloudSave);
   return { kind: 'downloaded' };
 }
 
@@ -57,13 +57,13 @@ async function overwriteCloudSave(
       restoreDamagedRecords(save, snapshot);
     }
   }
-  await uploadSave(context, cloudSave.version);
+  await uploadSave(context, cloudSave);
   return { kind: 'synced' };
 }
 
 async function attemptSync(context: SyncContext): Promise<SyncOutcome> {
   const { save, backend, token } = context;
-  const { dirty, version, unconfirmedUploadIds } = save.getMeta();
+  const { dirty, version, versionId, unconfirmedUploadIds } = save.getMeta();
   // The usual case needs no download. A 409 leaves an unconfirmed id, so the retry does download.
   if (
     dirty &&
@@ -71,7 +71,7 @@ async function attemptSync(context: SyncContext): Promise<SyncOutcome> {
     unconfirmedUploadIds.length === 0 &&
     !(await hasDamagedRecords(save))
   ) {
-    await uploadSave(context, version);
+    await uploadSave(context, { version, versionId });
     return { kind: 'synced' };
   }
 
@@ -80,12 +80,15 @@ async function attemptSync(context: SyncContext): Promise<SyncOutcome> {
     if (!hasProfile(save)) {
       return { kind: 'no-save' };
     }
-    await uploadSave(context, version);
+    await uploadSave(context, { version, versionId });
     return { kind: 'synced' };
   }
   switch (chooseSyncAction(save.getMeta(), cloudSave)) {
     case 'none':
-      save.updateMeta({ lastSyncedAt: formatTimestamp(save.getNow()) });
+      save.updateMeta({
+        versionId: cloudSave.versionId,
+        lastSyncedAt: formatTimestamp(save.getNow()),
+      });
       return { kind: 'synced' };
     case 'upload':
       return overwriteCloudSave(context, cloudSave);
