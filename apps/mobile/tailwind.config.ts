@@ -13,7 +13,7 @@ const roleColors = Object.fromEntries(
 export default {
   content: ['./App.tsx', './src/**/*.tsx'],
   presets: [nativewindPreset],
-  // The app uses none of these, and together they set forty variables on every view.
+  // The app uses none of these, and together they set about fifty variables on every view.
   corePlugins: {
     backdropFilter: false,
     borderSpacing: false,
@@ -25,6 +25,7 @@ export default {
     ringWidth: false,
     scrollSnapType: false,
     touchAction: false,
+    transform: false,
   },
   theme: {
     colors: { transparent: 'transparent', ...roleColors },

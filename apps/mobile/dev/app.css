@@ -26,6 +26,11 @@ body,
   flex-direction: column;
 }
 
+/* A phone selects no text. A browser would move a caret on each tap, and locate it on each frame. */
+body {
+  user-select: none;
+}
+
 /* A phone keeps the layout of a covered screen or an inactive tab, and does not draw it. */
 [aria-hidden='true'][style*='display: none'],
 [style*='z-index: -1'] > [aria-hidden='true'] {

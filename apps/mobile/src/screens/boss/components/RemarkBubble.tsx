@@ -13,7 +13,10 @@ export function RemarkBubble({ line }: { line: DialogueLine }): ReactElement {
       className="-my-1 -ml-6 -mr-2 shrink justify-center self-stretch rounded-card bg-raised"
       style={{ boxShadow: SHADOWS.floating }}
     >
-      <View className="absolute -left-1.5 h-3 w-3 rotate-45 bg-raised" />
+      <View
+        className="absolute -left-1.5 h-3 w-3 bg-raised"
+        style={{ transform: [{ rotate: '45deg' }] }}
+      />
       <ScrollView className="grow-0">
         <Remark line={line} isDense={isCompact} />
       </ScrollView>
