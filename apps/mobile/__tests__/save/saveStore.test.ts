@@ -70,6 +70,27 @@ test('a transaction that throws changes nothing', () => {
   expect({ snapshot: exportSave(save), meta: save.getMeta() }).toEqual(expected);
 });
 
+test('deleting a lazy record does not read it', () => {
+  const { storage, reopenSave } = createPlayedSave();
+  const save = reopenSave();
+  const [logDate] = save.getKeys('reviewLogs');
+  const getSpy = jest.spyOn(storage, 'getString');
+  save.deleteRecord('reviewLogs', logDate);
+  expect(getSpy).not.toHaveBeenCalled();
+});
+
+test('a transaction that throws keeps an unread record that it deleted', () => {
+  const { save: playedSave, reopenSave } = createPlayedSave();
+  const save = reopenSave();
+  expect(() =>
+    save.runTransaction(() => {
+      clearSave(save);
+      throw new Error('aborted');
+    }),
+  ).toThrow('aborted');
+  expect(exportSave(save)).toEqual(exportSave(playedSave));
+});
+
 test('closing the app after any write of an answer keeps all of the answer or none of it', () => {
   fc.assert(
     fc.property(fc.nat(8), writeCount => {

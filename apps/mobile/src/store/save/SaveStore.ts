@@ -140,8 +140,11 @@ export class SaveStore {
   ): void {
     this.joinTransaction(({ writes, undoSteps }) => {
       const cache = this.caches[table];
-      const previous = cache.getRecord(key);
-      undoSteps.push(() => cache.setRecord(key, previous));
+      if (record !== undefined) {
+        // Reading marks a damaged record, so that the next sync merges the cloud's copy into this one.
+        cache.getRecord(key);
+      }
+      undoSteps.push(cache.createUndoStep(key));
       cache.setRecord(key, record);
       writes.set(
         getStorageKey({ table, key }),

@@ -22,6 +22,18 @@ export class TableCache<Value> {
     return this.view;
   }
 
+  /** Returns a function that puts `key` back as it is now. Reads no record. */
+  createUndoStep(key: string): () => void {
+    const hasKey = this.keys.has(key);
+    const record = this.records.get(key);
+    return () => {
+      this.setRecord(key, record);
+      if (hasKey) {
+        this.keys.add(key);
+      }
+    };
+  }
+
   /** An undefined `record` deletes the key. */
   setRecord(key: string, record: Value | undefined): void {
     if (record === undefined) {
