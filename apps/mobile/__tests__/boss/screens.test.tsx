@@ -34,10 +34,8 @@ async function openDuel(
   updateProfile(save, profile);
   const ClipPlayer = jest.fn((_props: ClipPlayerProps) => null);
   renderApp({ storage, clock, ClipPlayer });
-  const layoutEvent = { nativeEvent: { layout: { width: 390, height: 800 } } };
   fireEvent.press(screen.getByLabelText('Previous city'));
   fireEvent.press(screen.getByText(`Enter ${CITY.name}`));
-  fireEvent(screen.getByTestId('city'), 'layout', layoutEvent);
   fireEvent.press(screen.getByTestId(`gate-${BOSS.id}`));
   await act(async () => jest.advanceTimersByTime(MAX_WALK_DURATION_MS));
   await act(async () => fireEvent.press(screen.getByTestId('start-duel')));

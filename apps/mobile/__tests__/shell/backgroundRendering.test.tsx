@@ -4,6 +4,7 @@ import { Text } from 'react-native';
 import { Deferred } from '../../src/components/Deferred';
 import { GlyphGrid } from '../../src/components/glyph/GlyphGrid';
 import { Incremental } from '../../src/components/Incremental';
+import { ViewSwitcher } from '../../src/components/ViewSwitcher';
 
 let committedNames: string[] = [];
 
@@ -58,6 +59,44 @@ test('incremental children mount in order, each once', () => {
   expect(committedNames).toEqual(['first', 'urgent', 'second', 'third']);
 });
 
+describe('a view switcher', () => {
+  function UnmountProbe() {
+    useLayoutEffect(
+      () => () => {
+        committedNames.push('unmounted');
+      },
+      [],
+    );
+    return null;
+  }
+
+  beforeEach(() => {
+    render(
+      <ViewSwitcher>
+        <UnmountProbe key="first" />
+      </ViewSwitcher>,
+    );
+  });
+
+  test('mounts a new view before it unmounts the previous one', () => {
+    screen.rerender(
+      <ViewSwitcher>
+        <Probe key="second" name="mounted" />
+      </ViewSwitcher>,
+    );
+    expect(committedNames).toEqual(['mounted', 'unmounted']);
+  });
+
+  test('keeps a view whose key is unchanged', () => {
+    screen.rerender(
+      <ViewSwitcher>
+        <UnmountProbe key="first" />
+      </ViewSwitcher>,
+    );
+    expect(committedNames).toEqual([]);
+  });
+});
+
 describe('a long character grid', () => {
   const CELL_COUNT = 1000;
   const sections = [
@@ -67,7 +106,10 @@ describe('a long character grid', () => {
     },
   ];
 
+  const handleCellMount = jest.fn();
+
   function Cell({ glyph }: { glyph: string }) {
+    useLayoutEffect(handleCellMount, []);
     return <Text>{glyph}</Text>;
   }
 
@@ -75,11 +117,12 @@ describe('a long character grid', () => {
     render(<GlyphGrid sections={sections} columnCount={5} Cell={Cell} />);
   });
 
+  function scrollToOffset(y: number) {
+    fireEvent.scroll(screen.getByTestId('glyph-grid'), { nativeEvent: { contentOffset: { y } } });
+  }
+
   function scrollToEnd() {
-    const { height } = screen.getByTestId('grid-rows').props.style;
-    fireEvent.scroll(screen.getByTestId('glyph-grid'), {
-      nativeEvent: { contentOffset: { y: height - 500 } },
-    });
+    scrollToOffset(screen.getByTestId('grid-rows').props.style.height - 500);
   }
 
   test('leaves its last cell unrendered at the top', () => {
@@ -89,6 +132,21 @@ describe('a long character grid', () => {
   test('renders its last cell at the end', () => {
     scrollToEnd();
     expect(screen.getByText(`cell ${CELL_COUNT}`)).toBeOnTheScreen();
+  });
+
+  test('reuses its cells for the rows that scroll into view', () => {
+    scrollToOffset(1000);
+    handleCellMount.mockClear();
+    scrollToOffset(1500);
+    expect(handleCellMount).not.toHaveBeenCalled();
+  });
+
+  test.each([500, 1500, 7777])('renders an unbroken range of cells at offset %i', offset => {
+    scrollToOffset(offset);
+    const numbers = screen
+      .getAllByText(/^cell/)
+      .map(cell => Number(cell.props.children.split(' ')[1]));
+    expect(new Set(numbers).size).toBe(Math.max(...numbers) - Math.min(...numbers) + 1);
   });
 
   test('unmounts its first cell at the end', () => {

@@ -28,7 +28,6 @@ function openMap(until: StopPoint, difficulty: Difficulty = 'easy') {
 function openCity(until: StopPoint, difficulty?: Difficulty) {
   openMap(until, difficulty);
   fireEvent.press(screen.getByText(`Enter ${FIRST_CITY.name}`));
-  layOutView('city');
 }
 
 function openJournalTab(label: string) {

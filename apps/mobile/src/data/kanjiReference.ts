@@ -12,7 +12,7 @@ export const listKanjiReferences = createLazy((): readonly KanjiReference[] =>
   JSON.parse(packedReferences.json),
 );
 
-const getReferencesByCharacter = createLazy(
+export const getReferencesByCharacter = createLazy(
   () => new Map(listKanjiReferences().map(reference => [reference.character, reference])),
 );
 

@@ -1,7 +1,9 @@
-/** Parses content tables soon after a screen opens, so that a later tap does not wait for them. */
+/** Prepares content soon after a screen opens, so that a later tap does not wait for it. */
 import { getCityItems } from '../data/items';
-import { listKanjiReferences } from '../data/kanjiReference';
+import { getReferencesByCharacter } from '../data/kanjiReference';
 import { listCities } from '../data/story';
+import { toRomaji } from '../game/language';
+import { getModelInk } from '../game/writing/modelInk';
 import { forEachInSlices } from '../lib/slices';
 import { useTimeout } from './useTimeout';
 
@@ -12,6 +14,15 @@ export function usePreloadedItems(): void {
   useTimeout(() => forEachInSlices(listCities(), city => getCityItems(city.id)), PRELOAD_DELAY_MS);
 }
 
+/** wanakana builds its table on the first conversion. */
+export function usePreloadedRomaji(): void {
+  useTimeout(() => toRomaji('あ'), PRELOAD_DELAY_MS);
+}
+
 export function usePreloadedKanji(): void {
-  useTimeout(listKanjiReferences, PRELOAD_DELAY_MS);
+  useTimeout(getReferencesByCharacter, PRELOAD_DELAY_MS);
+}
+
+export function usePreloadedModels(glyphs: readonly string[]): void {
+  useTimeout(() => forEachInSlices(glyphs, getModelInk), PRELOAD_DELAY_MS);
 }

@@ -13,6 +13,14 @@ export function formatTimestamp(epochMs: number): string {
   return new Date(epochMs).toISOString();
 }
 
+/** Earlier first, and null before any time. Several times faster than parsing each timestamp. */
+export function compareTimestamps(first: string | null, second: string | null): number {
+  if (first === second) {
+    return 0;
+  }
+  return (first ?? '') < (second ?? '') ? -1 : 1;
+}
+
 /** The calendar date in the device's time zone. */
 export function formatLocalDate(epochMs: number): string {
   return moment(epochMs).format(LOCAL_DATE_FORMAT);

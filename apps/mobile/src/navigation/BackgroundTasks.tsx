@@ -1,7 +1,7 @@
 /** Work that follows the open save on every screen. */
 import { useAutoSync } from '../hooks/useAutoSync';
 import { useDailyReminder } from '../hooks/useDailyReminder';
-import { usePreloadedItems } from '../hooks/usePreloadedContent';
+import { usePreloadedItems, usePreloadedRomaji } from '../hooks/usePreloadedContent';
 import { useProfileLanguage } from '../hooks/useProfileLanguage';
 import { useSyncToasts } from '../hooks/useSyncToasts';
 
@@ -11,5 +11,6 @@ export function BackgroundTasks(): null {
   useSyncToasts();
   useDailyReminder();
   usePreloadedItems();
+  usePreloadedRomaji();
   return null;
 }

@@ -14,6 +14,7 @@ import {
 import { useTranslation } from '../../i18n/useTranslation';
 import { Incremental } from '../Incremental';
 import { SegmentedControl } from '../SegmentedControl';
+import { ViewSwitcher } from '../ViewSwitcher';
 import { AvatarOption } from './AvatarOption';
 
 const TABS = ['hair', 'face', 'outfit', 'color'] as const;
@@ -53,38 +54,40 @@ export const AvatarPartPicker = memo(
             onChange={setTab}
           />
         </View>
-        <ScrollView
-          key={tab}
-          className="flex-1"
-          contentContainerClassName="gap-3 px-5 py-3"
-          keyboardShouldPersistTaps="handled"
-          keyboardDismissMode="on-drag"
-        >
-          <Incremental>
-            {PARTS_BY_TAB[tab].map(part => (
-              <View
-                key={part}
-                role="radiogroup"
-                aria-label={t(`avatar.parts.${part}`)}
-                className="flex-row flex-wrap justify-center gap-1.5"
-              >
-                {VALUES_BY_PART[part].map((value, index) => (
-                  <AvatarOption
-                    key={value}
-                    part={part}
-                    look={getAvatarLook({ ...avatar, [part]: value })}
-                    label={t('avatar.option', {
-                      part: t(`avatar.parts.${part}`),
-                      number: index + 1,
-                    })}
-                    isSelected={avatar[part] === value}
-                    onPress={() => onChange({ ...avatar, [part]: value })}
-                  />
-                ))}
-              </View>
-            ))}
-          </Incremental>
-        </ScrollView>
+        <ViewSwitcher>
+          <ScrollView
+            key={tab}
+            className="flex-1"
+            contentContainerClassName="gap-3 px-5 py-3"
+            keyboardShouldPersistTaps="handled"
+            keyboardDismissMode="on-drag"
+          >
+            <Incremental>
+              {PARTS_BY_TAB[tab].map(part => (
+                <View
+                  key={part}
+                  role="radiogroup"
+                  aria-label={t(`avatar.parts.${part}`)}
+                  className="flex-row flex-wrap justify-center gap-1.5"
+                >
+                  {VALUES_BY_PART[part].map((value, index) => (
+                    <AvatarOption
+                      key={value}
+                      part={part}
+                      look={getAvatarLook({ ...avatar, [part]: value })}
+                      label={t('avatar.option', {
+                        part: t(`avatar.parts.${part}`),
+                        number: index + 1,
+                      })}
+                      isSelected={avatar[part] === value}
+                      onPress={() => onChange({ ...avatar, [part]: value })}
+                    />
+                  ))}
+                </View>
+              ))}
+            </Incremental>
+          </ScrollView>
+        </ViewSwitcher>
       </>
     );
   },

@@ -3,6 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path, Rect } from 'react-native-svg';
 import { getAvatarLook, type Avatar } from '../../data/avatar';
+import { Deferred } from '../Deferred';
 import { Incremental } from '../Incremental';
 import { FIGURE_ASPECT_RATIO } from '../people';
 import { StandingFigure } from '../story/StandingFigure';
@@ -36,8 +37,10 @@ const Landscape = memo(function LandscapeView(): ReactElement {
 
 export function AvatarPreview({ avatar, figureHeight }: AvatarPreviewProps): ReactElement {
   return (
-    <View className="items-center overflow-hidden rounded-card px-4 py-2">
-      <Landscape />
+    <View className="items-center overflow-hidden rounded-card bg-inset px-4 py-2">
+      <Deferred>
+        <Landscape />
+      </Deferred>
       <View style={{ width: figureHeight * FIGURE_ASPECT_RATIO, height: figureHeight }}>
         {/* Not Deferred: a new choice must show on this figure at once. */}
         <Incremental initialCount={0} batchSize={1}>

@@ -86,7 +86,7 @@ export function GlyphGrid({
     () => layOutGridRows(sections, { columnCount, headingHeight, cellHeight }),
     [sections, columnCount, headingHeight, cellHeight],
   );
-  const { renderedRows, handleScroll } = useRenderWindow(rows, cellHeight);
+  const { slots, handleScroll } = useRenderWindow(rows, cellHeight);
   return (
     <ScrollView
       testID="glyph-grid"
@@ -99,9 +99,7 @@ export function GlyphGrid({
         className="mb-3"
         style={{ height: getSum(rows.map(row => row.height)) }}
       >
-        {renderedRows.map(row => (
-          <MemoizedGridRow key={row.offset} row={row} {...parts} />
-        ))}
+        {slots.map((row, slot) => row && <MemoizedGridRow key={slot} row={row} {...parts} />)}
       </View>
     </ScrollView>
   );

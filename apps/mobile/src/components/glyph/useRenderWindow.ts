@@ -15,10 +15,11 @@ import type { GridRow } from './gridRows';
 const INITIAL_ROW_COUNT = 2;
 const ROWS_PER_BATCH = 3;
 /** Rows kept on each side of the viewport. */
-const OVERSCAN_ROW_COUNT = 6;
+const OVERSCAN_ROW_COUNT = 4;
 
 interface RenderWindow {
-  renderedRows: GridRow[];
+  /** By slot. A row that leaves the window hands its slot, and so its views, to the one that enters. */
+  slots: (GridRow | undefined)[];
   handleScroll(event: NativeSyntheticEvent<NativeScrollEvent>): void;
 }
 
@@ -38,5 +39,11 @@ export function useRenderWindow(rows: readonly GridRow[], cellHeight: number): R
   }
 
   const startIndex = Math.max(0, firstVisibleIndex - OVERSCAN_ROW_COUNT);
-  return { renderedRows: rows.slice(startIndex, firstVisibleIndex + rowCount), handleScroll };
+  const slots: RenderWindow['slots'] = Array.from({
+    length: visibleRowCount + 2 * OVERSCAN_ROW_COUNT,
+  });
+  rows.slice(startIndex, firstVisibleIndex + rowCount).forEach((row, index) => {
+    slots[(startIndex + index) % slots.length] = row;
+  });
+  return { slots, handleScroll };
 }

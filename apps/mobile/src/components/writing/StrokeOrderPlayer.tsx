@@ -52,18 +52,18 @@ function GlyphPlayer({ glyph, paperSize }: StrokeOrderPlayerProps): ReactElement
           <Paper size={size}>
             <ModelGuide glyph={glyph} />
             <ModelGlyph glyph={glyph} size={size} strokeCount={inkedCount} />
-            {status !== 'idle' && (
-              <AnimatedStroke
-                key={runId}
-                testID="model-stroke"
-                stroke={strokes[strokeIndex]}
-                color={palette.ink}
-                speed={speed}
-                isPaused={status === 'paused'}
-                onEnd={handleStrokeEnd}
-              />
-            )}
             <Deferred>
+              {status !== 'idle' && (
+                <AnimatedStroke
+                  key={runId}
+                  testID="model-stroke"
+                  stroke={strokes[strokeIndex]}
+                  color={palette.ink}
+                  speed={speed}
+                  isPaused={status === 'paused'}
+                  onEnd={handleStrokeEnd}
+                />
+              )}
               <StrokeNumbers glyph={glyph} inkedCount={inkedCount} currentIndex={strokeIndex} />
             </Deferred>
           </Paper>

@@ -1,8 +1,9 @@
 /** Asks for a character by its sound or meaning, never by showing it. */
 import type { TFunction } from 'i18next';
-import { isHiragana, toKatakana, toRomaji } from 'wanakana';
+import { isHiragana, toKatakana } from 'wanakana';
 import { findGlyphItem } from '../../data/items';
 import { findKanjiReference } from '../../data/kanjiReference';
+import { toRomaji } from '../../game/language';
 import { listMainReadings } from '../../game/language/kanjiReadings';
 import { findFullSizeKana } from '../../game/language/smallKana';
 

@@ -1,5 +1,6 @@
 /** The entries of the Dictionary, and their filters. */
 import { WORD_TAGS, type Item } from '../../data/types';
+import { compareTimestamps } from '../../lib/time';
 import type { ProgressTable } from '../review/schedule';
 
 const TAGS = ['hiragana', 'katakana', 'kanji', 'grammar', ...WORD_TAGS] as const;
@@ -11,13 +12,9 @@ export type EntryFilter = (typeof FILTERS)[number];
 /** The collected items, newest first. Those collected together keep the order of `catalog`. */
 export function listEntries(catalog: readonly Item[], progress: ProgressTable): Item[] {
   return catalog
-    .flatMap(item => {
-      const record = progress.get(item.id);
-      return record?.collected
-        ? { item, collectedMs: new Date(record.collectedAt ?? 0).getTime() }
-        : [];
-    })
-    .sort((first, second) => second.collectedMs - first.collectedMs)
+    .filter(item => progress.get(item.id)?.collected)
+    .map(item => ({ item, collectedAt: progress.get(item.id)?.collectedAt ?? null }))
+    .sort((first, second) => compareTimestamps(second.collectedAt, first.collectedAt))
     .map(({ item }) => item);
 }
 

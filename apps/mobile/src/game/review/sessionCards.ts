@@ -1,6 +1,7 @@
 /** Picks the cards of a session, and sorts its results. */
 import { clampValue } from '../../lib/math';
 import { shuffleArray, type RandomSource } from '../../lib/random';
+import { compareTimestamps } from '../../lib/time';
 import { BASIC_TYPES } from '../questions/buildQuestion';
 import type { QuestionType } from '../questions/questionTypes';
 import type { ItemMistakes } from './mistakes';
@@ -41,16 +42,11 @@ function createCard(itemId: string, preferredTypes: QuestionType[] = []): Review
   return { itemId, preferredTypes, isRetry: false };
 }
 
-function compareDueTimes(first: ItemProgress, second: ItemProgress): number {
-  if (first.dueAt === second.dueAt) {
-    return 0;
-  }
-  return String(first.dueAt) < String(second.dueAt) ? -1 : 1;
-}
-
 /** Weak items first, then the longest overdue. */
 export function selectDueCards(collection: readonly ItemProgress[], now: number): ReviewCard[] {
-  const dueItems = listDue(collection, now).sort(compareDueTimes);
+  const dueItems = listDue(collection, now).sort((first, second) =>
+    compareTimestamps(first.dueAt, second.dueAt),
+  );
   const otherItems = dueItems.filter(progress => !isWeak(progress));
   return [...dueItems.filter(isWeak), ...otherItems]
     .slice(0, MAX_SESSION_SIZE)

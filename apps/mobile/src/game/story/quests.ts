@@ -34,10 +34,21 @@ function countDoneSteps(quest: Quest, facts: CityFacts): number {
   return stepIndex === -1 ? quest.steps.length : stepIndex;
 }
 
+/** Facts never change in place. Without this, each condition walks every chain of earlier quests. */
+const doneQuestCache = new WeakMap<CityFacts, Map<string, boolean>>();
+
+function isQuestDone(questId: string, facts: CityFacts): boolean {
+  const results = doneQuestCache.get(facts) ?? new Map<string, boolean>();
+  doneQuestCache.set(facts, results);
+  const isDone =
+    results.get(questId) ??
+    isConditionMet({ questId, stepCount: getQuest(questId).steps.length }, facts);
+  results.set(questId, isDone);
+  return isDone;
+}
+
 function isQuestOpen(quest: Quest, facts: CityFacts): boolean {
-  return quest.afterQuestIds.every(questId =>
-    isConditionMet({ questId, stepCount: getQuest(questId).steps.length }, facts),
-  );
+  return quest.afterQuestIds.every(questId => isQuestDone(questId, facts));
 }
 
 /** A null `condition` always holds. */

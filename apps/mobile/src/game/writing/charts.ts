@@ -45,7 +45,8 @@ function parseCells(rows: string): KanaSection['cells'] {
 
 export function listKanaSections(script: Syllabary): KanaSection[] {
   const isKatakanaChart = script === 'katakana';
-  const convertRows = (rows: string): string => (isKatakanaChart ? toKatakana(rows) : rows);
+  const convertRows = (rows: string): string =>
+    isKatakanaChart ? toKatakana(rows, { passRomaji: true }) : rows;
   const rareRows = convertRows(HIRAGANA_ROWS.rare) + (isKatakanaChart ? KATAKANA_ONLY_ROW : '');
   return [
     { name: 'basic', cells: parseCells(convertRows(HIRAGANA_ROWS.basic)) },

@@ -2,8 +2,10 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { Deferred } from '../../components/Deferred';
 import { useCityFacts, useCityProgress } from '../../components/story/useStory';
+import { ViewSwitcher } from '../../components/ViewSwitcher';
 import { getCharacter, getCity, getDistrict } from '../../data/story';
 import {
   findConversationOffer,
@@ -13,7 +15,6 @@ import {
 import { getNextStep, getStepTarget, type SceneTarget } from '../../game/story/nextStep';
 import { isGateOpen, type QuestStatus } from '../../game/story/quests';
 import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
-import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useSave } from '../../hooks/useSave';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { enterDistrict, getCityFacts } from '../../store/story';
@@ -35,7 +36,8 @@ export function CityScreen({ route }: StaticScreenProps<{ cityId: string }>): Re
   const city = getCity(route.params.cityId);
   const facts = useCityFacts(city.id);
   const progress = useCityProgress(city);
-  const [size, handleLayout, viewRef] = useLayoutSize();
+  // The screen fills the frame, so the first render needs no measuring.
+  const size = useSafeAreaFrame();
   const [sheet, setSheet] = useState<Sheet | null>(null);
   const [entrance, setEntrance] = useState<SceneEntrance>('start');
   const [guideTarget, setGuideTarget] = useState<SceneTarget | null>(null);
@@ -44,6 +46,8 @@ export function CityScreen({ route }: StaticScreenProps<{ cityId: string }>): Re
   const openDistricts = listOpenDistricts(city, facts);
   const district = openDistricts.find(({ id }) => id === progress.districtId) ?? openDistricts[0];
   const nextStep = getNextStep(city, facts, progress.state === 'cleared', trackedQuestId);
+  // On a first visit, the arrival covers the street.
+  const isSeenFirst = nextStep.kind !== 'arrival';
   const closeSheet = (): void => setSheet(null);
   useDoubleTapGuard(district.id);
   useAutomaticGuide(nextStep, district.id, setGuideTarget);
@@ -121,9 +125,9 @@ export function CityScreen({ route }: StaticScreenProps<{ cityId: string }>): Re
   }
 
   return (
-    <View ref={viewRef} testID="city" className="flex-1 bg-page" onLayout={handleLayout}>
-      {size && (
-        <Deferred key={`${district.id} ${size.width}x${size.height}`} isUpdateOnly>
+    <View testID="city" className="flex-1 bg-page">
+      <ViewSwitcher>
+        <Deferred key={`${district.id} ${size.width}x${size.height}`} isUpdateOnly={isSeenFirst}>
           <DistrictScene
             district={district}
             viewport={size}
@@ -133,8 +137,8 @@ export function CityScreen({ route }: StaticScreenProps<{ cityId: string }>): Re
             onTravel={travelToDistrict}
           />
         </Deferred>
-      )}
-      <Deferred isUpdateOnly>
+      </ViewSwitcher>
+      <Deferred isUpdateOnly={isSeenFirst}>
         <CityHeader district={district} onOpenDistricts={() => setSheet({ kind: 'districts' })} />
       </Deferred>
       <Deferred>

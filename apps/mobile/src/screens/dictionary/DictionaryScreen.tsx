@@ -8,6 +8,7 @@ import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
 import { TopBar } from '../../components/TopBar';
 import { Typography } from '../../components/Typography';
+import { ViewSwitcher } from '../../components/ViewSwitcher';
 import { listItems } from '../../data/items';
 import type { Item } from '../../data/types';
 import { listEntries, matchesFilter, type EntryFilter } from '../../game/dictionary/entries';
@@ -63,7 +64,15 @@ function SearchableDictionary({ entries }: { entries: Item[] }): ReactElement {
         />
       </View>
       <FilterChips entries={entries} value={filter} onChange={setFilter} />
-      <EntryList items={results} filter={filter} input={deferredInput} onChangeFilter={setFilter} />
+      <ViewSwitcher>
+        <EntryList
+          key={filter}
+          items={results}
+          filter={filter}
+          input={deferredInput}
+          onChangeFilter={setFilter}
+        />
+      </ViewSwitcher>
     </Screen>
   );
 }

@@ -5,6 +5,7 @@ import { ScrollView } from 'react-native';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { TopBar } from '../../components/TopBar';
+import { ViewSwitcher } from '../../components/ViewSwitcher';
 import { useTranslation } from '../../i18n/useTranslation';
 import { LetterPage } from './components/LetterPage';
 import { QuestLog } from './components/QuestLog';
@@ -25,11 +26,13 @@ export function JournalScreen({ route }: StaticScreenProps<{ cityId: string }>):
   );
   return (
     <Screen header={header} layout="fixed">
-      <ScrollView key={tab} contentContainerClassName="gap-4 p-5">
-        {tab === 'letter' && <LetterPage />}
-        {tab === 'seals' && <SealBook />}
-        {tab === 'quests' && <QuestLog initialCityId={route.params.cityId} />}
-      </ScrollView>
+      <ViewSwitcher>
+        <ScrollView key={tab} contentContainerClassName="gap-4 p-5">
+          {tab === 'letter' && <LetterPage />}
+          {tab === 'seals' && <SealBook />}
+          {tab === 'quests' && <QuestLog initialCityId={route.params.cityId} />}
+        </ScrollView>
+      </ViewSwitcher>
     </Screen>
   );
 }

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { FIGURE_HEIGHT, getTargetRect } from '../../../components/story/sceneGeometry';
 import { SignLettering } from '../../../components/story/SignLettering';
 import { StandingFigure } from '../../../components/story/StandingFigure';
-import { useCityFacts, useCityProgress } from '../../../components/story/useStory';
+import { useCityFacts } from '../../../components/story/useStory';
 import { getItem } from '../../../data/items';
 import { getScene, type SceneRect } from '../../../data/scenes';
 import { getCharacter, getCity, getSign } from '../../../data/story';
@@ -17,8 +17,10 @@ import {
 import type { SceneTarget } from '../../../game/story/nextStep';
 import { isGateOpen } from '../../../game/story/quests';
 import { useIncrementalCount } from '../../../hooks/useIncrementalCount';
+import { useSaveSelector } from '../../../hooks/useSave';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { hasOverlap } from '../../../lib/rects';
+import { readCityProgress } from '../../../store/story';
 import { ObjectSprite } from './ObjectSprite';
 import type { MarkerKind } from './SceneMarker';
 import { TargetButton } from './TargetButton';
@@ -66,7 +68,7 @@ export function SceneTargets({
   const city = getCity(district.cityId);
   const scene = getScene(district.id);
   const facts = useCityFacts(city.id);
-  const { sealEarned } = useCityProgress(city);
+  const sealEarned = useSaveSelector(save => readCityProgress(save, city.id).sealEarned);
   const isComplete = useIncrementalCount(RENDER_PASS_COUNT, 1, 1) === RENDER_PASS_COUNT;
 
   function renderTarget(

@@ -53,7 +53,6 @@ function EntryListView({ items, input, filter, onChangeFilter }: EntryListProps)
   }
   return (
     <IncrementalList
-      key={filter}
       ref={listRef}
       testID="dictionary-list"
       data={items}

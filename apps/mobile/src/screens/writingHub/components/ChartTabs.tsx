@@ -2,6 +2,7 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { SegmentedControl } from '../../../components/SegmentedControl';
+import { ViewSwitcher } from '../../../components/ViewSwitcher';
 import { usePreloadedKanji } from '../../../hooks/usePreloadedContent';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { KanaChart } from './KanaChart';
@@ -9,6 +10,12 @@ import { KanjiChart } from './KanjiChart';
 import { SetList } from './SetList';
 
 const TABS = ['hiragana', 'katakana', 'kanji', 'sets'] as const;
+const PAGES = {
+  hiragana: <KanaChart key="hiragana" script="hiragana" />,
+  katakana: <KanaChart key="katakana" script="katakana" />,
+  kanji: <KanjiChart key="kanji" />,
+  sets: <SetList key="sets" />,
+};
 
 export function ChartTabs(): ReactElement {
   const { t } = useTranslation('writingHub');
@@ -23,9 +30,7 @@ export function ChartTabs(): ReactElement {
           onChange={setTab}
         />
       </View>
-      {(tab === 'hiragana' || tab === 'katakana') && <KanaChart key={tab} script={tab} />}
-      {tab === 'kanji' && <KanjiChart />}
-      {tab === 'sets' && <SetList />}
+      <ViewSwitcher>{PAGES[tab]}</ViewSwitcher>
     </>
   );
 }

@@ -5,6 +5,7 @@ import { Chip } from '../../../components/Chip';
 import { describeKanjiGroup } from '../../../components/glyph/describeKanjiGroup';
 import { GlyphGrid } from '../../../components/glyph/GlyphGrid';
 import { Incremental } from '../../../components/Incremental';
+import { ViewSwitcher } from '../../../components/ViewSwitcher';
 import { KANJI_JLPT_LEVELS } from '../../../data/kanjiReference';
 import { KANJI_GROUPS, listGroupKanji } from '../../../game/writing/charts';
 import { useTranslation } from '../../../i18n/useTranslation';
@@ -38,12 +39,14 @@ export function KanjiChart(): ReactElement {
           </Incremental>
         </ScrollView>
       </View>
-      <GlyphGrid
-        key={selectedGroup}
-        sections={sections}
-        Cell={PracticeCell}
-        SectionDetail={WrittenCount}
-      />
+      <ViewSwitcher>
+        <GlyphGrid
+          key={selectedGroup}
+          sections={sections}
+          Cell={PracticeCell}
+          SectionDetail={WrittenCount}
+        />
+      </ViewSwitcher>
     </>
   );
 }

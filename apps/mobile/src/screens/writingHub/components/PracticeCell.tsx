@@ -1,5 +1,5 @@
 /** A character of a chart, with its sound or meaning and the stars that it has earned. */
-import type { ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { GlyphCell } from '../../../components/glyph/GlyphCell';
@@ -14,8 +14,11 @@ const STAR_SIZE = 12;
 const STAR_OUTLINE = 'l1.6 3.2 3.5.5-2.5 2.5.6 3.5-3.2-1.7-3.2 1.7.6-3.5-2.5-2.5 3.5-.5z';
 
 /** One path for all of a cell's stars. StarRating's three icons are too heavy for a long grid. */
-function EarnedStars({ count }: { count: number }): ReactElement {
+function EarnedStarsView({ count }: { count: number }): ReactElement {
   const palette = usePalette();
+  if (count === 0) {
+    return <View className="h-3" />;
+  }
   const stars = Array.from(
     { length: count },
     (_, index) => `M${(index + 0.5) * STAR_SIZE} 1${STAR_OUTLINE}`,
@@ -32,13 +35,16 @@ function EarnedStars({ count }: { count: number }): ReactElement {
   );
 }
 
+const EarnedStars = memo(EarnedStarsView);
+
 export function PracticeCell({ glyph }: { glyph: string }): ReactElement {
   const { t } = useTranslation('writing');
   const starCount = useRecord('glyphProgress', glyph)?.stars ?? 0;
-  const description = `${describeGlyph(t, glyph).title}, ${t('stars', { count: starCount })}`;
+  const starText = useMemo(() => t('stars', { count: starCount }), [starCount, t]);
+  const description = `${describeGlyph(t, glyph).title}, ${starText}`;
   return (
     <GlyphCell glyph={glyph} description={description} caption={findGlyphCaption(glyph)}>
-      {starCount > 0 ? <EarnedStars count={starCount} /> : <View className="h-3" />}
+      <EarnedStars count={starCount} />
     </GlyphCell>
   );
 }
