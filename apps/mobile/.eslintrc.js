@@ -8,6 +8,12 @@ module.exports = {
   },
   overrides: [
     {
+      files: ['src/screens/**', 'src/components/**'],
+      rules: {
+        'no-restricted-properties': ['error', { property: 'goBack', message: 'Call useGoBack.' }],
+      },
+    },
+    {
       files: ['*.ts', '*.tsx', '*.mts'],
       excludedFiles: ['__tests__/**', 'e2e/**'],
       parser: '@typescript-eslint/parser',

@@ -7,7 +7,12 @@ import { openObservedSave } from '../save/saveFixtures';
 import { renderApp } from '../support/renderApp';
 import { advanceTimers, getStackProps, openRoute } from '../support/routes';
 import { ACCOUNT_CONTROLS } from './controls/account';
-import type { Control, ElementQuery } from './controls/control';
+import {
+  createDeviceFactory,
+  createLabelQuery,
+  type Control,
+  type ElementQuery,
+} from './controls/control';
 import { LESSON_CONTROLS } from './controls/lesson';
 import { PROFILE_CONTROLS, SWITCHES } from './controls/profile';
 import { QUESTION_CONTROLS } from './controls/questions';
@@ -116,6 +121,18 @@ test.each(Object.entries(BUTTONS))(
     expect(await observePresses(control, pressRepeatedly)).toEqual(expectedEffects);
   },
 );
+
+test('two presses of Back before a render close one screen', async () => {
+  const getElement = createLabelQuery('Back');
+  await openControl({
+    createDevice: createDeviceFactory(),
+    route: ['Progress'],
+    prepareScreen: () => openRoute('Credits'),
+    getElement,
+  });
+  await pressTwiceBeforeRender(getElement);
+  expect(getStackProps().state.routes.map(route => route.name)).toEqual(['Tabs', 'Progress']);
+});
 
 describe.each(Object.entries(SWITCHES))('the %s switch', (name, control) => {
   const getSwitch = () => screen.getByRole('switch', { name: new RegExp(name) });

@@ -1,9 +1,9 @@
 /** The bar at the top of a screen. Without `leading` it is the large title of a tab. */
-import { useNavigation } from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { useGoBack } from '../hooks/useGoBack';
 import { useTranslation } from '../i18n/useTranslation';
 import { IconButton } from './IconButton';
 import { Typography } from './Typography';
@@ -21,16 +21,10 @@ interface TopBarProps {
 
 export function TopBar({ title, leading, children, trailing }: TopBarProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const goBack = useGoBack();
   return (
     <View className={`min-h-row flex-row items-center gap-2 pr-3 ${leading ? 'pl-2' : 'pl-5'}`}>
-      {leading && (
-        <IconButton
-          icon={LEADING_ICONS[leading]}
-          label={t(leading)}
-          onPress={() => navigation.goBack()}
-        />
-      )}
+      {leading && <IconButton icon={LEADING_ICONS[leading]} label={t(leading)} onPress={goBack} />}
       <View className="flex-1">
         {title !== undefined && (
           <Typography role="heading" variant={leading ? 'subtitle' : 'title'} numberOfLines={2}>

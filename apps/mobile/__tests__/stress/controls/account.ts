@@ -101,6 +101,12 @@ export const ACCOUNT_CONTROLS: Record<string, Control> = {
   'reset: Erase my progress': {
     createDevice: createSyncedDeviceFactory(),
     route: ['ResetProgress'],
+    prepareScreen: () => fillFields({ 'Type RESET to confirm': 'RESET' }),
+    getElement: createTextQuery('Erase my progress'),
+  },
+  'reset with the cloud save: Erase my progress': {
+    createDevice: createSyncedDeviceFactory(),
+    route: ['ResetProgress'],
     prepareScreen: async () => {
       await fillFields({ 'Type RESET to confirm': 'RESET' });
       await pressText('Also delete my cloud save');

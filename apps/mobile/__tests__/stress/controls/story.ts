@@ -5,6 +5,7 @@ import { FIRST_CITY, getFirstStep } from '../../../dev/storyFixtures';
 import { getBoss, getConversation, getDistrict, listCities } from '../../../src/data/story';
 import { getTokenText } from '../../../src/game/dialogue/spelling';
 import { getGateTarget } from '../../../src/game/story/nextStep';
+import { MAX_WALK_DURATION_MS } from '../../../src/game/story/walk';
 import { updateProfile } from '../../../src/store/profile';
 import type { SaveStore } from '../../../src/store/save/SaveStore';
 import { enterDistrict, recordBossWin, saveConversationPosition } from '../../../src/store/story';
@@ -15,7 +16,7 @@ import {
   WRITE_LINE,
   type StoryLine,
 } from '../../dialogue/storyLines';
-import { openRoute } from '../../support/routes';
+import { advanceTimers, openRoute } from '../../support/routes';
 import { writeGlyph } from '../../writing/drawOnCanvas';
 import {
   createDeviceFactory,
@@ -112,6 +113,18 @@ export const STORY_CONTROLS: Record<string, Control> = {
     createTextQuery('Show me the way'),
     createTestIdQuery('quest-panel'),
   ),
+  'closed gate: Show me the way': {
+    // This step leads away from the gate's district.
+    createDevice: createStoryDeviceFactory({ conversationId: 'kyoto.roll-call' }, save =>
+      enterDistrict(save, getDistrict('kyoto.castle')),
+    ),
+    route: ['City', { cityId: 'kyoto' }],
+    prepareScreen: async () => {
+      await pressElement(createTestIdQuery('gate-kyoto.boss'));
+      await advanceTimers(MAX_WALK_DURATION_MS);
+    },
+    getElement: createTextQuery('Show me the way'),
+  },
   'city: a district': createTravelControl(
     createTextQuery('Your quest continues here'),
     createLabelQuery(/Change district$/),

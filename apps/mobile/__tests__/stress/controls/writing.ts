@@ -16,6 +16,13 @@ import {
 } from './control';
 
 const PRACTICE_ROUTE: Control['route'] = ['Practice', { glyphs: ['十', '一'] }];
+const WORD = {
+  segments: [{ text: '十', reading: 'じゅう' }],
+  romaji: 'juu',
+  meaning: 'ten',
+  illustration: null,
+  audio: null,
+};
 const getSkipButton = createLabelQuery('Skip this character');
 
 function createWritingControl(
@@ -47,6 +54,14 @@ export const WRITING_CONTROLS: Record<string, Control> = {
     await pressText('Next character');
     await pressElement(getSkipButton);
   }),
+  'word practice: Check': createWritingControl(
+    ['WordPractice', { words: [WORD] }],
+    createTextQuery('Check'),
+    async () => {
+      await pressText('Memory');
+      await writeGlyph('一');
+    },
+  ),
   'Writing: Start': createWritingControl(['WritingHub'], createTextQuery(/^Start/)),
   'Writing: a kana row': createWritingControl(['WritingHub'], createLabelQuery(/^Practise the/)),
   'Writing: a set': createWritingControl(['WritingHub'], createTextQuery(FIRST_CITY.name), () =>

@@ -5,8 +5,8 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Expression, Look } from '../../data/types';
 import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
+import { useGoBack } from '../../hooks/useGoBack';
 import { useIsCompact } from '../../hooks/useIsCompact';
-import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { useTranslation } from '../../i18n/useTranslation';
 import { RADII, SIZES } from '../../theme/tokens';
 import { DeferredBox } from '../DeferredBox';
@@ -43,7 +43,7 @@ export function CastleLayout({
   children,
 }: CastleLayoutProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useStackNavigation();
+  const goBack = useGoBack();
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   const isCompact = useIsCompact();
@@ -93,12 +93,7 @@ export function CastleLayout({
         </View>
       </View>
       <OverlayBar edge="top" inset={insets.top}>
-        <IconButton
-          icon={X}
-          label={t('close')}
-          variant="floating"
-          onPress={() => navigation.goBack()}
-        />
+        <IconButton icon={X} label={t('close')} variant="floating" onPress={goBack} />
       </OverlayBar>
     </View>
   );

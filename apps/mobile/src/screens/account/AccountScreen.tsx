@@ -6,20 +6,18 @@ import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { TopBar } from '../../components/TopBar';
 import { useSyncState } from '../../hooks/useAccount';
-import { useStackNavigation } from '../../hooks/useStackNavigation';
+import { useGoBack } from '../../hooks/useGoBack';
 import { useTranslation } from '../../i18n/useTranslation';
 
 export function AccountScreen(): ReactElement {
   const { t } = useTranslation('account');
-  const navigation = useStackNavigation();
+  const goBack = useGoBack();
   const { isSyncing, outcome } = useSyncState();
   return (
     <Screen
       header={<TopBar leading="back" title={t('title')} />}
       footer={
-        outcome?.kind === 'no-save' && (
-          <Button label={t('restore.startNew')} onPress={() => navigation.goBack()} />
-        )
+        outcome?.kind === 'no-save' && <Button label={t('restore.startNew')} onPress={goBack} />
       }
     >
       {isSyncing ? <RestoreIndicator /> : <AccountRows />}

@@ -2,7 +2,7 @@
 import { useEffect, type ReactElement } from 'react';
 import { HTTP_STATUS } from '../../api/errors';
 import { useAccount, useSession } from '../../hooks/useAccount';
-import { useStackNavigation } from '../../hooks/useStackNavigation';
+import { useGoBack } from '../../hooks/useGoBack';
 import { useTranslation } from '../../i18n/useTranslation';
 import { deleteAccount } from '../../store/account/actions';
 import { postToast } from '../../store/toast';
@@ -11,7 +11,7 @@ import { useAccountForm } from './useAccountForm';
 
 export function DeleteAccountScreen(): ReactElement {
   const { t } = useTranslation('account');
-  const navigation = useStackNavigation();
+  const goBack = useGoBack();
   const account = useAccount();
   const session = useSession();
   const form = useAccountForm({
@@ -29,9 +29,9 @@ export function DeleteAccountScreen(): ReactElement {
   // The session ends when the account is deleted, and also when its token expires.
   useEffect(() => {
     if (!session) {
-      navigation.goBack();
+      goBack();
     }
-  }, [session, navigation]);
+  }, [goBack, session]);
 
   return (
     <AccountFormScreen

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { HTTP_STATUS } from '../../api/errors';
 import { Button } from '../../components/Button';
 import { useAccount } from '../../hooks/useAccount';
+import { useGoBack } from '../../hooks/useGoBack';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { useTranslation } from '../../i18n/useTranslation';
 import { signIn } from '../../store/account/actions';
@@ -16,6 +17,7 @@ export function ResetPasswordScreen({ route }: StaticScreenProps<{ email: string
   const { email } = route.params;
   const { t } = useTranslation('account');
   const navigation = useStackNavigation();
+  const goBack = useGoBack();
   const account = useAccount();
   const finishSignIn = useFinishSignIn();
   const form = useAccountForm({
@@ -40,11 +42,7 @@ export function ResetPasswordScreen({ route }: StaticScreenProps<{ email: string
       intro={t('resetPassword.intro', { email })}
       submitLabel={t('resetPassword.submit')}
     >
-      <Button
-        variant="text"
-        label={t('resetPassword.resend')}
-        onPress={() => navigation.goBack()}
-      />
+      <Button variant="text" label={t('resetPassword.resend')} onPress={goBack} />
     </AccountFormScreen>
   );
 }

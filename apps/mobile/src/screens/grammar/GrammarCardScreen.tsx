@@ -15,7 +15,7 @@ import { Typography } from '../../components/Typography';
 import { getExample, getItem } from '../../data/items';
 import type { GrammarItem, Sentence } from '../../data/types';
 import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
-import { useStackNavigation } from '../../hooks/useStackNavigation';
+import { useGoBack } from '../../hooks/useGoBack';
 import { useTranslation } from '../../i18n/useTranslation';
 import { ConjugationRows } from './components/ConjugationRows';
 
@@ -37,7 +37,7 @@ export function GrammarCardScreen({ route }: GrammarCardScreenProps): ReactEleme
   const { itemId, firstSentence } = route.params;
   const isNew = firstSentence !== undefined;
   const { t } = useTranslation('japanese');
-  const navigation = useStackNavigation();
+  const goBack = useGoBack();
   const isMotionReduced = useReducedMotion();
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const { pattern, jp, romaji, meanings, jlptLevel, steps, conjugation, exampleIds } =
@@ -54,7 +54,7 @@ export function GrammarCardScreen({ route }: GrammarCardScreenProps): ReactEleme
   }
 
   const footer = isComplete ? (
-    <Button label={t('grammarCard.finish')} onPress={() => navigation.goBack()} />
+    <Button label={t('grammarCard.finish')} onPress={goBack} />
   ) : (
     <Button
       label={t(

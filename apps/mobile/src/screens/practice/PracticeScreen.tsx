@@ -9,8 +9,8 @@ import { hasGlyph } from '../../data/glyphs';
 import type { WritingLevel } from '../../game/writing/progress';
 import { addRoundAttempt, advanceRound, createRound } from '../../game/writing/round';
 import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
+import { useGoBack } from '../../hooks/useGoBack';
 import { useSave } from '../../hooks/useSave';
-import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { useTranslation } from '../../i18n/useTranslation';
 import { setPracticePosition } from '../../store/writing';
 import { GlyphPractice } from './components/GlyphPractice';
@@ -24,7 +24,7 @@ type PracticeParams = {
 
 function PracticeRound({ glyphs, title, startIndex = 0 }: PracticeParams): ReactElement {
   const save = useSave();
-  const navigation = useStackNavigation();
+  const goBack = useGoBack();
   const [round, setRound] = useState(() => createRound(glyphs, startIndex));
   // A level that the player picks holds for the rest of the set.
   const [chosenLevel, setChosenLevel] = useState<WritingLevel>();
@@ -56,7 +56,7 @@ function PracticeRound({ glyphs, title, startIndex = 0 }: PracticeParams): React
       initialLevel={chosenLevel ?? save.getRecord('glyphProgress', glyph)?.level ?? 'watch'}
       onLevelChosen={setChosenLevel}
       onAttempt={attempt => setRound(current => addRoundAttempt(current, attempt))}
-      onNext={() => (isSet ? setRound(advanceRound(round)) : navigation.goBack())}
+      onNext={() => (isSet ? setRound(advanceRound(round)) : goBack())}
     />
   );
 }

@@ -16,15 +16,15 @@ import { getStoryWritingLevel } from '../../game/difficulty';
 import { getSignState } from '../../game/story/exploration';
 import { useAudio } from '../../hooks/useAudio';
 import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
+import { useGoBack } from '../../hooks/useGoBack';
 import { useProfile, useSave } from '../../hooks/useSave';
-import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { useTranslation } from '../../i18n/useTranslation';
 import { repaintSign } from '../../store/story';
 import { SignCloseUp } from './components/SignCloseUp';
 
 export function SignScreen({ route }: StaticScreenProps<{ signId: string }>): ReactElement {
   const { t } = useTranslation('city');
-  const navigation = useStackNavigation();
+  const goBack = useGoBack();
   const save = useSave();
   const audio = useAudio();
   const { difficulty } = useProfile();
@@ -61,7 +61,7 @@ export function SignScreen({ route }: StaticScreenProps<{ signId: string }>): Re
       <Button label={t('sign.paint')} icon={Brush} onPress={startWriting} />
     ) : (
       <>
-        <Button label={t('sign.leave')} onPress={() => navigation.goBack()} />
+        <Button label={t('sign.leave')} onPress={goBack} />
         {state === 'painted' && (
           <Button label={t('sign.paintAgain')} variant="text" isSmall onPress={startWriting} />
         )}

@@ -5,8 +5,8 @@ import type { WritingLevel } from '../../game/writing/progress';
 import { getSampleText, type SampleWord } from '../../game/writing/sampleWords';
 import { getWordLevel } from '../../game/writing/sets';
 import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
+import { useGoBack } from '../../hooks/useGoBack';
 import { useSave } from '../../hooks/useSave';
-import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { WordExercise } from './components/WordExercise';
 
 /** `words` must not be empty. */
@@ -14,7 +14,7 @@ export function WordPracticeScreen({
   route,
 }: StaticScreenProps<{ words: SampleWord[] }>): ReactElement {
   const save = useSave();
-  const navigation = useStackNavigation();
+  const goBack = useGoBack();
   const [wordIndex, setWordIndex] = useState(0);
   // A level that the player picks holds for the rest of the set.
   const [chosenLevel, setChosenLevel] = useState<WritingLevel>();
@@ -33,9 +33,7 @@ export function WordPracticeScreen({
       wordCount={words.length}
       initialLevel={chosenLevel ?? getWordLevel(glyphLevels)}
       onLevelChosen={setChosenLevel}
-      onNext={() =>
-        wordIndex + 1 < words.length ? setWordIndex(wordIndex + 1) : navigation.goBack()
-      }
+      onNext={() => (wordIndex + 1 < words.length ? setWordIndex(wordIndex + 1) : goBack())}
     />
   );
 }

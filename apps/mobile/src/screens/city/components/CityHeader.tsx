@@ -10,6 +10,7 @@ import { FloatingButton } from '../../../components/story/FloatingButton';
 import { OverlayBar } from '../../../components/story/OverlayBar';
 import { Typography } from '../../../components/Typography';
 import type { District } from '../../../data/types';
+import { useGoBack } from '../../../hooks/useGoBack';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
 import { useTranslation } from '../../../i18n/useTranslation';
 
@@ -21,14 +22,10 @@ interface CityHeaderProps {
 export function CityHeader({ district, onOpenDistricts }: CityHeaderProps): ReactElement {
   const { t } = useTranslation(['city', 'journal']);
   const navigation = useStackNavigation();
+  const goBack = useGoBack();
   return (
     <OverlayBar edge="top" inset={useSafeAreaInsets().top}>
-      <IconButton
-        icon={ArrowLeft}
-        label={t('leave')}
-        variant="floating"
-        onPress={() => navigation.goBack()}
-      />
+      <IconButton icon={ArrowLeft} label={t('leave')} variant="floating" onPress={goBack} />
       <FloatingButton
         aria-label={t('districts.change', { name: district.name })}
         onPress={onOpenDistricts}

@@ -6,25 +6,20 @@ import { View } from 'react-native';
 import { IconButton } from '../../../components/IconButton';
 import { getTranscript } from '../../../game/dialogue/flow';
 import type { FlowState } from '../../../game/dialogue/flowTypes';
+import { useGoBack } from '../../../hooks/useGoBack';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
 import { useTranslation } from '../../../i18n/useTranslation';
 
 export function DialogueButtons({ state }: { state: FlowState }): ReactElement {
   const { t } = useTranslation('dialogue');
   const navigation = useStackNavigation();
+  const goBack = useGoBack();
   const utterances = getTranscript(state);
-
-  function leaveConversation(): void {
-    // A second press before the next render would also close the screen underneath.
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
-  }
 
   return (
     <>
       <View className="absolute left-3 top-1.5">
-        <IconButton icon={X} label={t('leave')} variant="floating" onPress={leaveConversation} />
+        <IconButton icon={X} label={t('leave')} variant="floating" onPress={goBack} />
       </View>
       <View className="absolute right-3 top-1.5">
         <IconButton

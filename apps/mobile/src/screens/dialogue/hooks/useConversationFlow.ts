@@ -5,6 +5,7 @@ import type { Conversation } from '../../../data/types';
 import { applyEvent, startFlow } from '../../../game/dialogue/flow';
 import type { Answer, FlowContext, FlowEvent, FlowState } from '../../../game/dialogue/flowTypes';
 import { useAudio } from '../../../hooks/useAudio';
+import { useGoBack } from '../../../hooks/useGoBack';
 import { useSave } from '../../../hooks/useSave';
 import { useServices } from '../../../hooks/useServices';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
@@ -28,6 +29,7 @@ export function useConversationFlow({ id, lineIds }: Conversation): Conversation
   const audio = useAudio();
   const { random } = useServices();
   const navigation = useStackNavigation();
+  const goBack = useGoBack();
   const context = useMemo(
     (): FlowContext => ({
       lines: lineIds.map(getLine),
@@ -53,9 +55,9 @@ export function useConversationFlow({ id, lineIds }: Conversation): Conversation
   useEffect(() => {
     if (isFinished) {
       finishConversation(save, id);
-      navigation.goBack();
+      goBack();
     }
-  }, [id, isFinished, navigation, save]);
+  }, [goBack, id, isFinished, save]);
 
   function dispatchEvent(event: FlowEvent): void {
     setState(current => applyEvent(current, { ...event, stepId }, context));

@@ -11,8 +11,8 @@ import { TopBar } from '../../../components/TopBar';
 import { EMPTY_TALLY, scoreAnswer, type Tally } from '../../../game/minigames/scoring';
 import { useAudio } from '../../../hooks/useAudio';
 import { useDoubleTapGuard } from '../../../hooks/useDoubleTapGuard';
+import { useGoBack } from '../../../hooks/useGoBack';
 import { useIsForeground } from '../../../hooks/useIsForeground';
-import { useStackNavigation } from '../../../hooks/useStackNavigation';
 import { useStopwatch } from '../../../hooks/useStopwatch';
 import { useTranslation } from '../../../i18n/useTranslation';
 import type { BoardProps } from './boardProps';
@@ -30,7 +30,7 @@ interface RoundViewProps extends Pick<BoardProps, 'pool' | 'context'> {
 
 export function RoundView({ game, pool, context, onFinish }: RoundViewProps): ReactElement {
   const { t } = useTranslation('games');
-  const navigation = useStackNavigation();
+  const goBack = useGoBack();
   const audio = useAudio();
   const isForeground = useIsForeground();
   const [tally, setTally] = useState(EMPTY_TALLY);
@@ -67,7 +67,7 @@ export function RoundView({ game, pool, context, onFinish }: RoundViewProps): Re
       {isPaused && (
         <EmptyState icon={Pause} title={t('pause.title')} message={t('pause.message')}>
           <Button label={t('pause.resume')} onPress={() => setIsPaused(false)} />
-          <Button label={t('pause.quit')} variant="text" onPress={() => navigation.goBack()} />
+          <Button label={t('pause.quit')} variant="text" onPress={goBack} />
         </EmptyState>
       )}
     </Screen>

@@ -7,8 +7,8 @@ import { Hanamaru } from '../../../components/writing/Hanamaru';
 import { listLaterKanaLessons } from '../../../game/lesson/laterLessons';
 import { listLessonItemIds } from '../../../game/lesson/steps';
 import { useAudio } from '../../../hooks/useAudio';
+import { useGoBack } from '../../../hooks/useGoBack';
 import { useSaveSelector } from '../../../hooks/useSave';
-import { useStackNavigation } from '../../../hooks/useStackNavigation';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { isLessonFinished } from '../../../store/story';
 import type { StepProps } from '../useLessonFlow';
@@ -20,7 +20,7 @@ const HANAMARU_SIZE = 132;
 export function SummaryStep({ flow }: StepProps): ReactElement {
   const { t } = useTranslation('lesson');
   const audio = useAudio();
-  const navigation = useStackNavigation();
+  const goBack = useGoBack();
   const { lesson, completeStep } = flow;
   const itemIds = listLessonItemIds(lesson);
   const laterItemCount = useSaveSelector(
@@ -48,13 +48,7 @@ export function SummaryStep({ flow }: StepProps): ReactElement {
       message={
         itemIds.length > 0 ? t('summary.collected', { count: itemIds.length }) : lesson.title
       }
-      actions={
-        <Button
-          testID="lesson-next"
-          label={t('summary.close')}
-          onPress={() => navigation.goBack()}
-        />
-      }
+      actions={<Button testID="lesson-next" label={t('summary.close')} onPress={goBack} />}
     >
       {itemIds.length > 0 && <GlyphTiles itemIds={itemIds} isHandwritten />}
       {laterItemCount > 0 && (

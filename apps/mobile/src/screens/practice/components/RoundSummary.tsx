@@ -12,7 +12,7 @@ import { Paper } from '../../../components/writing/Paper';
 import { StarRating } from '../../../components/writing/StarRating';
 import { MAX_STARS, type WritingAttempt } from '../../../game/writing/progress';
 import { listImperfectGlyphs, listRoundGlyphs, type Round } from '../../../game/writing/round';
-import { useStackNavigation } from '../../../hooks/useStackNavigation';
+import { useGoBack } from '../../../hooks/useGoBack';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { SIZES } from '../../../theme/tokens';
 
@@ -65,7 +65,7 @@ interface RoundSummaryProps {
 
 export function RoundSummary({ round, title, onRepeat }: RoundSummaryProps): ReactElement {
   const { t } = useTranslation(['writing', 'common']);
-  const navigation = useStackNavigation();
+  const goBack = useGoBack();
   const listWidth = Math.min(useWindowDimensions().width, SIZES.content) - 2 * LIST_PADDING;
   const paperSize = Math.floor(listWidth / COLUMN_COUNT) - 2 * CELL_PADDING;
   const glyphs = listRoundGlyphs(round);
@@ -80,7 +80,7 @@ export function RoundSummary({ round, title, onRepeat }: RoundSummaryProps): Rea
           onPress={() => onRepeat(imperfectGlyphs)}
         />
       )}
-      <Button label={t('common:done')} onPress={() => navigation.goBack()} />
+      <Button label={t('common:done')} onPress={goBack} />
     </>
   );
   return (

@@ -16,6 +16,7 @@ import {
 } from '../../../game/review/sessionCards';
 import { countDue } from '../../../game/review/statistics';
 import { useDoubleTapGuard } from '../../../hooks/useDoubleTapGuard';
+import { useGoBack } from '../../../hooks/useGoBack';
 import { useIsCompact } from '../../../hooks/useIsCompact';
 import { useNow } from '../../../hooks/useNow';
 import { useCollection } from '../../../hooks/useReviewStatistics';
@@ -50,6 +51,7 @@ function AccuracyRing({ fraction }: { fraction: number }): ReactElement {
 function NextActions({ misses }: { misses: readonly CardResult[] }): ReactElement {
   const { t } = useTranslation(['review', 'common']);
   const navigation = useStackNavigation();
+  const goBack = useGoBack();
   const size = Math.min(countDue(useCollection(), useNow()), MAX_SESSION_SIZE);
   useDoubleTapGuard();
   return (
@@ -71,7 +73,7 @@ function NextActions({ misses }: { misses: readonly CardResult[] }): ReactElemen
           label={t('common:done')}
           variant={size > 0 ? 'secondary' : 'primary'}
           className="grow"
-          onPress={() => navigation.goBack()}
+          onPress={goBack}
         />
         {size > 0 && (
           <Button
