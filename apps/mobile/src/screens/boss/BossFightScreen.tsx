@@ -17,10 +17,10 @@ export function BossFightScreen({ route }: StaticScreenProps<{ cityId: string }>
   const save = useSave();
   const city = getCity(route.params.cityId);
   const boss = getBoss(city.bossId);
-  const { fight, actions } = useFight(boss);
   const [phase, setPhase] = useState<Phase>(() =>
     findUnheardStoryCity(save) === city ? 'result' : 'challenge',
   );
+  const { fight, actions } = useFight(boss, phase === 'challenge');
 
   function startDuel(): void {
     actions.beginFight();

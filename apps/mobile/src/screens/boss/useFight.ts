@@ -24,7 +24,10 @@ export interface FightActions {
   replaceListeningQuestion(): void;
 }
 
-export function useFight(boss: Boss): { fight: Fight | null; actions: FightActions } {
+export function useFight(
+  boss: Boss,
+  isChallengeShown: boolean,
+): { fight: Fight | null; actions: FightActions } {
   const save = useSave();
   const { random } = useServices();
   const [fight, setFight] = useState<Fight | null>(null);
@@ -35,7 +38,7 @@ export function useFight(boss: Boss): { fight: Fight | null; actions: FightActio
     () => {
       firstFight.current = drawFight(save, boss, random);
     },
-    fight ? null : PRELOAD_DELAY_MS,
+    isChallengeShown ? PRELOAD_DELAY_MS : null,
   );
 
   function storeFight(nextFight: Fight): void {
