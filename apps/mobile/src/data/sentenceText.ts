@@ -1,4 +1,5 @@
 /** The plain text of a sentence. It follows from the tokens, so the app's data does not store it. */
+import { joinSegmentTexts } from './segments';
 import type { Sentence, Token } from './types';
 
 export function deriveSentenceText({
@@ -11,7 +12,7 @@ export function deriveSentenceText({
       .join('')
       .trim();
   return {
-    jp: joinTokens(token => token.segments.map(segment => segment.text).join('')),
+    jp: joinTokens(token => joinSegmentTexts(token.segments)),
     furigana: joinTokens(token => token.reading),
   };
 }

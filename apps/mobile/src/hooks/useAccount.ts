@@ -2,10 +2,10 @@
 import { createContext } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
+import { useRequiredContext } from '../lib/useRequiredContext';
 import type { AccountStores } from '../store/account/actions';
 import type { StoredSession } from '../store/account/SessionStore';
 import type { SyncState } from '../store/sync/SyncController';
-import { useRequiredContext } from './useRequiredContext';
 
 export const AccountContext = createContext<AccountStores | null>(null);
 

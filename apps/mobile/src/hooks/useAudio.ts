@@ -1,8 +1,8 @@
 /** Plays voice clips and interface sounds from a component. */
 import { createContext } from 'react';
 import { useStore } from 'zustand';
+import { useRequiredContext } from '../lib/useRequiredContext';
 import type { AudioController } from '../store/audio';
-import { useRequiredContext } from './useRequiredContext';
 
 export const AudioControllerContext = createContext<AudioController | null>(null);
 

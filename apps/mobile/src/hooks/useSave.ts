@@ -1,10 +1,10 @@
 /** Reads the save from a component, which renders again when what it read changes. */
 import { createContext, useContext, useSyncExternalStore } from 'react';
+import { useRequiredContext } from '../lib/useRequiredContext';
 import { getProfile } from '../store/profile';
 import type { SaveStore } from '../store/save/SaveStore';
 import type { TableName, TableRecord } from '../store/tables';
 import type { Profile } from '../store/tables/profile';
-import { useRequiredContext } from './useRequiredContext';
 
 export const SaveContext = createContext<SaveStore | null>(null);
 /** Replaces `save.subscribe` inside a screen. */

@@ -1,7 +1,7 @@
 /** The services that the entry point handed to App. */
 import { createContext } from 'react';
+import { useRequiredContext } from '../lib/useRequiredContext';
 import type { Services } from '../services';
-import { useRequiredContext } from './useRequiredContext';
 
 export const ServicesContext = createContext<Services | null>(null);
 

@@ -1,5 +1,6 @@
 /** Derives the display text, furigana, romaji and speech of resolved tokens. */
 import { createHash } from 'node:crypto';
+import { joinSegmentTexts } from '../../../src/data/segments';
 import { deriveSentenceText } from '../../../src/data/sentenceText';
 import type { RubySegment, Sentence, Token } from '../../../src/data/types';
 import { joinTokenTexts } from '../../../src/game/dialogue/spelling';
@@ -9,7 +10,6 @@ import {
   toRomaji,
   type WrittenForm,
 } from '../../../src/game/language';
-import { joinSegmentTexts } from '../../../src/game/language/segments';
 import { joinSpellings } from '../../../src/game/language/writtenForm';
 import { readKanjiReadings } from '../../strokes/kanjidic';
 import { getClipPath, PAUSE_TOKEN, type SpeechToken } from '../../voice/speechRequest';

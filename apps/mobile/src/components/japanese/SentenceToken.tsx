@@ -1,7 +1,7 @@
 /** One token of a sentence, with its underline or highlight and its tap target. */
 import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, type ViewStyle } from 'react-native';
-import { joinSegmentTexts } from '../../game/language/segments';
+import { joinSegmentTexts } from '../../data/segments';
 import { PALETTES, SIZES, type Palette } from '../../theme/tokens';
 import { useThemeName } from '../../theme/usePalette';
 import { Touchable } from '../Touchable';

@@ -1,7 +1,7 @@
 /** What a question shows above its answer: the instruction, and a word, line, picture or clip. */
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { joinSegmentTexts } from '../../game/language/segments';
+import { joinSegmentTexts } from '../../data/segments';
 import type { JapaneseText, Question } from '../../game/questions/types';
 import { useIsCompact } from '../../hooks/useIsCompact';
 import { useTranslation } from '../../i18n/useTranslation';

@@ -1,7 +1,7 @@
 /** How a word is spelled for this player: in kana until its kanji are collected. */
 import { isKanji } from 'wanakana';
+import { joinSegmentReadings, joinSegmentTexts } from '../../data/segments';
 import type { RubySegment, Token, WordItem } from '../../data/types';
-import { joinSegmentReadings, joinSegmentTexts } from '../language/segments';
 import type { ProgressTable } from '../review/schedule';
 
 /** Repeats the kanji before it, and is not an item of its own. */

@@ -1,7 +1,7 @@
 /** Picks plausible wrong choices and shuffles them in with the right one. */
+import { joinSegmentTexts } from '../../data/segments';
 import type { Item } from '../../data/types';
 import { shuffleArray } from '../../lib/random';
-import { joinSegmentTexts } from '../language/segments';
 import { listConfusedItemIds } from '../review/mistakes';
 import { createPlainText, hasCollected, shouldShowRomaji } from './knowledge';
 import { getMeaningLabel, hasOverlappingMeaning } from './meanings';

@@ -1,7 +1,7 @@
 /** One shape for the words that are shown or written: kana's example words, and story words. */
 import { getItem } from '../../data/items';
+import { joinSegmentTexts } from '../../data/segments';
 import type { KanaItem, RubySegment, Sentence, WordItem } from '../../data/types';
-import { joinSegmentTexts } from '../language/segments';
 
 export interface SampleWord {
   segments: RubySegment[];

@@ -1,5 +1,5 @@
 /** The plain text of furigana segments. */
-import type { RubySegment } from '../../data/types';
+import type { RubySegment } from './types';
 
 export function joinSegmentTexts(segments: readonly RubySegment[]): string {
   return segments.map(segment => segment.text).join('');
