@@ -5,6 +5,7 @@ import { getCity, getDistrict } from '../../src/data/story';
 import { getCurrentCity } from '../../src/game/story/cities';
 import { getNextStep, type NextStep, type SceneTarget } from '../../src/game/story/nextStep';
 import { getCityFacts, readCityProgress } from '../../src/store/story';
+import { waitForBackgroundRendering } from './rendering';
 import { openAppWithSave, readSave } from './save';
 import { writeWord } from './writing';
 
@@ -12,6 +13,8 @@ type TargetAddress = Pick<SceneTarget, 'kind' | 'id'>;
 
 /** Focus pans the camera to the element, and the tap waits until it is at rest. */
 export async function revealAndTap(locator: Locator): Promise<void> {
+  // A pending render can start a pan of its own.
+  await waitForBackgroundRendering(locator.page());
   await locator.blur();
   await locator.focus();
   await locator.tap();

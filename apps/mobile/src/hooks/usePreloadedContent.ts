@@ -3,7 +3,6 @@ import { getCityItems } from '../data/items';
 import { getReferencesByCharacter } from '../data/kanjiReference';
 import { listCities } from '../data/story';
 import { toRomaji } from '../game/language';
-import { getModelInk } from '../game/writing/modelInk';
 import { forEachInSlices } from '../lib/slices';
 import { useTimeout } from './useTimeout';
 
@@ -21,8 +20,4 @@ export function usePreloadedRomaji(): void {
 
 export function usePreloadedKanji(): void {
   useTimeout(getReferencesByCharacter, PRELOAD_DELAY_MS);
-}
-
-export function usePreloadedModels(glyphs: readonly string[]): void {
-  useTimeout(() => forEachInSlices(glyphs, getModelInk), PRELOAD_DELAY_MS);
 }

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path, Rect } from 'react-native-svg';
 import { getAvatarLook, type Avatar } from '../../data/avatar';
 import { Deferred } from '../Deferred';
-import { Incremental } from '../Incremental';
+import { DeferredMount } from '../DeferredMount';
 import { FIGURE_ASPECT_RATIO } from '../people';
 import { StandingFigure } from '../story/StandingFigure';
 
@@ -35,18 +35,20 @@ const Landscape = memo(function LandscapeView(): ReactElement {
   );
 });
 
-export function AvatarPreview({ avatar, figureHeight }: AvatarPreviewProps): ReactElement {
+function AvatarPreviewView({ avatar, figureHeight }: AvatarPreviewProps): ReactElement {
   return (
     <View className="items-center overflow-hidden rounded-card bg-inset px-4 py-2">
       <Deferred>
         <Landscape />
       </Deferred>
       <View style={{ width: figureHeight * FIGURE_ASPECT_RATIO, height: figureHeight }}>
-        {/* Not Deferred: a new choice must show on this figure at once. */}
-        <Incremental initialCount={0} batchSize={1}>
+        <DeferredMount>
           <StandingFigure look={getAvatarLook(avatar)} height={figureHeight} />
-        </Incremental>
+        </DeferredMount>
       </View>
     </View>
   );
 }
+
+/** Memoised, so that typing a name does not redraw the figure. */
+export const AvatarPreview = memo(AvatarPreviewView);

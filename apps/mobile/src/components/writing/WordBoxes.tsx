@@ -6,6 +6,7 @@ import { SIDE_PADDING, useContentWidth } from '../../hooks/useContentWidth';
 import { useTranslation } from '../../i18n/useTranslation';
 import { clampValue } from '../../lib/math';
 import { usePalette } from '../../theme/usePalette';
+import { Deferred } from '../Deferred';
 import { JapaneseLabel } from '../JapaneseLabel';
 import { Handwriting } from './Handwriting';
 import { ModelGlyph } from './ModelGlyph';
@@ -65,7 +66,9 @@ export function WordBoxes({
           <Paper key={index} size={size}>
             {isWritten && <Handwriting ink={inks[blankIndex]} size={size} />}
             {!isWritten && hasModels && (
-              <ModelGlyph glyph={character} size={size} color={palette['paper-line']} />
+              <Deferred>
+                <ModelGlyph glyph={character} size={size} color={palette['paper-line']} />
+              </Deferred>
             )}
             {blankIndex === inks.length && (
               <View className="absolute h-full w-full rounded-input border-2 border-accent" />

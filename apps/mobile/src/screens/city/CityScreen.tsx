@@ -130,6 +130,7 @@ export function CityScreen({ route }: StaticScreenProps<{ cityId: string }>): Re
         <Deferred key={`${district.id} ${size.width}x${size.height}`} isUpdateOnly={isSeenFirst}>
           <DistrictScene
             district={district}
+            facts={facts}
             viewport={size}
             entrance={entrance}
             guideTarget={guideTarget?.districtId === district.id ? guideTarget : null}

@@ -1,12 +1,13 @@
 /** The conversation so far, opened at its end. Its words can be tapped and its lines replayed. */
 import type { StaticScreenProps } from '@react-navigation/native';
-import { useRef, type ComponentRef, type ReactElement } from 'react';
+import { memo, useRef, type ComponentRef, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { TappableSentence } from '../../components/japanese/TappableSentence';
 import { Portrait } from '../../components/people';
 import { Screen } from '../../components/Screen';
 import { TopBar } from '../../components/TopBar';
 import type { Utterance } from '../../game/dialogue/utterances';
+import { useIncrementalCount } from '../../hooks/useIncrementalCount';
 import { useTranslation } from '../../i18n/useTranslation';
 import { SIZES } from '../../theme/tokens';
 import { Narration } from './components/Narration';
@@ -14,7 +15,9 @@ import { SpeakerRow } from './components/SpeakerRow';
 import { Translation } from './components/Translation';
 import { useSpeaker } from './hooks/useSpeaker';
 
-function TranscriptEntry({ utterance }: { utterance: Utterance }): ReactElement {
+const ENTRIES_PER_BATCH = 4;
+
+function TranscriptEntryView({ utterance }: { utterance: Utterance }): ReactElement {
   const { speakerId, expression, narration, sentence } = utterance;
   const { look } = useSpeaker(speakerId);
   return (
@@ -30,16 +33,21 @@ function TranscriptEntry({ utterance }: { utterance: Utterance }): ReactElement 
   );
 }
 
+const TranscriptEntry = memo(TranscriptEntryView);
+
 export function TranscriptScreen({
   route,
 }: StaticScreenProps<{ utterances: Utterance[] }>): ReactElement {
   const { t } = useTranslation('dialogue');
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
-  const hasScrolledRef = useRef(false);
+  const { utterances } = route.params;
+  // The last line renders first, and earlier ones are added above it.
+  const entryCount = useIncrementalCount(utterances.length, 1, ENTRIES_PER_BATCH);
+  const scrolledEntryCount = useRef(0);
 
-  function scrollToEndOnce(): void {
-    if (!hasScrolledRef.current) {
-      hasScrolledRef.current = true;
+  function scrollToEndAfterBatch(): void {
+    if (scrolledEntryCount.current !== entryCount) {
+      scrolledEntryCount.current = entryCount;
       scrollRef.current?.scrollToEnd({ animated: false });
     }
   }
@@ -50,11 +58,12 @@ export function TranscriptScreen({
         ref={scrollRef}
         testID="transcript"
         contentContainerClassName="px-5 pb-5"
-        onContentSizeChange={scrollToEndOnce}
+        maintainVisibleContentPosition={{ minIndexForVisible: 0 }}
+        onContentSizeChange={scrollToEndAfterBatch}
       >
-        {route.params.utterances.map((utterance, index) => (
-          <TranscriptEntry key={index} utterance={utterance} />
-        ))}
+        {utterances
+          .map((utterance, index) => <TranscriptEntry key={index} utterance={utterance} />)
+          .slice(-entryCount)}
       </ScrollView>
     </Screen>
   );

@@ -6,6 +6,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { Incremental } from '../../components/Incremental';
 import { ExampleRow } from '../../components/japanese/ExampleRow';
 import { NumberedStep } from '../../components/NumberedStep';
 import { Screen } from '../../components/Screen';
@@ -103,13 +104,15 @@ export function GrammarCardScreen({ route }: GrammarCardScreenProps): ReactEleme
               </Section>
             )}
             <Section title={t('grammarCard.examples')}>
-              {exampleIds.map(exampleId => (
-                <ExampleRow
-                  key={exampleId}
-                  sentence={getExample(exampleId)}
-                  highlightedItemId={itemId}
-                />
-              ))}
+              <Incremental initialCount={conjugation ? 0 : 1} batchSize={1}>
+                {exampleIds.map(exampleId => (
+                  <ExampleRow
+                    key={exampleId}
+                    sentence={getExample(exampleId)}
+                    highlightedItemId={itemId}
+                  />
+                ))}
+              </Incremental>
             </Section>
           </View>
         )}

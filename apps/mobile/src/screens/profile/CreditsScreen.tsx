@@ -1,6 +1,7 @@
 /** Names the source and the licence of each third-party asset. */
 import type { ReactElement } from 'react';
 import { Linking, View } from 'react-native';
+import { Incremental } from '../../components/Incremental';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { TopBar } from '../../components/TopBar';
@@ -21,19 +22,21 @@ export function CreditsScreen(): ReactElement {
       <Typography>{t('credits.intro')}</Typography>
       <Typography>{t('credits.voices')}</Typography>
       <View>
-        {CREDITS.map(({ usage, name, owner, license, url }) => (
-          <Row
-            key={name}
-            title={
-              <>
-                <Typography variant="strong">{name}</Typography>
-                <Typography variant="note">{t(`credits.usage.${usage}`)}</Typography>
-              </>
-            }
-            detail={`${owner} · ${license}`}
-            onPress={() => openLink(url)}
-          />
-        ))}
+        <Incremental initialCount={3}>
+          {CREDITS.map(({ usage, name, owner, license, url }) => (
+            <Row
+              key={name}
+              title={
+                <>
+                  <Typography variant="strong">{name}</Typography>
+                  <Typography variant="note">{t(`credits.usage.${usage}`)}</Typography>
+                </>
+              }
+              detail={`${owner} · ${license}`}
+              onPress={() => openLink(url)}
+            />
+          ))}
+        </Incremental>
       </View>
     </Screen>
   );

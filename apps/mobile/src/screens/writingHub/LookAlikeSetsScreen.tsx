@@ -1,11 +1,13 @@
 /** The groups of characters that learners confuse. Each is a practice set. */
 import { useState, type ReactElement } from 'react';
-import { FlatList, View } from 'react-native';
+import { View } from 'react-native';
 import { GlyphText } from '../../components/glyph/GlyphText';
+import { IncrementalList } from '../../components/IncrementalList';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { TopBar } from '../../components/TopBar';
+import { ViewSwitcher } from '../../components/ViewSwitcher';
 import { listLookAlikeGroups } from '../../data/lookAlikes';
 import { getGlyphScript, GLYPH_SCRIPTS, type GlyphScript } from '../../game/writing/charts';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
@@ -45,13 +47,17 @@ export function LookAlikeSetsScreen(): ReactElement {
           onChange={setScript}
         />
       </View>
-      <FlatList
-        key={script}
-        data={groups}
-        keyExtractor={glyphs => glyphs.join('')}
-        renderItem={({ item }) => <GroupRow glyphs={item} />}
-        contentContainerClassName="px-5 pb-5"
-      />
+      <ViewSwitcher>
+        <IncrementalList
+          key={script}
+          data={groups}
+          keyExtractor={glyphs => glyphs.join('')}
+          renderItem={({ item }) => <GroupRow glyphs={item} />}
+          initialCount={3}
+          visibleCount={10}
+          contentContainerClassName="px-5 pb-5"
+        />
+      </ViewSwitcher>
     </Screen>
   );
 }

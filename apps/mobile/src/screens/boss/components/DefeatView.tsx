@@ -2,6 +2,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
+import { Incremental } from '../../../components/Incremental';
 import { useCityProgress } from '../../../components/story/useStory';
 import { Typography } from '../../../components/Typography';
 import { getCity } from '../../../data/story';
@@ -61,9 +62,11 @@ export function DefeatView({ boss, fight, onRetry }: DefeatViewProps): ReactElem
         </Typography>
       </View>
       <View>
-        {missedQuestions.map(question => (
-          <MissedRow key={question.item.id} question={question} />
-        ))}
+        <Incremental>
+          {missedQuestions.map(question => (
+            <MissedRow key={question.item.id} question={question} />
+          ))}
+        </Incremental>
       </View>
       <View className="rounded-card bg-inset">
         <Remark line={remark} />

@@ -4,12 +4,12 @@ import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import type { ReactElement } from 'react';
 import { Icon } from '../../../components/Icon';
 import { FloatingButton } from '../../../components/story/FloatingButton';
-import { useCityFacts } from '../../../components/story/useStory';
 import { Typography } from '../../../components/Typography';
 import { getScene, type Scene, type SceneRect } from '../../../data/scenes';
 import { getCity } from '../../../data/story';
 import type { District } from '../../../data/types';
 import { listOpenDistricts } from '../../../game/story/exploration';
+import type { CityFacts } from '../../../game/story/facts';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { hasOverlap } from '../../../lib/rects';
 import { SIZES } from '../../../theme/tokens';
@@ -23,6 +23,7 @@ export type StreetEnd = 'left' | 'right';
 
 interface DistrictExitsProps {
   district: District;
+  facts: CityFacts;
   scale: number;
   onFocus(rect: SceneRect): void;
   onTravel(districtId: string, entrance: StreetEnd): void;
@@ -44,12 +45,13 @@ function getExitRect(
 
 export function DistrictExits({
   district,
+  facts,
   scale,
   onFocus,
   onTravel,
 }: DistrictExitsProps): ReactElement {
   const { t } = useTranslation('city');
-  const districts = listOpenDistricts(getCity(district.cityId), useCityFacts(district.cityId));
+  const districts = listOpenDistricts(getCity(district.cityId), facts);
   const index = districts.indexOf(district);
 
   function renderExit(end: StreetEnd, { id, name }: District): ReactElement {

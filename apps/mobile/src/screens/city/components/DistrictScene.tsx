@@ -12,6 +12,7 @@ import { SceneTiles } from '../../../components/story/SceneTiles';
 import { useCamera } from '../../../components/story/useCamera';
 import { getScene, type SceneRect } from '../../../data/scenes';
 import type { District } from '../../../data/types';
+import type { CityFacts } from '../../../game/story/facts';
 import type { SceneTarget } from '../../../game/story/nextStep';
 import type { Size } from '../../../hooks/useLayoutSize';
 import { DistrictExits, type StreetEnd } from './DistrictExits';
@@ -26,6 +27,8 @@ export type SceneEntrance = 'start' | StreetEnd;
 
 interface DistrictSceneProps {
   district: District;
+  /** A prop, not a subscription, so that a change renders the scene in the background. */
+  facts: CityFacts;
   viewport: Size;
   entrance: SceneEntrance;
   /** The scene pans to this target and puts an arrow over it. */
@@ -37,6 +40,7 @@ interface DistrictSceneProps {
 
 export function DistrictScene({
   district,
+  facts,
   viewport,
   entrance,
   guideTarget,
@@ -119,6 +123,7 @@ export function DistrictScene({
         <Deferred>
           <SceneTargets
             district={district}
+            facts={facts}
             scale={scale}
             initialView={initialView}
             guideTarget={guideTarget}
@@ -139,6 +144,7 @@ export function DistrictScene({
         <Deferred>
           <DistrictExits
             district={district}
+            facts={facts}
             scale={scale}
             onFocus={revealRect}
             onTravel={onTravel}

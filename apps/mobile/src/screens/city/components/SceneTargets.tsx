@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { FIGURE_HEIGHT, getTargetRect } from '../../../components/story/sceneGeometry';
 import { SignLettering } from '../../../components/story/SignLettering';
 import { StandingFigure } from '../../../components/story/StandingFigure';
-import { useCityFacts } from '../../../components/story/useStory';
 import { getItem } from '../../../data/items';
 import { getScene, type SceneRect } from '../../../data/scenes';
 import { getCharacter, getCity, getSign } from '../../../data/story';
@@ -14,6 +13,7 @@ import {
   getSignState,
   listVisibleObjects,
 } from '../../../game/story/exploration';
+import type { CityFacts } from '../../../game/story/facts';
 import type { SceneTarget } from '../../../game/story/nextStep';
 import { isGateOpen } from '../../../game/story/quests';
 import { useIncrementalCount } from '../../../hooks/useIncrementalCount';
@@ -33,6 +33,7 @@ const RENDER_PASS_COUNT = 2;
 
 interface SceneTargetsProps {
   district: District;
+  facts: CityFacts;
   scale: number;
   /** In scene units. */
   initialView: SceneRect;
@@ -56,6 +57,7 @@ const styles = StyleSheet.create({ stack: { zIndex: 0, pointerEvents: 'box-none'
 
 export function SceneTargets({
   district,
+  facts,
   scale,
   initialView,
   guideTarget,
@@ -67,7 +69,6 @@ export function SceneTargets({
   const { t } = useTranslation('city');
   const city = getCity(district.cityId);
   const scene = getScene(district.id);
-  const facts = useCityFacts(city.id);
   const sealEarned = useSaveSelector(save => readCityProgress(save, city.id).sealEarned);
   const isComplete = useIncrementalCount(RENDER_PASS_COUNT, 1, 1) === RENDER_PASS_COUNT;
 

@@ -3,10 +3,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import Brush from 'lucide-react-native/icons/brush';
 import { useCallback, type ReactElement } from 'react';
 import { Button } from '../../../components/Button';
-import { getItem } from '../../../data/items';
 import { getLesson } from '../../../data/story';
-import { listLessonItemIds } from '../../../game/lesson/steps';
-import { usePreloadedModels } from '../../../hooks/usePreloadedContent';
 import { useSave } from '../../../hooks/useSave';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
 import { useTranslation } from '../../../i18n/useTranslation';
@@ -21,8 +18,6 @@ export function LessonButton({ lessonId, onDone }: LessonButtonProps): ReactElem
   const { t } = useTranslation('dialogue');
   const save = useSave();
   const navigation = useStackNavigation();
-  const lesson = getLesson(lessonId);
-  usePreloadedModels(listLessonItemIds(lesson).map(itemId => getItem(itemId).jp));
   useFocusEffect(
     useCallback(() => {
       if (isLessonFinished(save, lessonId)) {
@@ -33,7 +28,7 @@ export function LessonButton({ lessonId, onDone }: LessonButtonProps): ReactElem
   return (
     <Button
       testID="start-lesson"
-      label={t('startLesson', { title: lesson.title })}
+      label={t('startLesson', { title: getLesson(lessonId).title })}
       icon={Brush}
       onPress={() => navigation.navigate('Lesson', { lessonId })}
     />

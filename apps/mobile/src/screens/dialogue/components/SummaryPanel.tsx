@@ -2,6 +2,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
+import { Incremental } from '../../../components/Incremental';
 import { CollectButton } from '../../../components/japanese/CollectButton';
 import { JapaneseWord } from '../../../components/japanese/JapaneseWord';
 import { useCollect } from '../../../components/japanese/useCollect';
@@ -74,13 +75,15 @@ export function SummaryPanel({
         <Typography color="muted">{t('summary.note')}</Typography>
       </View>
       <View>
-        {words.map(word => (
-          <Row
-            key={word.id}
-            title={<WordSummary word={word} />}
-            trailing={<CollectButton itemId={word.id} isSmall />}
-          />
-        ))}
+        <Incremental initialCount={2}>
+          {words.map(word => (
+            <Row
+              key={word.id}
+              title={<WordSummary word={word} />}
+              trailing={<CollectButton itemId={word.id} isSmall />}
+            />
+          ))}
+        </Incremental>
       </View>
     </Panel>
   );

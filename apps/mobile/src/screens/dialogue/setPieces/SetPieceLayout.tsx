@@ -2,6 +2,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
+import { DeferredMount } from '../../../components/DeferredMount';
 import { ExampleRow } from '../../../components/japanese/ExampleRow';
 import { useEnglishText } from '../../../components/japanese/useEnglishText';
 import { useDoubleTapGuard } from '../../../hooks/useDoubleTapGuard';
@@ -58,24 +59,26 @@ export function SetPieceLayout({
         <Button label={t('retry')} onPress={retryRound} />
       </>
     );
-  const speech = <Speech flow={flow} heading={prompt} />;
   return (
     <DialogueFrame state={flow.state} stage={<Canvas>{children}</Canvas>}>
-      {attempt ? (
-        <Panel key="attempt" footer={hasVerdict && verdictButton}>
+      <Panel
+        footer={attempt ? hasVerdict && verdictButton : controls}
+        scrollKey={Number(Boolean(attempt))}
+      >
+        {attempt && (
           <View testID="attempt" className="gap-2">
             {attempt.sentence && <ExampleRow sentence={attempt.sentence} />}
             {outcome !== 'pending' && <Note kind={outcome} text={outcomeText} />}
           </View>
-          {speech}
-        </Panel>
-      ) : (
-        <Panel key="choice" footer={controls}>
-          {speech}
-          {answers.length > 0 && <Note kind="hint" text={hint} />}
-          {cards ? <View className="mt-auto">{cards}</View> : null}
-        </Panel>
-      )}
+        )}
+        <Speech flow={flow} heading={prompt} />
+        {!attempt && answers.length > 0 && <Note kind="hint" text={hint} />}
+        {!attempt && cards ? (
+          <View className="mt-auto">
+            <DeferredMount>{cards}</DeferredMount>
+          </View>
+        ) : null}
+      </Panel>
     </DialogueFrame>
   );
 }

@@ -2,6 +2,7 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
+import { DeferredBox } from '../../../components/DeferredBox';
 import { JapaneseSentence } from '../../../components/japanese/JapaneseSentence';
 import { JapaneseLabel } from '../../../components/JapaneseLabel';
 import { Portrait } from '../../../components/people';
@@ -31,11 +32,13 @@ function SealSlot({ boss, isStamped }: { boss: Boss; isStamped: boolean }): Reac
       className="w-1/4 items-center gap-1.5 py-2"
     >
       {!useIsCompact() && (
-        <Portrait
-          look={getCharacter(boss.characterId).look}
-          expression={isStamped ? 'happy' : 'neutral'}
-          size={size}
-        />
+        <DeferredBox height={size}>
+          <Portrait
+            look={getCharacter(boss.characterId).look}
+            expression={isStamped ? 'happy' : 'neutral'}
+            size={size}
+          />
+        </DeferredBox>
       )}
       <View style={{ width: size, height: size }}>
         {isStamped ? (

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Game } from '../../../../../server/src/contract/leaderboard';
 import { Button } from '../../../components/Button';
+import { Deferred } from '../../../components/Deferred';
 import { JapaneseLabel } from '../../../components/JapaneseLabel';
 import { NumberedStep } from '../../../components/NumberedStep';
 import { Screen } from '../../../components/Screen';
@@ -43,21 +44,23 @@ export function RulesView({ game, newItems, onStart }: RulesViewProps): ReactEle
       {hasNewItems && (
         <Section title={t('newItems')}>
           <View className="-m-1 flex-row flex-wrap pt-1">
-            {newItems.map(item => (
-              <View
-                key={item.id}
-                accessible
-                testID="new-item"
-                className={`p-1 ${CELL_WIDTHS[game]}`}
-              >
-                <View className="grow items-center rounded-button border border-paper-line bg-paper py-1.5">
-                  <JapaneseLabel>{item.jp}</JapaneseLabel>
-                  <Typography variant="note" className="text-center">
-                    {item.meanings[0]}
-                  </Typography>
+            <Deferred>
+              {newItems.map(item => (
+                <View
+                  key={item.id}
+                  accessible
+                  testID="new-item"
+                  className={`p-1 ${CELL_WIDTHS[game]}`}
+                >
+                  <View className="grow items-center rounded-button border border-paper-line bg-paper py-1.5">
+                    <JapaneseLabel>{item.jp}</JapaneseLabel>
+                    <Typography variant="note" className="text-center">
+                      {item.meanings[0]}
+                    </Typography>
+                  </View>
                 </View>
-              </View>
-            ))}
+              ))}
+            </Deferred>
           </View>
         </Section>
       )}

@@ -2,11 +2,12 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactElement } from 'react';
-import { ActivityIndicator, FlatList, ScrollView, View } from 'react-native';
+import { ActivityIndicator, ScrollView, View } from 'react-native';
 import type { Game } from '../../../../../server/src/contract/leaderboard';
 import { isConnectionError } from '../../../api/errors';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
+import { IncrementalList } from '../../../components/IncrementalList';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { usePalette } from '../../../theme/usePalette';
 import { useLeaderboard } from '../useLeaderboard';
@@ -40,11 +41,12 @@ export function Ranking({ game }: { game: Game }): ReactElement {
   }
   return (
     <>
-      <FlatList
+      <IncrementalList
         data={board.top}
         keyExtractor={entry => String(entry.rank)}
         contentContainerClassName="grow"
-        initialNumToRender={15}
+        initialCount={4}
+        visibleCount={15}
         renderItem={({ item }) => <RankRow {...item} isOwn={item.rank === board.me?.rank} />}
         ListEmptyComponent={
           <EmptyState icon={Trophy} title={t('empty.title')} message={t('empty.message')} />

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { ModelTile } from '../../../components/glyph/ModelTile';
 import { Icon } from '../../../components/Icon';
+import { Incremental } from '../../../components/Incremental';
 import { SpeakerButton } from '../../../components/SpeakerButton';
 import { Typography } from '../../../components/Typography';
 import { ModelGlyph } from '../../../components/writing/ModelGlyph';
@@ -61,9 +62,11 @@ export function DerivedStep({ flow, itemIds }: StepProps & { itemIds: string[] }
       }
     >
       <View>
-        {kanaItems.map(kana => (
-          <DerivedRow key={kana.id} kana={kana} />
-        ))}
+        <Incremental initialCount={2}>
+          {kanaItems.map(kana => (
+            <DerivedRow key={kana.id} kana={kana} />
+          ))}
+        </Incremental>
       </View>
     </StepLayout>
   );

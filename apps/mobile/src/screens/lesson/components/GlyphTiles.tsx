@@ -2,6 +2,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+import { Deferred } from '../../../components/Deferred';
 import { Handwriting } from '../../../components/writing/Handwriting';
 import { ModelGlyph } from '../../../components/writing/ModelGlyph';
 import { Paper } from '../../../components/writing/Paper';
@@ -31,11 +32,13 @@ function GlyphTile({ glyph, size, isHandwritten }: GlyphTileProps): ReactElement
   return (
     <View accessible role="img" aria-label={glyph} accessibilityLanguage="ja">
       <Paper size={size}>
-        {isHandwritten && glyphInk ? (
-          <Handwriting ink={glyphInk.best.ink} size={size} replayCount={replayCount} />
-        ) : (
-          <ModelGlyph glyph={glyph} size={size} />
-        )}
+        <Deferred>
+          {isHandwritten && glyphInk ? (
+            <Handwriting ink={glyphInk.best.ink} size={size} replayCount={replayCount} />
+          ) : (
+            <ModelGlyph glyph={glyph} size={size} />
+          )}
+        </Deferred>
       </Paper>
     </View>
   );

@@ -1,7 +1,8 @@
 /** The page that a set ends on: the player's best writing of each character, with its stars. */
 import type { ReactElement } from 'react';
-import { FlatList, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Button } from '../../../components/Button';
+import { IncrementalList } from '../../../components/IncrementalList';
 import { Screen } from '../../../components/Screen';
 import { TopBar } from '../../../components/TopBar';
 import { Typography } from '../../../components/Typography';
@@ -89,10 +90,12 @@ export function RoundSummary({ round, title, onRepeat }: RoundSummaryProps): Rea
       header={<TopBar leading="back" title={title ?? t('practice.title')} />}
       footer={footer}
     >
-      <FlatList
+      <IncrementalList
         data={glyphs}
         numColumns={COLUMN_COUNT}
         keyExtractor={glyph => glyph}
+        initialCount={COLUMN_COUNT}
+        visibleCount={3 * COLUMN_COUNT}
         contentContainerStyle={LIST_STYLE}
         ListHeaderComponent={
           <View className="mb-2" style={CELL_STYLE}>

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { CircularProgress } from 'react-native-circular-progress';
 import { Button } from '../../../components/Button';
+import { Deferred } from '../../../components/Deferred';
 import { Screen } from '../../../components/Screen';
 import { Section } from '../../../components/Section';
 import { Typography } from '../../../components/Typography';
@@ -112,13 +113,15 @@ export function SessionSummary({ mode, results }: SessionSummaryProps): ReactEle
         </Typography>
         <StreakBadge />
       </View>
-      {sections.map(({ group, members }) => (
-        <Section key={group} title={t(`summary.groups.${group}`)}>
-          {members.map(result => (
-            <ResultRow key={result.itemId} result={result} />
-          ))}
-        </Section>
-      ))}
+      <Deferred>
+        {sections.map(({ group, members }) => (
+          <Section key={group} title={t(`summary.groups.${group}`)}>
+            {members.map(result => (
+              <ResultRow key={result.itemId} result={result} />
+            ))}
+          </Section>
+        ))}
+      </Deferred>
     </Screen>
   );
 }

@@ -5,6 +5,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Target from 'lucide-react-native/icons/target';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
+import { Deferred } from '../../../components/Deferred';
 import { GlyphText } from '../../../components/glyph/GlyphText';
 import { Icon } from '../../../components/Icon';
 import { Row } from '../../../components/Row';
@@ -98,10 +99,33 @@ function CityRow({ city }: { city: City }): ReactElement | null {
   );
 }
 
+function WordSets(): ReactElement {
+  const { t } = useTranslation('writingHub');
+  const collectedWords = listCollectedWords(useTable('items'));
+  return (
+    <Section title={t('sets.words')}>
+      <WordSetRow
+        symbol={<GlyphText glyph="あ" size="small" color="muted" />}
+        title={t('sets.hiraganaWords')}
+        words={listExampleWords('hiragana')}
+      />
+      <WordSetRow
+        symbol={<GlyphText glyph="ア" size="small" color="muted" />}
+        title={t('sets.katakanaWords')}
+        words={listExampleWords('katakana')}
+      />
+      <WordSetRow
+        symbol={<Icon source={BookMarked} />}
+        title={t('sets.collectedWords')}
+        words={collectedWords}
+      />
+    </Section>
+  );
+}
+
 export function SetList(): ReactElement {
   const { t } = useTranslation('writingHub');
   const navigation = useStackNavigation();
-  const collectedWords = listCollectedWords(useTable('items'));
   return (
     <ScrollView contentContainerClassName="gap-3 px-5 pb-3">
       <View>
@@ -117,28 +141,14 @@ export function SetList(): ReactElement {
           onPress={() => navigation.navigate('LookAlikeSets')}
         />
       </View>
-      <Section title={t('sets.words')}>
-        <WordSetRow
-          symbol={<GlyphText glyph="あ" size="small" color="muted" />}
-          title={t('sets.hiraganaWords')}
-          words={listExampleWords('hiragana')}
-        />
-        <WordSetRow
-          symbol={<GlyphText glyph="ア" size="small" color="muted" />}
-          title={t('sets.katakanaWords')}
-          words={listExampleWords('katakana')}
-        />
-        <WordSetRow
-          symbol={<Icon source={BookMarked} />}
-          title={t('sets.collectedWords')}
-          words={collectedWords}
-        />
-      </Section>
-      <Section title={t('sets.cities')}>
-        {listCities().map(city => (
-          <CityRow key={city.id} city={city} />
-        ))}
-      </Section>
+      <Deferred>
+        <WordSets />
+        <Section title={t('sets.cities')}>
+          {listCities().map(city => (
+            <CityRow key={city.id} city={city} />
+          ))}
+        </Section>
+      </Deferred>
     </ScrollView>
   );
 }

@@ -2,6 +2,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { DeferredMount } from '../../../../components/DeferredMount';
 import { RADII } from '../../../../theme/tokens';
 import { PLAY_AREA, useCanvasLayout } from './useCanvasLayout';
 
@@ -15,7 +16,9 @@ export function Canvas({ children }: { children: ReactNode }): ReactElement {
       className="overflow-hidden"
       style={{ height, marginTop: -insets.top, marginBottom: -RADII.sheet }}
     >
-      <View style={[playAreaSize, { marginLeft, marginTop }]}>{children}</View>
+      <View style={[playAreaSize, { marginLeft, marginTop }]}>
+        <DeferredMount>{children}</DeferredMount>
+      </View>
     </View>
   );
 }
