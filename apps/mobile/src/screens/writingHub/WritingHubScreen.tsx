@@ -5,6 +5,7 @@ import Search from 'lucide-react-native/icons/search';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
+import { Deferred } from '../../components/Deferred';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { TopBar } from '../../components/TopBar';
@@ -29,23 +30,25 @@ export function WritingHubScreen(): ReactElement {
       header={<TopBar leading="back" title={t('title')} trailing={searchButton} />}
       footer={<ContinueButton />}
     >
-      <View className="flex-row gap-2 px-5">
-        <Button
-          isSmall
-          variant="secondary"
-          icon={ListOrdered}
-          label={t('strokeRules:title')}
-          className="shrink grow"
-          onPress={() => navigation.navigate('StrokeRules')}
-        />
-        <Button
-          isSmall
-          variant="secondary"
-          icon={BookOpenText}
-          label={t('notebook.title')}
-          className="shrink grow"
-          onPress={() => navigation.navigate('Notebook')}
-        />
+      <View className="min-h-target flex-row gap-2 px-5">
+        <Deferred>
+          <Button
+            isSmall
+            variant="secondary"
+            icon={ListOrdered}
+            label={t('strokeRules:title')}
+            className="shrink grow"
+            onPress={() => navigation.navigate('StrokeRules')}
+          />
+          <Button
+            isSmall
+            variant="secondary"
+            icon={BookOpenText}
+            label={t('notebook.title')}
+            className="shrink grow"
+            onPress={() => navigation.navigate('Notebook')}
+          />
+        </Deferred>
       </View>
       <ChartTabs />
     </Screen>

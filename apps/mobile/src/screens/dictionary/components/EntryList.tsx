@@ -57,7 +57,7 @@ function EntryListView({ items, input, filter, onChangeFilter }: EntryListProps)
       testID="dictionary-list"
       data={items}
       renderItem={renderRow}
-      initialCount={2}
+      initialCount={1}
       visibleCount={10}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"

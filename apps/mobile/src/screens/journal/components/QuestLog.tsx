@@ -50,17 +50,19 @@ function CityLog({ cityId }: { cityId: string }): ReactElement {
   return (
     <>
       <View>
-        <Incremental initialCount={INITIAL_ROW_COUNT}>
-          {statuses
-            .filter(({ state }) => state !== 'locked')
-            .map(status => (
-              <QuestRow
-                key={status.quest.id}
-                status={status}
-                onPress={() => setSelectedStatus(status)}
-              />
-            ))}
-        </Incremental>
+        <Deferred isUpdateOnly>
+          <Incremental initialCount={INITIAL_ROW_COUNT}>
+            {statuses
+              .filter(({ state }) => state !== 'locked')
+              .map(status => (
+                <QuestRow
+                  key={status.quest.id}
+                  status={status}
+                  onPress={() => setSelectedStatus(status)}
+                />
+              ))}
+          </Incremental>
+        </Deferred>
       </View>
       {secretCount > 0 && (
         <Typography variant="note" color="muted">
