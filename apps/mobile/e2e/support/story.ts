@@ -13,8 +13,9 @@ type TargetAddress = Pick<SceneTarget, 'kind' | 'id'>;
 
 /** Focus pans the camera to the element, and the tap waits until it is at rest. */
 export async function revealAndTap(locator: Locator): Promise<void> {
-  // A pending render can start a pan of its own.
+  // A pan that is pending or under way would move the element out of view again.
   await waitForBackgroundRendering(locator.page());
+  await (await locator.elementHandle()).waitForElementState('stable');
   await locator.blur();
   await locator.focus();
   await locator.tap();
