@@ -62,7 +62,7 @@ export function SessionCanvas({
         />
       )}
       {fault && <Correction glyph={glyph} tip={fault} stroke={miss?.stroke} isPathShown={!miss} />}
-      <Deferred isUpdateOnly>
+      <Deferred>
         {help !== 'none' && (
           <InkLayer testID="start-marker">
             <StartMarker

@@ -7,6 +7,7 @@ import { createPlayback, reducePlayback } from '../../game/writing/playback';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { usePalette } from '../../theme/usePalette';
 import { Deferred } from '../Deferred';
+import { DeferredMount } from '../DeferredMount';
 import { AnimatedStroke } from './AnimatedStroke';
 import { ModelGlyph } from './ModelGlyph';
 import { ModelGuide } from './ModelGuide';
@@ -52,7 +53,7 @@ function GlyphPlayer({ glyph, paperSize }: StrokeOrderPlayerProps): ReactElement
           <Paper size={size}>
             <ModelGuide glyph={glyph} />
             <ModelGlyph glyph={glyph} size={size} strokeCount={inkedCount} />
-            <Deferred>
+            <DeferredMount>
               {status !== 'idle' && (
                 <AnimatedStroke
                   key={runId}
@@ -64,6 +65,8 @@ function GlyphPlayer({ glyph, paperSize }: StrokeOrderPlayerProps): ReactElement
                   onEnd={handleStrokeEnd}
                 />
               )}
+            </DeferredMount>
+            <Deferred>
               <StrokeNumbers glyph={glyph} inkedCount={inkedCount} currentIndex={strokeIndex} />
             </Deferred>
           </Paper>

@@ -2,6 +2,7 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { memo, useRef, type ComponentRef, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
+import { DeferredBox } from '../../components/DeferredBox';
 import { TappableSentence } from '../../components/japanese/TappableSentence';
 import { Portrait } from '../../components/people';
 import { Screen } from '../../components/Screen';
@@ -25,7 +26,11 @@ function TranscriptEntryView({ utterance }: { utterance: Utterance }): ReactElem
       {narration !== null && <Narration text={narration} />}
       <SpeakerRow
         utterance={utterance}
-        leading={<Portrait look={look} expression={expression} size={SIZES.target} />}
+        leading={
+          <DeferredBox height={SIZES.target}>
+            <Portrait look={look} expression={expression} size={SIZES.target} />
+          </DeferredBox>
+        }
       />
       <TappableSentence sentence={sentence} size="small" />
       <Translation sentence={sentence} />

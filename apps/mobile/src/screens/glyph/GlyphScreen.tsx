@@ -3,10 +3,10 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import Brush from 'lucide-react-native/icons/brush';
 import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
-import { Deferred } from '../../components/Deferred';
 import { Mnemonic } from '../../components/glyph/Mnemonic';
 import { ReadingSection } from '../../components/glyph/ReadingSection';
 import { WordRow } from '../../components/glyph/WordRow';
+import { Incremental } from '../../components/Incremental';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { TopBar } from '../../components/TopBar';
@@ -49,7 +49,7 @@ export function GlyphScreen({ route }: StaticScreenProps<{ glyph: string }>): Re
     >
       <GlyphHeader glyph={glyph} />
       <StrokeOrderPlayer glyph={glyph} paperSize={paperSize} />
-      <Deferred>
+      <Incremental initialCount={0} batchSize={2}>
         {printedFormNote !== null && <Typography color="muted">{printedFormNote}</Typography>}
         {item && <Mnemonic text={item.mnemonic} />}
         {kanji && <ReadingSection onReadings={kanji.onReadings} kunReadings={kanji.kunReadings} />}
@@ -61,9 +61,11 @@ export function GlyphScreen({ route }: StaticScreenProps<{ glyph: string }>): Re
         )}
         {item?.kind === 'kanji' && (
           <Section title={t('storyWords')}>
-            {listKanjiWords(item).map(word => (
-              <WordRow key={word.id} word={createWordSample(word)} />
-            ))}
+            <Incremental initialCount={3}>
+              {listKanjiWords(item).map(word => (
+                <WordRow key={word.id} word={createWordSample(word)} />
+              ))}
+            </Incremental>
           </Section>
         )}
         <LookAlikeSection glyph={glyph} />
@@ -71,7 +73,7 @@ export function GlyphScreen({ route }: StaticScreenProps<{ glyph: string }>): Re
         <Typography variant="note" color="muted">
           {t('strokeCredit')} {kanji && t('kanjiCredit')}
         </Typography>
-      </Deferred>
+      </Incremental>
     </Screen>
   );
 }

@@ -2,13 +2,10 @@
 import { memo, useMemo, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Chip } from '../../../components/Chip';
-import { Incremental } from '../../../components/Incremental';
+import { DeferredMount } from '../../../components/DeferredMount';
 import type { Item } from '../../../data/types';
 import { listFilters, type EntryFilter } from '../../../game/dictionary/entries';
 import { useTranslation } from '../../../i18n/useTranslation';
-
-/** About as many as fit a phone's width. */
-const INITIAL_CHIP_COUNT = 5;
 
 interface FilterChipsProps {
   entries: readonly Item[];
@@ -34,14 +31,14 @@ function FilterChipsView({ entries, value, onChange }: FilterChipsProps): ReactE
   const { t } = useTranslation('dictionary');
   const filters = useMemo(() => listFilters(entries), [entries]);
   return (
-    <View role="radiogroup" aria-label={t('filters')}>
+    <View role="radiogroup" aria-label={t('filters')} className="py-2">
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
-        contentContainerClassName="gap-2 px-5 py-2"
+        contentContainerClassName="min-h-target gap-2 px-5"
       >
-        <Incremental initialCount={INITIAL_CHIP_COUNT} batchSize={filters.length}>
+        <DeferredMount>
           {filters.map(filter => (
             <FilterChip
               key={filter}
@@ -50,7 +47,7 @@ function FilterChipsView({ entries, value, onChange }: FilterChipsProps): ReactE
               onChange={onChange}
             />
           ))}
-        </Incremental>
+        </DeferredMount>
       </ScrollView>
     </View>
   );
