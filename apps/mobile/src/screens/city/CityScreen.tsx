@@ -139,10 +139,8 @@ export function CityScreen({ route }: StaticScreenProps<{ cityId: string }>): Re
           />
         </Deferred>
       </ViewSwitcher>
-      <Deferred isUpdateOnly={isSeenFirst}>
-        <CityHeader district={district} onOpenDistricts={() => setSheet({ kind: 'districts' })} />
-      </Deferred>
       <Deferred>
+        <CityHeader district={district} onOpenDistricts={() => setSheet({ kind: 'districts' })} />
         <QuestPanel
           city={city}
           nextStep={nextStep}

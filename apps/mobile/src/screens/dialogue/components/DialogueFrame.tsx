@@ -23,7 +23,8 @@ export function DialogueFrame({ state, stage, children }: DialogueFrameProps): R
     <>
       <View>
         {stage}
-        <Deferred isUpdateOnly>
+        {/* A set piece mounts its own frame, and the buttons must not blink then. */}
+        <Deferred isUpdateOnly={state.stepId > 0}>
           <DialogueButtons state={state} />
         </Deferred>
       </View>
