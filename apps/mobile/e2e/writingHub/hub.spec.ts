@@ -38,7 +38,7 @@ test.describe('charts', () => {
     await openWritingHub(page);
     await tapTab(page, 'Kanji');
     await page.getByRole('radio', { name: 'N1' }).tap();
-    const grid = page.getByTestId('glyph-grid');
+    const grid = page.getByTestId('glyph-grid').filter({ visible: true });
     await expect(grid.getByTestId(`glyph-${glyphs[0]}`)).toBeVisible();
     await grid.evaluate(element => {
       element.scrollTop = element.scrollHeight;
