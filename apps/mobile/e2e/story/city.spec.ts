@@ -66,12 +66,12 @@ test('the avatar walks to what is tapped', async ({ page }) => {
   const [lastObject] = getDistrict(talk.target.districtId).objects.slice(-1);
   await openCityAt(page, talk.until);
   await tapTarget(page, { kind: 'object', id: lastObject.id });
-  await expect(page.getByTestId('avatar').filter({ visible: true })).toBeInViewport({ ratio: 0.9 });
+  await expect(page.getByTestId('avatar')).toBeInViewport({ ratio: 0.9 });
 });
 
 test('a drag pans the street further than the distance behind it', async ({ page }) => {
   await openCityAt(page, talk.until);
-  await expect(page.getByTestId('avatar').filter({ visible: true })).toBeVisible();
+  await expect(page.getByTestId('avatar')).toBeVisible();
   await waitForGuardRelease(page);
   const [farBefore, streetBefore] = await readLayerOffsets(page);
   const session = await page.context().newCDPSession(page);
