@@ -15,6 +15,10 @@ export async function tapAfterGuard(target: Locator): Promise<void> {
   await target.tap();
 }
 
+export function tapTab(page: Page, name: string): Promise<void> {
+  return page.getByRole('tab', { name }).tap();
+}
+
 /** Taps one point twice, a fixed interval apart on the page's clock. Needs `page.clock.install`. */
 export async function doubleTap(target: Locator): Promise<void> {
   const page = target.page();

@@ -7,13 +7,10 @@ import { collectItems } from '../../src/store/collection';
 import { findPracticePosition } from '../../src/store/writing';
 import { getButton, tapButton } from '../support/controls';
 import { openAppWithSave, readSave } from '../support/save';
+import { tapTab } from '../support/taps';
 import { expect, test } from '../support/test';
 import { writeGlyph, writeStrokes, writeWord } from '../support/writing';
 import { openWritingHub, searchGlyph, tapGlyph } from '../support/writingHub';
-
-function tapTab(page: Page, name: string) {
-  return page.getByRole('tab', { name }).tap();
-}
 
 function expectPracticeSet(page: Page, expectedGlyphs: string[]) {
   return expect

@@ -5,7 +5,8 @@ import { fillField } from '../../account/fixtures';
 import { getButton, tapButton } from '../../support/controls';
 import { playKanaRush } from '../../support/games';
 import { openAppWithSave } from '../../support/save';
-import { locateText, tapTab, type Tour } from './tour';
+import { tapTab } from '../../support/taps';
+import { locateText, type Tour } from './tour';
 
 const LOGIN = { email: 'sam@example.com', password: 'a long password' };
 

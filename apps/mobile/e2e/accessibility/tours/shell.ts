@@ -3,7 +3,8 @@ import { populateSave as populateReviewsDue } from '../../../dev/sampleSaves/rev
 import { getButton, tapButton } from '../../support/controls';
 import { finishRound, locateSound, openGame, playKanaRush } from '../../support/games';
 import { openAppWithSave } from '../../support/save';
-import { closeSheet, freezeDate, locateText, tapTab, type Tour } from './tour';
+import { tapTab } from '../../support/taps';
+import { closeSheet, freezeDate, locateText, type Tour } from './tour';
 
 export const SHELL_TOURS: Record<string, Tour> = {
   'onboarding and empty states': async (page, inspectScreen) => {

@@ -19,8 +19,9 @@ import { playConversation } from '../../support/dialogue';
 import { answerWrongly } from '../../support/questions';
 import { openAppWithSave } from '../../support/save';
 import { enterCity, followQuestPanel, openCityAt, tapTarget } from '../../support/story';
+import { tapTab } from '../../support/taps';
 import { writeWord } from '../../support/writing';
-import { closeSheet, freezeDate, locateText, tapTab, type Tour } from './tour';
+import { closeSheet, freezeDate, locateText, type Tour } from './tour';
 
 /** Edits the content as the page parses it, because every person in it has a conversation. */
 async function removeConversations(page: Page, characterId: string): Promise<void> {

@@ -10,10 +10,6 @@ export function locateText(page: Page, text: string | RegExp): Locator {
   return page.getByText(text).filter({ visible: true });
 }
 
-export function tapTab(page: Page, name: string): Promise<void> {
-  return page.getByRole('tab', { name }).tap();
-}
-
 export async function closeSheet(page: Page): Promise<void> {
   await page.getByRole('dialog').getByRole('button', { name: 'Close' }).tap();
   await page.getByRole('dialog').waitFor({ state: 'hidden' });

@@ -2,9 +2,10 @@
 import { writeGlyphs } from '../../../dev/finishedGame';
 import { setPracticePosition } from '../../../src/store/writing';
 import { getButton, tapButton } from '../../support/controls';
+import { tapTab } from '../../support/taps';
 import { writeGlyph, writeStrokes } from '../../support/writing';
 import { openWritingHub, searchGlyph, tapGlyph } from '../../support/writingHub';
-import { locateText, tapTab, type Tour } from './tour';
+import { locateText, type Tour } from './tour';
 
 const BACK_OR_CLOSE = /^(Back|Close)$/;
 
