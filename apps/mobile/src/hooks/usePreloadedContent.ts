@@ -1,8 +1,11 @@
 /** Prepares content soon after a screen opens, so that a later tap does not wait for it. */
+import { hasGlyph } from '../data/glyphs';
 import { getCityItems } from '../data/items';
 import { getReferencesByCharacter } from '../data/kanjiReference';
 import { listCities } from '../data/story';
 import { toRomaji } from '../game/language';
+import { getModel } from '../game/strokes';
+import { getModelInk } from '../game/writing/modelInk';
 import { forEachInSlices } from '../lib/slices';
 import { useTimeout } from './useTimeout';
 
@@ -20,4 +23,13 @@ export function usePreloadedRomaji(): void {
 
 export function usePreloadedKanji(): void {
   useTimeout(getReferencesByCharacter, PRELOAD_DELAY_MS);
+}
+
+/** Builds the ink that shows each of `glyphs`, and the model that grades it. */
+export function usePreloadedGlyphs(glyphs: readonly string[]): void {
+  function preloadGlyph(glyph: string): void {
+    getModelInk(glyph);
+    getModel(glyph);
+  }
+  useTimeout(() => forEachInSlices(glyphs.filter(hasGlyph), preloadGlyph), PRELOAD_DELAY_MS);
 }

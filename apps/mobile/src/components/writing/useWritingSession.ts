@@ -8,6 +8,7 @@ import {
   type SessionAction,
   type WritingSession,
 } from '../../game/writing/session';
+import { usePreloadedGlyphs } from '../../hooks/usePreloadedContent';
 
 export interface SessionControl {
   session: WritingSession;
@@ -20,6 +21,7 @@ export function useWritingSession(
   onAttempt: (attempt: WritingAttempt) => void,
 ): SessionControl {
   const [session, dispatch] = useReducer(reduceSession, createSession(initialGlyph, initialLevel));
+  usePreloadedGlyphs([initialGlyph]);
 
   // The last guided stroke gets its mark at once. The whole character is graded after that render.
   const isGradeDue = session.level !== 'memory' && hasAllStrokes(session) && !session.attempt;

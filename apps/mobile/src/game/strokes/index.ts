@@ -3,7 +3,8 @@ export { decodeHandwriting, encodeHandwriting, isEncodedHandwriting } from './co
 export { getStrokeLength } from './geometry';
 export { gradeGuidedStroke, gradeMissingStroke, isTap } from './gradeStroke';
 export { gradeGuidedWriting, gradeWritingFromMemory } from './gradeWriting';
-export { getReferencePoints } from './model';
+export { getModel } from './model';
+export { getReferencePoints } from './referencePoints';
 export { resampleStroke } from './sampling';
 export { transformStroke } from './transform';
 export type * from './types';

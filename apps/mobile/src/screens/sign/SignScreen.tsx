@@ -17,6 +17,7 @@ import { getSignState } from '../../game/story/exploration';
 import { useAudio } from '../../hooks/useAudio';
 import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { useGoBack } from '../../hooks/useGoBack';
+import { usePreloadedGlyphs } from '../../hooks/usePreloadedContent';
 import { useProfile, useSave } from '../../hooks/useSave';
 import { useTranslation } from '../../i18n/useTranslation';
 import { repaintSign } from '../../store/story';
@@ -32,6 +33,7 @@ export function SignScreen({ route }: StaticScreenProps<{ signId: string }>): Re
   const state = getSignState(sign, useCityFacts(getDistrict(sign.districtId).cityId));
   const [isWriting, setIsWriting] = useState(false);
   useDoubleTapGuard(isWriting);
+  usePreloadedGlyphs(sign.glyphs);
 
   function finishPainting(inks: WrittenGlyph[]): void {
     repaintSign(save, sign.id, inks);
