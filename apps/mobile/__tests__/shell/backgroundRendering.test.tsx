@@ -19,22 +19,14 @@ function Probe({ name }: { name: string }) {
   return null;
 }
 
-test('deferred children mount after their siblings', () => {
-  render(
-    <>
-      <Deferred>
-        <Probe name="deferred" />
-      </Deferred>
-      <Probe name="urgent" />
-    </>,
-  );
-  expect(committedNames).toEqual(['urgent', 'deferred']);
-});
-
-test('with isUpdateOnly, children mount with their siblings and update after them', () => {
+test.each([
+  ['both', ['urgent 1', 'deferred 1', 'urgent 2', 'deferred 2']],
+  ['mount', ['urgent 1', 'deferred 1', 'deferred 2', 'urgent 2']],
+  ['update', ['deferred 1', 'urgent 1', 'urgent 2', 'deferred 2']],
+] as const)('Deferred with phase "%s" commits in the order %j', (phase, expectedNames) => {
   const renderVersion = (version: number) => (
     <>
-      <Deferred isUpdateOnly>
+      <Deferred phase={phase}>
         <Probe name={`deferred ${version}`} />
       </Deferred>
       <Probe name={`urgent ${version}`} />
@@ -42,7 +34,7 @@ test('with isUpdateOnly, children mount with their siblings and update after the
   );
   render(renderVersion(1));
   screen.rerender(renderVersion(2));
-  expect(committedNames).toEqual(['deferred 1', 'urgent 1', 'urgent 2', 'deferred 2']);
+  expect(committedNames).toEqual(expectedNames);
 });
 
 test('incremental children mount in order, each once', () => {

@@ -1,15 +1,20 @@
-/**
- * Mounts and updates its children in the background, so that they never delay the frame that answers
- * a tap. Their props lag by a render, so a controlled input does not belong here.
- */
+/** Renders its children in the background, so that they never delay the frame that answers a tap. */
 import { useDeferredValue, type ReactNode } from 'react';
 
 interface DeferredProps {
-  /** Mounts the children at once, and defers only their updates. */
-  isUpdateOnly?: boolean;
+  /**
+   * Which renders are deferred. Deferred updates lag by a render, so a controlled input, or anything
+   * whose update answers a tap, needs `mount`.
+   */
+  phase?: 'mount' | 'update' | 'both';
   children: ReactNode;
 }
 
-export function Deferred({ isUpdateOnly = false, children }: DeferredProps): ReactNode {
-  return useDeferredValue(children, isUpdateOnly ? undefined : null);
+export function Deferred({ phase = 'both', children }: DeferredProps): ReactNode {
+  const isMounted = useDeferredValue(true, phase === 'update');
+  const deferredChildren = useDeferredValue(phase === 'mount' ? null : children);
+  if (!isMounted) {
+    return null;
+  }
+  return phase === 'mount' ? children : deferredChildren;
 }

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path, Rect } from 'react-native-svg';
 import { getAvatarLook, type Avatar } from '../../data/avatar';
 import { Deferred } from '../Deferred';
-import { DeferredMount } from '../DeferredMount';
 import { FIGURE_ASPECT_RATIO } from '../people';
 import { StandingFigure } from '../story/StandingFigure';
 
@@ -42,9 +41,9 @@ function AvatarPreviewView({ avatar, figureHeight }: AvatarPreviewProps): ReactE
         <Landscape />
       </Deferred>
       <View style={{ width: figureHeight * FIGURE_ASPECT_RATIO, height: figureHeight }}>
-        <DeferredMount>
+        <Deferred phase="mount">
           <StandingFigure look={getAvatarLook(avatar)} height={figureHeight} />
-        </DeferredMount>
+        </Deferred>
       </View>
     </View>
   );

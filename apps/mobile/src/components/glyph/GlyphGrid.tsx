@@ -1,9 +1,10 @@
 /** A virtualised grid of characters in titled sections. */
 import { memo, useMemo, type ComponentType, type ReactElement } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { useContentWidth } from '../../hooks/useContentWidth';
 import { getSum } from '../../lib/math';
 import { MAX_FONT_SCALE, TEXT_STYLES } from '../../theme/tokens';
+import { Deferred } from '../Deferred';
 import { Typography } from '../Typography';
 import { layOutGridRows, listGlyphs, type GridRow, type GridSection } from './gridRows';
 import { useRenderWindow } from './useRenderWindow';
@@ -18,7 +19,7 @@ interface GridParts {
   Cell: ComponentType<{ glyph: string }>;
   /** At the end of a section's heading. */
   SectionDetail?: ComponentType<{ glyphs: string[] }>;
-  /** A button at the end of each row. */
+  /** An icon button at the end of each row. */
   RowAction?: ComponentType<{ glyphs: string[] }>;
 }
 
@@ -36,7 +37,8 @@ function GridRowView({
   RowAction,
 }: GridParts & { row: GridRow }): ReactElement {
   const { section, cells } = row;
-  const frame = { top: row.offset, height: row.height };
+  // A clipped row keeps its drawing while the grid scrolls and other rows change.
+  const frame: ViewStyle = { top: row.offset, height: row.height, overflow: 'hidden' };
   if (!cells) {
     return (
       <View className="absolute w-full flex-row items-end gap-2 px-5 pb-2" style={frame}>
@@ -61,8 +63,10 @@ function GridRowView({
         ),
       )}
       {RowAction && (
-        <View className="justify-center">
-          <RowAction glyphs={listGlyphs(cells)} />
+        <View className="w-target justify-center">
+          <Deferred phase="mount">
+            <RowAction glyphs={listGlyphs(cells)} />
+          </Deferred>
         </View>
       )}
     </View>

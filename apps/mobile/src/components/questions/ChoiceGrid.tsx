@@ -87,7 +87,7 @@ export function ChoiceGrid({ question, response, onRespond }: ChoiceGridProps): 
               onPress={() => onRespond({ format: 'choice', choiceIndex })}
             >
               {/* The marks show first, and the other choices fade a frame later. */}
-              <Deferred key={text} isUpdateOnly>
+              <Deferred key={text} phase="update">
                 {japanese ? (
                   <QuestionText text={japanese} size={japaneseSize} color={color} />
                 ) : (

@@ -103,7 +103,7 @@ export function QuestionView({
 
   function renderQuestion(): ReactElement {
     const prompt = (
-      <Deferred isUpdateOnly>
+      <Deferred phase="update">
         <QuestionPrompt question={question} isAnswered={response !== null} />
       </Deferred>
     );

@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { getGlyph } from '../../data/glyphs';
 import type { WritingSession } from '../../game/writing/session';
 import { useTranslation } from '../../i18n/useTranslation';
-import { DeferredMount } from '../DeferredMount';
+import { Deferred } from '../Deferred';
 import { Icon } from '../Icon';
 import { Typography } from '../Typography';
 import { getMarkStatus } from './markStatus';
@@ -72,11 +72,11 @@ export function MarkRow({ session }: { session: WritingSession }): ReactElement 
     <View
       className={`h-10 flex-row flex-wrap content-center justify-center ${isSmall ? 'gap-0.5' : 'gap-1'}`}
     >
-      <DeferredMount>
+      <Deferred phase="mount">
         {statuses.map((status, index) => (
           <Mark key={index} number={index + 1} status={status} isSmall={isSmall} />
         ))}
-      </DeferredMount>
+      </Deferred>
     </View>
   );
 }

@@ -44,7 +44,7 @@ export function SessionCanvas({
       onIdle={hasAllStrokes(session) ? checkWriting : undefined}
     >
       {/* The guide to the next stroke follows the mark by a frame. */}
-      <Deferred isUpdateOnly>
+      <Deferred phase="update">
         {level === 'trace' && (
           <ModelGuide glyph={glyph} tint={{ strokeIndices: [strokes.length], color: 'accent' }} />
         )}

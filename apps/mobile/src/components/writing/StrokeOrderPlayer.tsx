@@ -7,7 +7,6 @@ import { createPlayback, reducePlayback } from '../../game/writing/playback';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { usePalette } from '../../theme/usePalette';
 import { Deferred } from '../Deferred';
-import { DeferredMount } from '../DeferredMount';
 import { AnimatedStroke } from './AnimatedStroke';
 import { ModelGlyph } from './ModelGlyph';
 import { ModelGuide } from './ModelGuide';
@@ -53,7 +52,7 @@ function GlyphPlayer({ glyph, paperSize }: StrokeOrderPlayerProps): ReactElement
           <Paper size={size}>
             <ModelGuide glyph={glyph} />
             <ModelGlyph glyph={glyph} size={size} strokeCount={inkedCount} />
-            <DeferredMount>
+            <Deferred phase="mount">
               {status !== 'idle' && (
                 <AnimatedStroke
                   key={runId}
@@ -65,7 +64,7 @@ function GlyphPlayer({ glyph, paperSize }: StrokeOrderPlayerProps): ReactElement
                   onEnd={handleStrokeEnd}
                 />
               )}
-            </DeferredMount>
+            </Deferred>
             <Deferred>
               <StrokeNumbers glyph={glyph} inkedCount={inkedCount} currentIndex={strokeIndex} />
             </Deferred>

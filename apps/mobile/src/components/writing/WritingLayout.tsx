@@ -42,7 +42,7 @@ export function WritingLayout({
         className={`flex-1 ${marks || toolbar ? 'justify-end' : 'justify-center'}`}
         onLayout={handleLayout}
       >
-        <Deferred isUpdateOnly>
+        <Deferred phase="update">
           <ScrollView
             tabIndex={0}
             className="max-h-52 flex-1"

@@ -127,7 +127,10 @@ export function CityScreen({ route }: StaticScreenProps<{ cityId: string }>): Re
   return (
     <View testID="city" className="flex-1 bg-page">
       <ViewSwitcher>
-        <Deferred key={`${district.id} ${size.width}x${size.height}`} isUpdateOnly={isSeenFirst}>
+        <Deferred
+          key={`${district.id} ${size.width}x${size.height}`}
+          phase={isSeenFirst ? 'update' : 'both'}
+        >
           <DistrictScene
             district={district}
             facts={facts}

@@ -1,28 +1,22 @@
 /** The World Map tab. It reads only the list of cities and the save, never a city's script. */
-import Brush from 'lucide-react-native/icons/brush';
-import ScrollText from 'lucide-react-native/icons/scroll-text';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { OverlayBar } from '../../components/story/OverlayBar';
 import type { City } from '../../data/types';
 import { getCurrentCity } from '../../game/story/cities';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
-import { useSaveSelector, useTable } from '../../hooks/useSave';
+import { useSaveSelector } from '../../hooks/useSave';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
-import { useTranslation } from '../../i18n/useTranslation';
 import { findUnheardStoryCity } from '../../store/boss';
 import { CityCard } from './components/CityCard';
 import { FinaleBanner } from './components/FinaleBanner';
 import { JapanMap } from './components/JapanMap';
-import { MapShortcut } from './components/MapShortcut';
+import { MapShortcuts } from './components/MapShortcuts';
 
 export function WorldMapScreen(): ReactElement {
-  const { t } = useTranslation(['journal', 'writingHub']);
   const navigation = useStackNavigation();
-  const insets = useSafeAreaInsets();
   const [size, handleLayout, viewRef] = useLayoutSize();
-  const currentCity = getCurrentCity(useTable('cities'));
+  const currentCity = useSaveSelector(save => getCurrentCity(save.getTable('cities')));
   const unheardStoryCity = useSaveSelector(findUnheardStoryCity);
   const [browsedCity, setBrowsedCity] = useState<City | null>(null);
   const selectedCity = browsedCity ?? currentCity;
@@ -49,18 +43,7 @@ export function WorldMapScreen(): ReactElement {
           onEnter={enterCity}
         />
       )}
-      <OverlayBar edge="top" inset={insets.top}>
-        <MapShortcut
-          icon={ScrollText}
-          label={t('title')}
-          onPress={() => navigation.navigate('Journal', { cityId: currentCity.id })}
-        />
-        <MapShortcut
-          icon={Brush}
-          label={t('writingHub:title')}
-          onPress={() => navigation.navigate('WritingHub')}
-        />
-      </OverlayBar>
+      <MapShortcuts currentCityId={currentCity.id} />
       <OverlayBar edge="bottom">
         <View className="flex-1 gap-2">
           <FinaleBanner />

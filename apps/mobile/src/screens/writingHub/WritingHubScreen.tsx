@@ -18,17 +18,26 @@ export function WritingHubScreen(): ReactElement {
   const { t } = useTranslation(['writingHub', 'strokeRules']);
   const navigation = useStackNavigation();
   const searchButton = (
-    <IconButton
-      icon={Search}
-      label={t('search.label')}
-      onPress={() => navigation.navigate('GlyphSearch')}
-    />
+    <Deferred>
+      <IconButton
+        icon={Search}
+        label={t('search.label')}
+        onPress={() => navigation.navigate('GlyphSearch')}
+      />
+    </Deferred>
+  );
+  const footer = (
+    <View className="min-h-control">
+      <Deferred>
+        <ContinueButton />
+      </Deferred>
+    </View>
   );
   return (
     <Screen
       layout="fixed"
       header={<TopBar leading="back" title={t('title')} trailing={searchButton} />}
-      footer={<ContinueButton />}
+      footer={footer}
     >
       <View className="min-h-target flex-row gap-2 px-5">
         <Deferred>

@@ -24,7 +24,7 @@ export function DialogueFrame({ state, stage, children }: DialogueFrameProps): R
       <View>
         {stage}
         {/* A set piece mounts its own frame, and the buttons must not blink then. */}
-        <Deferred isUpdateOnly={state.stepId > 0}>
+        <Deferred phase={state.stepId > 0 ? 'update' : 'both'}>
           <DialogueButtons state={state} />
         </Deferred>
       </View>

@@ -18,8 +18,12 @@ export function Panel({
   children,
 }: PanelProps): ReactElement {
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  const previousScrollKey = useRef(scrollKey);
   useEffect(() => {
-    scrollRef.current?.scrollTo({ y: 0, animated: false });
+    if (previousScrollKey.current !== scrollKey) {
+      previousScrollKey.current = scrollKey;
+      scrollRef.current?.scrollTo({ y: 0, animated: false });
+    }
   }, [scrollKey]);
   return (
     <>

@@ -28,7 +28,7 @@ export function SpeakerRow({ utterance, heading, leading }: SpeakerRowProps): Re
           {heading === undefined ? (job ?? t('you')) : name}
         </Typography>
       </View>
-      <Deferred isUpdateOnly>
+      <Deferred phase="update">
         <SpeakerButton path={clipPath} />
         <SpeakerButton path={clipPath} isSlow />
       </Deferred>

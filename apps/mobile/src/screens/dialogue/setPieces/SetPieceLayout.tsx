@@ -2,7 +2,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
-import { DeferredMount } from '../../../components/DeferredMount';
+import { Deferred } from '../../../components/Deferred';
 import { ExampleRow } from '../../../components/japanese/ExampleRow';
 import { useEnglishText } from '../../../components/japanese/useEnglishText';
 import { useDoubleTapGuard } from '../../../hooks/useDoubleTapGuard';
@@ -75,7 +75,7 @@ export function SetPieceLayout({
         {!attempt && answers.length > 0 && <Note kind="hint" text={hint} />}
         {!attempt && cards ? (
           <View className="mt-auto">
-            <DeferredMount>{cards}</DeferredMount>
+            <Deferred phase="mount">{cards}</Deferred>
           </View>
         ) : null}
       </Panel>

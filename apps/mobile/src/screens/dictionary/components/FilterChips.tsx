@@ -2,7 +2,7 @@
 import { memo, useMemo, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Chip } from '../../../components/Chip';
-import { DeferredMount } from '../../../components/DeferredMount';
+import { Deferred } from '../../../components/Deferred';
 import type { Item } from '../../../data/types';
 import { listFilters, type EntryFilter } from '../../../game/dictionary/entries';
 import { useTranslation } from '../../../i18n/useTranslation';
@@ -38,7 +38,7 @@ function FilterChipsView({ entries, value, onChange }: FilterChipsProps): ReactE
         keyboardShouldPersistTaps="handled"
         contentContainerClassName="min-h-target gap-2 px-5"
       >
-        <DeferredMount>
+        <Deferred phase="mount">
           {filters.map(filter => (
             <FilterChip
               key={filter}
@@ -47,7 +47,7 @@ function FilterChipsView({ entries, value, onChange }: FilterChipsProps): ReactE
               onChange={onChange}
             />
           ))}
-        </DeferredMount>
+        </Deferred>
       </ScrollView>
     </View>
   );

@@ -50,7 +50,7 @@ function CityLog({ cityId }: { cityId: string }): ReactElement {
   return (
     <>
       <View>
-        <Deferred isUpdateOnly>
+        <Deferred phase="update">
           <Incremental initialCount={INITIAL_ROW_COUNT}>
             {statuses
               .filter(({ state }) => state !== 'locked')

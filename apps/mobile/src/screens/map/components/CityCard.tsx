@@ -7,12 +7,12 @@ import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Icon } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
-import { useCityProgress } from '../../../components/story/useStory';
 import { Typography } from '../../../components/Typography';
 import { getCity, listCities } from '../../../data/story';
 import type { City } from '../../../data/types';
-import { findNextCity } from '../../../game/story/cities';
+import { findNextCity, getCityProgress } from '../../../game/story/cities';
 import { useIsCompact } from '../../../hooks/useIsCompact';
+import { useSaveSelector } from '../../../hooks/useSave';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { SHADOWS } from '../../../theme/tokens';
 
@@ -27,7 +27,7 @@ interface CityCardProps {
 export function CityCard({ city, onSelect, onEnter }: CityCardProps): ReactElement {
   const { t } = useTranslation('map');
   const isCompact = useIsCompact();
-  const { state } = useCityProgress(city);
+  const state = useSaveSelector(save => getCityProgress(city, save.getTable('cities')).state);
   const previousCity =
     city.unlockAfterCityId === null ? undefined : getCity(city.unlockAfterCityId);
 

@@ -1,7 +1,7 @@
 /** Offers a Master's unheard story or the ending, and afterwards says that the road stays open. */
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import MailOpen from 'lucide-react-native/icons/mail-open';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { Seal } from '../../../components/story/Seal';
@@ -51,7 +51,7 @@ function Banner({ kind, name, sealGlyph, onPress }: BannerProps): ReactElement {
   );
 }
 
-export function FinaleBanner(): ReactElement | null {
+function FinaleBannerView(): ReactElement | null {
   const navigation = useStackNavigation();
   const { displayName } = useProfile();
   const storyCity = useSaveSelector(findUnheardStoryCity);
@@ -80,3 +80,5 @@ export function FinaleBanner(): ReactElement | null {
     />
   );
 }
+
+export const FinaleBanner = memo(FinaleBannerView);

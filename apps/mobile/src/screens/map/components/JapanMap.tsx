@@ -83,7 +83,7 @@ export function JapanMap({
           <SceneTiles tiles={roads} scale={scale} tintColor={palette.ink} />
         </Deferred>
         {listCities().map(city => (
-          <Deferred key={city.id} isUpdateOnly={isInInitialView(city)}>
+          <Deferred key={city.id} phase={isInInitialView(city) ? 'update' : 'both'}>
             <CityNode
               city={city}
               progress={getCityProgress(city, progressTable)}

@@ -36,7 +36,7 @@ export function SessionCard({
   }
 
   const header = (
-    <Deferred isUpdateOnly>
+    <Deferred phase="update">
       <TopBar
         leading="close"
         trailing={

@@ -2,7 +2,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { DeferredMount } from '../../../../components/DeferredMount';
+import { Deferred } from '../../../../components/Deferred';
 import { RADII } from '../../../../theme/tokens';
 import { PLAY_AREA, useCanvasLayout } from './useCanvasLayout';
 
@@ -17,7 +17,7 @@ export function Canvas({ children }: { children: ReactNode }): ReactElement {
       style={{ height, marginTop: -insets.top, marginBottom: -RADII.sheet }}
     >
       <View style={[playAreaSize, { marginLeft, marginTop }]}>
-        <DeferredMount>{children}</DeferredMount>
+        <Deferred phase="mount">{children}</Deferred>
       </View>
     </View>
   );
