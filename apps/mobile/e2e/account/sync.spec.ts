@@ -7,6 +7,7 @@ import { tapButton } from '../support/controls';
 import { openProfile } from '../support/profile';
 import { openAppWithSave, readSave } from '../support/save';
 import { enterCity } from '../support/story';
+import { tapTab } from '../support/taps';
 import { expect } from '../support/test';
 import { setVisibility } from '../support/visibility';
 import {
@@ -103,7 +104,7 @@ test('a conflict waits until the player has left the conversation and the city',
   await server.backend.putSave(token, { data, meta });
   await page.getByRole('switch', { name: 'Furigana' }).tap();
   const [city] = listCities();
-  await page.getByRole('tab', { name: 'Map' }).tap();
+  await tapTab(page, 'Map');
   await enterCity(page, city.id);
   await expect(page.getByTestId(`dialogue-${city.arrivalConversationId}`)).toBeAttached();
 

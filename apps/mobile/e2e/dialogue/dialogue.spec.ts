@@ -23,7 +23,7 @@ import {
 } from '../support/dialogue';
 import { readSave } from '../support/save';
 import { enterCity } from '../support/story';
-import { doubleTap, tapAfterGuard } from '../support/taps';
+import { doubleTap, tapAfterGuard, tapTab } from '../support/taps';
 import { expect, test } from '../support/test';
 import { writeWord } from '../support/writing';
 
@@ -35,6 +35,7 @@ test('acceptance 2: a word collected in Dialogue is in the Dictionary in box 0, 
   page,
 }) => {
   await openLine(page, FIRST_LINE);
+  expect((await readSave(page)).getTable('items').size).toBe(0);
   await tapAfterGuard(getButton(page, getTokenText(FIRST_LINE.value)));
   await getButton(page, 'Collect').tap();
   await expect(page.getByText('Collected', { exact: true })).toBeVisible();
@@ -42,10 +43,9 @@ test('acceptance 2: a word collected in Dialogue is in the Dictionary in box 0, 
   await getButton(page, 'Close').tap();
   await getButton(page, 'Leave the conversation').tap();
   await getButton(page, 'Back to the map').tap();
-  await page.getByRole('tab', { name: 'Dictionary' }).tap();
+  await tapTab(page, 'Dictionary');
   await expect(page.getByTestId(`entry-${FIRST_LINE.value.itemId}`)).toContainText('Box 0');
-  // Nothing is collected before the first line, so the count was 0.
-  await page.getByRole('tab', { name: 'Review' }).tap();
+  await tapTab(page, 'Review');
   await expect(page.getByText('1 item due')).toBeVisible();
 });
 

@@ -5,6 +5,7 @@ import { getExample, getItem, listItems } from '../../src/data/items';
 import { insertWordJoiners } from '../../src/lib/japaneseRuns';
 import { DAY_MS, formatTimestamp } from '../../src/lib/time';
 import { openAppWithSave } from '../support/save';
+import { tapTab } from '../support/taps';
 import { expect, test } from '../support/test';
 
 const VERB = getItem('word:食べる');
@@ -15,7 +16,7 @@ async function openDictionary(page: Page, itemIds: string[]) {
     const dueAt = formatTimestamp(save.getNow() + 3 * DAY_MS);
     itemIds.forEach(itemId => putInBox(save, itemId, 3, { dueAt }));
   });
-  await page.getByRole('tab', { name: 'Dictionary' }).tap();
+  await tapTab(page, 'Dictionary');
 }
 
 function locateRows(page: Page) {

@@ -15,6 +15,7 @@ import {
   startRound,
 } from '../support/games';
 import { openAppWithSave, readSave } from '../support/save';
+import { tapTab } from '../support/taps';
 import { expect, test } from '../support/test';
 import { setVisibility } from '../support/visibility';
 
@@ -25,7 +26,7 @@ async function pairTiles(page: Page, glyph: string, meaningGlyph: string) {
 
 test('the tab shows that neither game has a score yet', async ({ page }) => {
   await openAppWithSave(page);
-  await page.getByRole('tab', { name: 'Minigames' }).tap();
+  await tapTab(page, 'Minigames');
   await expect(page.getByText('No score yet')).toHaveCount(2);
 });
 

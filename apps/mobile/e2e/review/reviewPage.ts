@@ -4,9 +4,10 @@ import { addDueCard, collectEverything, type DueCard } from '../../__tests__/rev
 import type { SaveStore } from '../../src/store/save/SaveStore';
 import { getButton } from '../support/controls';
 import { openAppWithSave, readSave } from '../support/save';
+import { tapTab } from '../support/taps';
 
 export function openReviewTab(page: Page): Promise<void> {
-  return page.getByRole('tab', { name: 'Review' }).tap();
+  return tapTab(page, 'Review');
 }
 
 export async function startReview(

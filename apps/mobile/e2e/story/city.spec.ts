@@ -17,7 +17,7 @@ import {
   tapTarget,
   travelToDistrict,
 } from '../support/story';
-import { waitForGuardRelease } from '../support/taps';
+import { tapTab, waitForGuardRelease } from '../support/taps';
 import { expect, test } from '../support/test';
 
 const talk = getFirstStep('person');
@@ -151,7 +151,7 @@ test('the closed gate lists the quest that is still to do', async ({ page }) => 
 test('the journal replays a finished conversation', async ({ page }) => {
   await openCityAt(page, collect.until);
   await page.getByRole('button', { name: 'Journal' }).tap();
-  await page.getByRole('tab', { name: 'Quests' }).tap();
+  await tapTab(page, 'Quests');
   await page.getByRole('button', { name: talk.quest.title }).tap();
   await page.getByRole('button', { name: getConversation(talk.step.targetId).title }).tap();
   await expect(page.getByTestId(`dialogue-${talk.step.targetId}`)).toBeVisible();

@@ -11,6 +11,7 @@ const LAST_CITY = listCities()[listCities().length - 1];
 test('acceptance 1: a new install, offline, shows the first city open and the others locked', async ({
   page,
   context,
+  baseURL,
 }) => {
   // The preview serves the files that a phone has installed. Any call to a server fails, and logs an error.
   await context.route('**', route =>
@@ -18,7 +19,8 @@ test('acceptance 1: a new install, offline, shows the first city open and the ot
       ? route.abort('internetdisconnected')
       : route.fallback(),
   );
-  await page.goto('/');
+  // Without `api`, the preview has a stand-in backend, which makes no requests.
+  await page.goto(`/?api=${baseURL}`);
   await page.getByRole('button', { name: 'Begin the journey' }).tap();
   await page.getByLabel('Name').fill('Robin');
   await page.getByRole('button', { name: 'Save and set off' }).tap();

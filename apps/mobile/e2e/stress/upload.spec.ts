@@ -7,6 +7,7 @@ import { advanceDialogue, getStep } from '../support/dialogue';
 import { openProfile } from '../support/profile';
 import { openAppWithSave, readSave } from '../support/save';
 import { enterCity } from '../support/story';
+import { tapTab } from '../support/taps';
 import { expect } from '../support/test';
 
 test('playing and going back during an upload loses nothing', async ({ page, server }) => {
@@ -22,7 +23,7 @@ test('playing and going back during an upload loses nothing', async ({ page, ser
   await submitSignIn(page, login);
   await expect.poll(() => heldUploads.length).toBe(1);
 
-  await page.getByRole('tab', { name: 'Map' }).tap();
+  await tapTab(page, 'Map');
   await enterCity(page, 'tokyo');
   await advanceDialogue(page);
   await expect(getStep(page, 1, 'line')).toBeVisible();

@@ -2,6 +2,7 @@
 import type { Locator, Page } from '@playwright/test';
 import { OFFSET_KEY } from '../../dev/standIns/offsetClock';
 import { ROUND_DURATION_SEC } from '../../src/game/minigames/scoring';
+import { tapTab } from './taps';
 import { expect } from './test';
 
 type GameName = 'Kana Rush' | 'Kanji Match';
@@ -16,7 +17,7 @@ export async function advanceAppClock(page: Page, durationSec: number): Promise<
 }
 
 export async function openGame(page: Page, name: GameName): Promise<void> {
-  await page.getByRole('tab', { name: 'Minigames' }).tap();
+  await tapTab(page, 'Minigames');
   await page.getByRole('button', { name: `Play ${name}` }).tap();
 }
 

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
+import { tapTab } from './taps';
 
 export function openProfile(page: Page): Promise<void> {
-  return page.getByRole('tab', { name: 'Profile' }).tap();
+  return tapTab(page, 'Profile');
 }

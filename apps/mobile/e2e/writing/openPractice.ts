@@ -1,6 +1,7 @@
 /** Opens Calligraphy Practice on one character, through "continue where I left off". */
 import type { Page } from '@playwright/test';
 import { setPracticePosition } from '../../src/store/writing';
+import { tapTab } from '../support/taps';
 import { openWritingHub } from '../support/writingHub';
 
 export async function openPractice(
@@ -10,5 +11,5 @@ export async function openPractice(
 ): Promise<void> {
   await openWritingHub(page, save => setPracticePosition(save, { glyphs: [glyph], startIndex: 0 }));
   await page.getByRole('button', { name: /^Continue/ }).tap();
-  await page.getByRole('tab', { name: level }).tap();
+  await tapTab(page, level);
 }
