@@ -503,7 +503,7 @@
   走: Under its 土, 走 ends in a long sweep to the right.
 - 好: The right side of 好 is 子, child.
   如: The right side of 如 is 口, mouth.
-  妃: The right side of 妃 is 己.
+  妃: The right side of 妃 is 己, self, shaped like a squared-off 2.
 - 色: 色 ends in one stroke that runs down the left and along the bottom.
   免: 免 stands on two legs.
 - 気: 気 has two crossed strokes inside.
