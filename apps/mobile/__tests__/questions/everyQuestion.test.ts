@@ -8,13 +8,15 @@ import { toRomaji } from '../../src/game/language';
 import { buildBasicQuestion, buildQuestion } from '../../src/game/questions/buildQuestion';
 import { isCorrectResponse } from '../../src/game/questions/grading';
 import { hasCollectedGlyphs } from '../../src/game/questions/knowledge';
-import { QUESTION_TYPES, SKILLS_BY_QUESTION_TYPE } from '../../src/game/questions/questionTypes';
+import { SKILLS_BY_QUESTION_TYPE, type QuestionType } from '../../src/game/questions/questionTypes';
 import { getSolution } from '../../src/game/questions/solution';
 import type { ChoiceQuestion, Question, QuestionContext } from '../../src/game/questions/types';
 import { createSeededRandom } from '../../src/lib/random';
 import { collectItems } from '../../src/store/collection';
 import { readQuestionContext } from '../../src/store/questionContext';
 import { createTestSave } from '../support/testSave';
+
+const QUESTION_TYPES = Object.keys(SKILLS_BY_QUESTION_TYPE) as QuestionType[];
 
 const SEED = 5;
 const ITEMS_BY_ID = new Map(listItems().map(item => [item.id, item]));

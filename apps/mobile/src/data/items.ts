@@ -7,6 +7,7 @@ import {
   throwUnknownId,
 } from './contentTables';
 import { EXAMPLE_JSON, LINE_JSON } from './generated/content';
+import { getGlyphItemId } from './itemIds';
 import { listCities } from './story';
 import type { Item, KanaItem, KanjiItem } from './types';
 
@@ -38,7 +39,7 @@ export function getItem(id: string): Item {
 
 /** Returns undefined for a character that the story does not teach. */
 export function findGlyphItem(glyph: string): KanaItem | KanjiItem | undefined {
-  const item = findItem(`kana:${glyph}`) ?? findItem(`kanji:${glyph}`);
+  const item = findItem(getGlyphItemId('kana', glyph)) ?? findItem(getGlyphItemId('kanji', glyph));
   return item && isGlyphItem(item) ? item : undefined;
 }
 

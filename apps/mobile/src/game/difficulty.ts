@@ -1,4 +1,5 @@
 /** The reading aids that each difficulty gives. */
+import { getGlyphItemId } from '../data/itemIds';
 import { hasItem } from '../data/items';
 import type { Difficulty } from '../data/types';
 import { isLearned, type ProgressTable } from './review/schedule';
@@ -35,7 +36,7 @@ export function getStoryWritingLevel(difficulty: Difficulty): WritingLevel {
 
 /** A word keeps its romaji until each of its kana is learned (Easy) or collected (Normal, Hard). */
 export function needsRomaji(kana: string, difficulty: Difficulty, items: ProgressTable): boolean {
-  return Array.from(kana, glyph => `kana:${glyph}`)
+  return Array.from(kana, glyph => getGlyphItemId('kana', glyph))
     .filter(hasItem)
     .some(kanaId => {
       const progress = items.get(kanaId);

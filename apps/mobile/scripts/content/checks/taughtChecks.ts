@@ -1,4 +1,5 @@
 /** Checks that text shows, and that questions need, only what has been taught. */
+import { getGlyphItemId } from '../../../src/data/itemIds';
 import type { Sentence, Token } from '../../../src/data/types';
 import { joinTokenTexts } from '../../../src/game/dialogue/spelling';
 import type { TaughtIds } from '../context';
@@ -28,7 +29,7 @@ export function readDisplayText(node: OutlineNode | undefined, taughtIds: Taught
 
 export function checkKanaTaught(node: OutlineNode, tokens: Token[], taughtIds: TaughtIds): void {
   const kana = new Set(joinTokenTexts(tokens).match(/[ぁ-ゖァ-ヺー]/g));
-  const untaughtKana = [...kana].filter(glyph => !taughtIds.has(`kana:${glyph}`));
+  const untaughtKana = [...kana].filter(glyph => !taughtIds.has(getGlyphItemId('kana', glyph)));
   if (untaughtKana.length > 0) {
     reportError(node, `The player must read the untaught kana ${untaughtKana.join(', ')} here.`);
   }

@@ -1,4 +1,5 @@
 /** Fields that words, kanji and grammar points compile alike. */
+import { getGlyphItemId } from '../../../src/data/itemIds';
 import type { Example, JlptLevel } from '../../../src/data/types';
 import { hasPicture } from '../../pictures/pictureLibrary';
 import { NARRATOR_VOICE } from '../../voice/voices';
@@ -39,7 +40,7 @@ export function getCardContext(entry: LexiconEntry, city: CityContext): Sentence
 }
 
 function listKanjiIds(text: string): string[] {
-  return listKanji(text).map(kanji => `kanji:${kanji}`);
+  return listKanji(text).map(kanji => getGlyphItemId('kanji', kanji));
 }
 
 /** Returns the ids of the examples. */

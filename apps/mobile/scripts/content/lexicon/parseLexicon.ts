@@ -1,4 +1,5 @@
 /** Parses the headwords of a city: everything that a sentence or a lesson can refer to. */
+import { getGlyphItemId } from '../../../src/data/itemIds';
 import {
   CONJUGATION_FORMS,
   PARTS_OF_SPEECH,
@@ -101,10 +102,15 @@ export function parseLexicon(source: CitySource): CityLexicon {
   return {
     cityId,
     kana: listChildren(source.node, 'kana').flatMap(node =>
-      splitGlyphs(node.fields[0]).map(glyph => ({ id: `kana:${glyph}`, cityId, node, glyph })),
+      splitGlyphs(node.fields[0]).map(glyph => ({
+        id: getGlyphItemId('kana', glyph),
+        cityId,
+        node,
+        glyph,
+      })),
     ),
     kanji: source.kanji.children.map(node => ({
-      id: `kanji:${node.keyword}`,
+      id: getGlyphItemId('kanji', node.keyword),
       cityId,
       node,
       glyph: node.keyword,

@@ -1,5 +1,6 @@
 /** Derives the display text, furigana, romaji and speech of resolved tokens. */
 import { createHash } from 'node:crypto';
+import { getGlyphItemId } from '../../../src/data/itemIds';
 import { joinSegmentTexts } from '../../../src/data/segments';
 import { deriveSentenceText } from '../../../src/data/sentenceText';
 import type { RubySegment, Sentence, Token } from '../../../src/data/types';
@@ -29,7 +30,9 @@ export interface SentenceContext {
 const HASH_LENGTH = 8;
 
 export function listUntaughtKanji(text: string, taughtIds: TaughtIds): string[] {
-  return [...new Set(listKanji(text))].filter(kanji => !taughtIds.has(`kanji:${kanji}`));
+  return [...new Set(listKanji(text))].filter(
+    kanji => !taughtIds.has(getGlyphItemId('kanji', kanji)),
+  );
 }
 
 export function splitFurigana({ spelling, reading }: WrittenForm): RubySegment[] {

@@ -1,5 +1,5 @@
 /** A word written one character at a time on the large canvas. Every attempt goes into the save. */
-import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { hasGlyph } from '../../data/glyphs';
 import {
@@ -9,7 +9,9 @@ import {
 } from '../../game/writing/progress';
 import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { useIsCompact } from '../../hooks/useIsCompact';
+import { usePreloadedGlyphs } from '../../hooks/usePreloadedContent';
 import { useSave } from '../../hooks/useSave';
+import { useTimeout } from '../../hooks/useTimeout';
 import { useTranslation } from '../../i18n/useTranslation';
 import { recordWritingAttempt } from '../../store/writing';
 import { Button } from '../Button';
@@ -55,8 +57,9 @@ export function WordWriting({
   );
   const cleanAttempt = session.attempt?.grade.clean ? session.attempt : null;
   useDoubleTapGuard(session.attempt?.grade.clean === false);
+  usePreloadedGlyphs(glyphs);
 
-  const fillBox = useEffectEvent(({ glyph, ink }: WritingAttempt) => {
+  function fillBox({ glyph, ink }: WritingAttempt): void {
     const inks = [...written, { glyph, ink }];
     setWritten(inks);
     if (inks.length < glyphs.length) {
@@ -64,14 +67,8 @@ export function WordWriting({
     } else {
       onComplete(inks);
     }
-  });
-  useEffect(() => {
-    if (!cleanAttempt) {
-      return;
-    }
-    const timer = setTimeout(() => fillBox(cleanAttempt), RESULT_DURATION_MS);
-    return () => clearTimeout(timer);
-  }, [cleanAttempt]);
+  }
+  useTimeout(() => cleanAttempt && fillBox(cleanAttempt), cleanAttempt ? RESULT_DURATION_MS : null);
 
   /** Each retry shows more of the model, so that no character blocks the word. */
   function retryWithMoreGuidance(): void {

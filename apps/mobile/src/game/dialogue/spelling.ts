@@ -1,5 +1,6 @@
 /** How a word is spelled for this player: in kana until its kanji are collected. */
 import { isKanji } from 'wanakana';
+import { getGlyphItemId } from '../../data/itemIds';
 import { joinSegmentReadings, joinSegmentTexts } from '../../data/segments';
 import type { RubySegment, Token, WordItem } from '../../data/types';
 import type { ProgressTable } from '../review/schedule';
@@ -18,7 +19,7 @@ export function joinTokenTexts(tokens: readonly Token[]): string {
 export function getDisplayedSegments(word: WordItem, items: ProgressTable): RubySegment[] {
   const hasAllKanji = Array.from(word.jp)
     .filter(glyph => isKanji(glyph) && glyph !== ITERATION_MARK)
-    .every(kanji => items.get(`kanji:${kanji}`)?.collected);
+    .every(kanji => items.get(getGlyphItemId('kanji', kanji))?.collected);
   return hasAllKanji
     ? word.segments
     : [{ text: joinSegmentReadings(word.segments), reading: null }];

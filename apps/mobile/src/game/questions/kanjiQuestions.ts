@@ -1,4 +1,5 @@
 /** Questions on a kanji. Each builder returns null for a kanji that it does not suit. */
+import { getGlyphItemId } from '../../data/itemIds';
 import { findKanjiReference } from '../../data/kanjiReference';
 import { listLookAlikes } from '../../data/lookAlikes';
 import type { KanjiItem } from '../../data/types';
@@ -54,7 +55,11 @@ function listCandidates(kanji: KanjiItem, context: QuestionContext): KanjiOption
   const otherLookAlikes = listLookAlikes(kanji.jp)
     .filter(glyph => !storyKanji.some(({ jp }) => jp === glyph))
     .flatMap(glyph => findKanjiReference(glyph) ?? [])
-    .map(({ character, meanings }) => ({ id: `kanji:${character}`, jp: character, meanings }));
+    .map(({ character, meanings }) => ({
+      id: getGlyphItemId('kanji', character),
+      jp: character,
+      meanings,
+    }));
   return [...storyKanji, ...otherLookAlikes];
 }
 

@@ -1,4 +1,5 @@
 /** What the player can read, and the Japanese text of a card that follows from it. */
+import { getGlyphItemId } from '../../data/itemIds';
 import { hasItem } from '../../data/items';
 import type { Item, ItemKind, RubySegment, WordItem } from '../../data/types';
 import { getDisplayedSegments } from '../dialogue/spelling';
@@ -22,7 +23,7 @@ export function hasCollectedGlyphs(
   text: string,
   context: QuestionContext,
 ): boolean {
-  return Array.from(text, glyph => `${kind}:${glyph}`)
+  return Array.from(text, glyph => getGlyphItemId(kind, glyph))
     .filter(hasItem)
     .every(itemId => hasCollected(itemId, context));
 }

@@ -25,5 +25,3 @@ export const SKILLS_BY_QUESTION_TYPE = {
 
 export type QuestionType = keyof typeof SKILLS_BY_QUESTION_TYPE;
 export type Skill = (typeof SKILLS_BY_QUESTION_TYPE)[QuestionType];
-
-export const QUESTION_TYPES = Object.keys(SKILLS_BY_QUESTION_TYPE) as QuestionType[];

@@ -1,4 +1,5 @@
 /** How much of Fumi's letter the player can read. */
+import { getGlyphItemId } from '../../data/itemIds';
 import { hasItem } from '../../data/items';
 import type { Sentence, Token } from '../../data/types';
 import type { ProgressTable } from '../review/schedule';
@@ -8,7 +9,7 @@ type Tokenized = Pick<Sentence, 'tokens'>;
 /** A name or a filler is no item, so it needs only its kana. */
 function listRequiredItemIds({ itemId, grammarIds, reading }: Token): string[] {
   return itemId === null
-    ? Array.from(reading, kana => `kana:${kana}`).filter(hasItem)
+    ? Array.from(reading, kana => getGlyphItemId('kana', kana)).filter(hasItem)
     : [itemId, ...grammarIds];
 }
 

@@ -9,6 +9,7 @@ import { Meter } from '../../components/Meter';
 import { Screen } from '../../components/Screen';
 import { TopBar } from '../../components/TopBar';
 import { Typography } from '../../components/Typography';
+import { getGlyphItemId } from '../../data/itemIds';
 import { getItem } from '../../data/items';
 import { listCities } from '../../data/story';
 import { listCityGlyphItems } from '../../game/writing/sets';
@@ -28,13 +29,9 @@ const listCitySections = createLazy(() =>
     .filter(({ cells }) => cells.length > 0),
 );
 
-function getKanjiId(glyph: string): string {
-  return `kanji:${glyph}`;
-}
-
 function useCollectedCount(glyphs: readonly string[]): number {
   return useSaveSelector(
-    save => glyphs.filter(glyph => isCollected(save, getKanjiId(glyph))).length,
+    save => glyphs.filter(glyph => isCollected(save, getGlyphItemId('kanji', glyph))).length,
   );
 }
 
@@ -50,7 +47,7 @@ function CollectedCount({ glyphs }: { glyphs: string[] }): ReactElement {
 
 function KanjidexCell({ glyph }: { glyph: string }): ReactElement {
   const { t } = useTranslation('kanjidex');
-  const { id, meanings } = getItem(getKanjiId(glyph));
+  const { id, meanings } = getItem(getGlyphItemId('kanji', glyph));
   return useSaveSelector(save => isCollected(save, id)) ? (
     <GlyphCell glyph={glyph} description={meanings.join(', ')} caption={meanings[0]} />
   ) : (

@@ -1,5 +1,5 @@
 /** Runs each attempt at a round: its speech, then its outcome on the stage, then its verdict. */
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useState } from 'react';
 import type { Sentence } from '../../../data/types';
 import {
   isCorrectAnswer,
@@ -8,6 +8,7 @@ import {
   type StageName,
 } from '../../../game/setPieces/rounds';
 import { useAudio } from '../../../hooks/useAudio';
+import { useTimeout } from '../../../hooks/useTimeout';
 import type { ConversationFlow } from '../hooks/useConversationFlow';
 
 /** How long the stage shows an outcome before the sheet gives the verdict. */
@@ -53,12 +54,13 @@ export function useRound<Name extends StageName>({
   const isCorrect = shownAnswer !== null && isCorrectAnswer<Name>(round, shownAnswer);
   const shownOutcome = isCorrect ? 'correct' : 'wrong';
 
-  const submitAttempt = useEffectEvent(() => {
+  function submitAttempt(): void {
+    setAttempt(current => current && { ...current, phase: 'verdict' });
     if (!isCorrect) {
       audio.playSound('wrong');
     }
     flow.submitAnswer({ isCorrect });
-  });
+  }
 
   useEffect(() => {
     if (attempt?.phase === 'speech' && attempt.sentence) {
@@ -68,16 +70,7 @@ export function useRound<Name extends StageName>({
     }
   }, [attempt, audio]);
 
-  useEffect(() => {
-    if (attempt?.phase !== 'outcome') {
-      return undefined;
-    }
-    const timeout = setTimeout(() => {
-      setAttempt({ ...attempt, phase: 'verdict' });
-      submitAttempt();
-    }, OUTCOME_DURATION_MS);
-    return () => clearTimeout(timeout);
-  }, [attempt]);
+  useTimeout(submitAttempt, attempt?.phase === 'outcome' ? OUTCOME_DURATION_MS : null);
 
   return {
     flow,

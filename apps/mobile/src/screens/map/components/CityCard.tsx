@@ -10,10 +10,11 @@ import { IconButton } from '../../../components/IconButton';
 import { Typography } from '../../../components/Typography';
 import { getCity, listCities } from '../../../data/story';
 import type { City } from '../../../data/types';
-import { findNextCity, getCityProgress } from '../../../game/story/cities';
+import { findNextCity } from '../../../game/story/cities';
 import { useIsCompact } from '../../../hooks/useIsCompact';
 import { useSaveSelector } from '../../../hooks/useSave';
 import { useTranslation } from '../../../i18n/useTranslation';
+import { readCityProgress } from '../../../store/story';
 import { SHADOWS } from '../../../theme/tokens';
 
 const STEP_ICONS = { previous: ChevronLeft, next: ChevronRight };
@@ -27,7 +28,7 @@ interface CityCardProps {
 export function CityCard({ city, onSelect, onEnter }: CityCardProps): ReactElement {
   const { t } = useTranslation('map');
   const isCompact = useIsCompact();
-  const state = useSaveSelector(save => getCityProgress(city, save.getTable('cities')).state);
+  const state = useSaveSelector(save => readCityProgress(save, city.id).state);
   const previousCity =
     city.unlockAfterCityId === null ? undefined : getCity(city.unlockAfterCityId);
 
