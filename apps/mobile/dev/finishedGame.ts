@@ -1,5 +1,6 @@
 /** The largest saves that play produces, for the size tests and the benchmarks. */
 import { simulateTracing } from '../bench/strokes/distortion';
+import { createSeededRandom } from '../scripts/seededRandom';
 import {
   encodeHandwriting,
   gradeGuidedWriting,
@@ -8,7 +9,7 @@ import {
 } from '../src/game/strokes';
 import { liftBrush, lowerBrush, moveBrush } from '../src/game/writing/brush';
 import { getBrushWidth, getModelInk } from '../src/game/writing/modelInk';
-import { createSeededRandom, pickRandom, type RandomSource } from '../src/lib/random';
+import { pickRandom, type RandomSource } from '../src/lib/random';
 import { DAY_MS, formatLocalDate } from '../src/lib/time';
 import { recordReviewAnswer } from '../src/store/answers';
 import type { SaveStore } from '../src/store/save/SaveStore';

@@ -1,4 +1,5 @@
 /** Plays a save through the story with the actions that the screens call. */
+import { createSeededRandom } from '../scripts/seededRandom';
 import {
   getBoss,
   getCharacter,
@@ -20,7 +21,7 @@ import { getNextStep } from '../src/game/story/nextStep';
 import { isConditionMet } from '../src/game/story/quests';
 import { encodeHandwriting } from '../src/game/strokes';
 import { getModelInk } from '../src/game/writing/modelInk';
-import { createSeededRandom, pickRandom, type RandomSource } from '../src/lib/random';
+import { pickRandom, type RandomSource } from '../src/lib/random';
 import { collectItems } from '../src/store/collection';
 import { recordEnding } from '../src/store/ending';
 import type { SaveStore } from '../src/store/save/SaveStore';

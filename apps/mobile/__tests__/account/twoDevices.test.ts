@@ -1,5 +1,6 @@
+import { createSeededRandom } from '../../scripts/seededRandom';
 import { getSum } from '../../src/lib/math';
-import { createSeededRandom, pickRandom } from '../../src/lib/random';
+import { pickRandom } from '../../src/lib/random';
 import { queueBestScore, recordScore } from '../../src/store/scores';
 import { FaultyNetwork } from './FaultyNetwork';
 import { createSyncedDevice, listCloudItemIds, restoreOnNewDevice } from './TestDevice';

@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 import { playStory } from '../../dev/playStory';
+import { createSeededRandom } from '../../scripts/seededRandom';
 import { getBoss, listCities } from '../../src/data/story';
 import { buildReadingReplacement, drawQuestions } from '../../src/game/boss/drawQuestions';
 import { TIMED_QUESTION_TYPES } from '../../src/game/questions/buildQuestion';
 import type { QuestionType } from '../../src/game/questions/questionTypes';
-import { createSeededRandom } from '../../src/lib/random';
 import { recordAnswer } from '../../src/store/answers';
 import { readQuestionContext } from '../../src/store/questionContext';
 import { createTestSave } from '../support/testSave';

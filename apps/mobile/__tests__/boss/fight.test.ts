@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { completeConversation, playStory } from '../../dev/playStory';
+import { createSeededRandom } from '../../scripts/seededRandom';
 import { getBoss } from '../../src/data/story';
 import {
   addResponse,
@@ -10,7 +11,6 @@ import {
   type Fight,
 } from '../../src/game/boss/fight';
 import { findRemark } from '../../src/game/boss/remarks';
-import { createSeededRandom } from '../../src/lib/random';
 import { findUnheardStoryCity, startFight, submitResponse } from '../../src/store/boss';
 import type { SaveStore } from '../../src/store/save/SaveStore';
 import { readCityProgress } from '../../src/store/story';

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { createSeededRandom } from '../../scripts/seededRandom';
 import { getLine, listCities } from '../../src/data/story';
 import type { Choice } from '../../src/data/types';
 import {
@@ -9,7 +10,6 @@ import {
 } from '../../src/game/dialogue/flow';
 import type { FlowContext, FlowEvent } from '../../src/game/dialogue/flowTypes';
 import { listStoryConversations } from '../../src/game/story/conversations';
-import { createSeededRandom } from '../../src/lib/random';
 import {
   CHOICE_LINE,
   FIRST_LINE,

@@ -10,6 +10,7 @@ import {
 } from '@react-navigation/native-stack';
 import { act, render } from '@testing-library/react-native';
 import { useEffect, type ReactNode } from 'react';
+import { createSeededRandom } from '../../scripts/seededRandom';
 import { AudioProvider } from '../../src/components/AudioProvider';
 import { Button } from '../../src/components/Button';
 import type { Utterance } from '../../src/game/dialogue/utterances';
@@ -17,7 +18,6 @@ import { SaveContext, useSave } from '../../src/hooks/useSave';
 import { ServicesContext } from '../../src/hooks/useServices';
 import { createI18n } from '../../src/i18n';
 import { TranslationProvider } from '../../src/i18n/TranslationProvider';
-import { createSeededRandom } from '../../src/lib/random';
 import { DIALOGUE_SCREENS } from '../../src/navigation/routes/dialogue';
 import type { Services } from '../../src/services';
 import type { ClipPlayerProps } from '../../src/services/clips';

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
+import { createSeededRandom } from '../../scripts/seededRandom';
 import type { TilePuzzle } from '../../src/data/types';
 import { getBuiltSentence, isAcceptedOrder, shuffleTiles } from '../../src/game/dialogue/tiles';
-import { createSeededRandom } from '../../src/lib/random';
 import { buildToken } from './fixtures';
 import { TILE_LINE } from './storyLines';
 

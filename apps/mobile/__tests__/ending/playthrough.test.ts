@@ -1,10 +1,10 @@
 import { createModelInks, playStory } from '../../dev/playStory';
+import { createSeededRandom } from '../../scripts/seededRandom';
 import { listItems } from '../../src/data/items';
 import { getDistrict, getEnding, getLetter, getQuest, listCities } from '../../src/data/story';
 import { DIFFICULTIES } from '../../src/data/types';
 import { listSignsInReverse } from '../../src/game/story/ending';
 import { isSentenceReadable } from '../../src/game/story/letter';
-import { createSeededRandom } from '../../src/lib/random';
 import { isCollected } from '../../src/store/collection';
 import { getEndingStatus, recordEnding } from '../../src/store/ending';
 import { updateProfile } from '../../src/store/profile';

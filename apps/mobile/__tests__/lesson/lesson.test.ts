@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { createSeededRandom } from '../../scripts/seededRandom';
 import { findGlyphItem } from '../../src/data/items';
 import { getLesson } from '../../src/data/story';
 import type { Difficulty, KanaItem, Lesson } from '../../src/data/types';
@@ -10,7 +11,6 @@ import {
   MAX_QUESTION_COUNT,
   type LessonStep,
 } from '../../src/game/lesson/steps';
-import { createSeededRandom } from '../../src/lib/random';
 import {
   completeLessonStep,
   readLessonPosition,

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { createSeededRandom } from '../../scripts/seededRandom';
 import { listItems } from '../../src/data/items';
 import { drawTurn } from '../../src/game/minigames/kanaRush';
 import {
@@ -9,7 +10,6 @@ import {
   type Tile,
 } from '../../src/game/minigames/kanjiMatch';
 import { MIN_POOL_SIZES, selectPool } from '../../src/game/minigames/pool';
-import { createSeededRandom } from '../../src/lib/random';
 import { createContext, KANA_IDS } from '../questions/fixtures';
 import { createWord } from '../support/items';
 

@@ -1,5 +1,6 @@
 /** Properties of every type of question on every item, for players at three stages of the story. */
 import { playStory } from '../../dev/playStory';
+import { createSeededRandom } from '../../scripts/seededRandom';
 import { listItems } from '../../src/data/items';
 import { getConversation, getLine } from '../../src/data/story';
 import type { Item } from '../../src/data/types';
@@ -11,7 +12,6 @@ import { hasCollectedGlyphs } from '../../src/game/questions/knowledge';
 import { SKILLS_BY_QUESTION_TYPE, type QuestionType } from '../../src/game/questions/questionTypes';
 import { getSolution } from '../../src/game/questions/solution';
 import type { ChoiceQuestion, Question, QuestionContext } from '../../src/game/questions/types';
-import { createSeededRandom } from '../../src/lib/random';
 import { collectItems } from '../../src/store/collection';
 import { readQuestionContext } from '../../src/store/questionContext';
 import { createTestSave } from '../support/testSave';

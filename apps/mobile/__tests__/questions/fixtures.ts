@@ -1,9 +1,9 @@
+import { createSeededRandom } from '../../scripts/seededRandom';
 import { listItems } from '../../src/data/items';
 import type { GrammarItem, Item } from '../../src/data/types';
 import { buildQuestion } from '../../src/game/questions/buildQuestion';
 import type { QuestionType } from '../../src/game/questions/questionTypes';
 import type { QuestionContext } from '../../src/game/questions/types';
-import { createSeededRandom } from '../../src/lib/random';
 import { createProgressTable, createWord } from '../support/items';
 
 const SAMPLE_COUNT = 30;

@@ -1,10 +1,10 @@
 import { playStory } from '../../dev/playStory';
 import { putInBox } from '../../dev/putInBox';
+import { createSeededRandom } from '../../scripts/seededRandom';
 import { getItem, listItems } from '../../src/data/items';
 import { findTeachingLine } from '../../src/game/questions/metLines';
 import type { QuestionContext } from '../../src/game/questions/types';
 import { buildReviewQuestion } from '../../src/game/review/reviewQuestion';
-import { createSeededRandom } from '../../src/lib/random';
 import { collectItems } from '../../src/store/collection';
 import { readFinishedConversationIds, readQuestionContext } from '../../src/store/questionContext';
 import { createTestSave } from '../support/testSave';

@@ -1,8 +1,8 @@
 import { putInBox } from '../../dev/putInBox';
+import { createSeededRandom } from '../../scripts/seededRandom';
 import type { QuestionResponse } from '../../src/game/questions/types';
 import { createCollectedProgress } from '../../src/game/review/schedule';
 import { createPracticeCard, selectDueCards } from '../../src/game/review/sessionCards';
-import { createSeededRandom } from '../../src/lib/random';
 import { DAY_MS, formatTimestamp, MINUTE_MS } from '../../src/lib/time';
 import { updateProfile } from '../../src/store/profile';
 import {

@@ -1,5 +1,5 @@
+import { createSeededRandom } from '../../scripts/seededRandom';
 import { countDue, getStreak, listCollected } from '../../src/game/review/statistics';
-import { createSeededRandom } from '../../src/lib/random';
 import { DAY_MS, HOUR_MS } from '../../src/lib/time';
 import { recordReviewAnswer } from '../../src/store/answers';
 import { startSession, submitResponse } from '../../src/store/reviewSession';

@@ -1,13 +1,13 @@
 /** Stars and tips. */
 import { simulateTracing } from '../../bench/strokes/distortion';
 import { straightenStroke } from '../../bench/strokes/faults';
+import { createSeededRandom } from '../../scripts/seededRandom';
 import { KANA_CHARACTERS } from '../../scripts/strokes/kanaStrokes';
 import {
   getReferencePoints,
   gradeGuidedWriting,
   gradeWritingFromMemory,
 } from '../../src/game/strokes';
-import { createSeededRandom } from '../../src/lib/random';
 import { editReference, scaleWriting, shiftStroke } from './support';
 
 test('the reference earns three stars and no tip', () => {

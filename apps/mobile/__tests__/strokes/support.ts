@@ -1,5 +1,6 @@
 /** Fixtures and stroke edits that the grading tests share. */
 import fc from 'fast-check';
+import { createSeededRandom } from '../../scripts/seededRandom';
 import { listGlyphCharacters } from '../../src/data/glyphs';
 import {
   getReferencePoints,
@@ -8,7 +9,6 @@ import {
   transformStroke,
 } from '../../src/game/strokes';
 import type { Stroke } from '../../src/game/strokes';
-import { createSeededRandom } from '../../src/lib/random';
 
 export const PROPERTY_OPTIONS = { seed: 1, numRuns: 60 };
 export const characterArbitrary = fc.constantFrom(...listGlyphCharacters());
@@ -28,7 +28,7 @@ export function editReference(
   strokeIndex: number,
   editStroke: (stroke: Stroke) => Stroke,
 ) {
-  const strokes: Stroke[] = getReferencePoints(character);
+  const strokes: readonly Stroke[] = getReferencePoints(character);
   return strokes.with(strokeIndex, editStroke(strokes[strokeIndex]));
 }
 

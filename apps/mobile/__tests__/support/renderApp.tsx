@@ -6,7 +6,7 @@ import { MemoryBackend } from '../../dev/standIns/MemoryBackend';
 import { MemoryReminders } from '../../dev/standIns/MemoryReminders';
 import { MemoryStorage } from '../../dev/standIns/MemoryStorage';
 import { TypedTimePicker } from '../../dev/standIns/TypedTimePicker';
-import { createSeededRandom } from '../../src/lib/random';
+import { createSeededRandom } from '../../scripts/seededRandom';
 import type { Services } from '../../src/services';
 import type { ClipPlayerProps } from '../../src/services/clips';
 

@@ -1,7 +1,7 @@
+import { createSeededRandom } from '../../scripts/seededRandom';
 import { listGlyphCharacters } from '../../src/data/glyphs';
 import { getReferencePoints } from '../../src/game/strokes';
 import { findMostMissedStroke, type WritingAttempt } from '../../src/game/writing/progress';
-import { createSeededRandom } from '../../src/lib/random';
 import { collectItems } from '../../src/store/collection';
 import { recordWritingAttempt } from '../../src/store/writing';
 import { createTestSave } from '../support/testSave';

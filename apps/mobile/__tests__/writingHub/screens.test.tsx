@@ -1,10 +1,10 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { createSeededRandom } from '../../scripts/seededRandom';
 import { getLesson } from '../../src/data/story';
 import type { Difficulty } from '../../src/data/types';
 import { ORDER_RULES } from '../../src/game/writing/orderRules';
 import { ServicesContext } from '../../src/hooks/useServices';
 import { SaveContext } from '../../src/hooks/useSave';
-import { createSeededRandom } from '../../src/lib/random';
 import { LessonScreen } from '../../src/screens/lesson/LessonScreen';
 import type { Services } from '../../src/services';
 import { collectItems } from '../../src/store/collection';

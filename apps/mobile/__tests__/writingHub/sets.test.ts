@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { createSeededRandom } from '../../scripts/seededRandom';
 import { createCollectedProgress } from '../../src/game/review/schedule';
 import type { GlyphProgress } from '../../src/game/writing/progress';
 import { getSampleText } from '../../src/game/writing/sampleWords';
@@ -10,7 +11,6 @@ import {
   listWeakestGlyphs,
   WORD_SET_SIZE,
 } from '../../src/game/writing/sets';
-import { createSeededRandom } from '../../src/lib/random';
 import { createProgressTable } from '../support/items';
 
 const FLAWLESS_PROGRESS: GlyphProgress = {

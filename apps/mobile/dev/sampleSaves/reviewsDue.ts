@@ -1,6 +1,7 @@
 /** A player who has cleared three cities, with items in every box, a streak and reviews due. */
+import { createSeededRandom } from '../../scripts/seededRandom';
 import { BOX_INTERVALS_MS } from '../../src/game/review/schedule';
-import { createSeededRandom, pickRandom } from '../../src/lib/random';
+import { pickRandom } from '../../src/lib/random';
 import { addDays, DAY_MS, formatLocalDate, formatTimestamp } from '../../src/lib/time';
 import type { SaveStore } from '../../src/store/save/SaveStore';
 import { playStory } from '../playStory';

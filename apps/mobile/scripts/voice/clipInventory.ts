@@ -1,8 +1,8 @@
 /** Compares the clips on disk with the clips that the content requests. */
 import { existsSync, readdirSync, statSync } from 'node:fs';
 import path from 'node:path';
-import { joinSpellings } from '../../src/game/language/writtenForm';
 import { getSum } from '../../src/lib/math';
+import { joinSpellings } from '../content/sentences/joinSpellings';
 import { getClipPath, VOICE_DIRECTORY, type SpeechRequest } from './speechRequest';
 
 interface ClipInventory {

@@ -1,7 +1,7 @@
 /** Finds a spelling of a sentence that the synthesizer pronounces as authored. */
 import { toKatakana } from 'wanakana';
 import { toHiraganaScript } from '../../src/game/language';
-import { joinSpellings } from '../../src/game/language/writtenForm';
+import { joinSpellings } from '../content/sentences/joinSpellings';
 import { assertPronunciation, findMisreadToken, listExpectedMoras } from './phonemes';
 import type { SpeechToken } from './speechRequest';
 import type { Trace } from './trace';

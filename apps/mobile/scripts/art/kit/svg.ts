@@ -1,7 +1,8 @@
 /** SVG primitives, transforms and repetition. */
 import { createHash } from 'node:crypto';
 import type { SceneRect } from '../../../src/data/sceneTypes';
-import { createSeededRandom, type RandomSource } from '../../../src/lib/random';
+import type { RandomSource } from '../../../src/lib/random';
+import { createSeededRandom } from '../../seededRandom';
 import { GROUND_Y } from '../geometry';
 import type { Markup } from '../types';
 

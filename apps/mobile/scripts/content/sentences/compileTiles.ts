@@ -1,8 +1,8 @@
 /** Compiles a `tiles` entry: the tiles, their correct orders and the distractors. */
 import type { TilePuzzle } from '../../../src/data/types';
-import { joinSpellings } from '../../../src/game/language/writtenForm';
 import { findChild, listChildren } from '../outline/nodes';
 import { reportError, type OutlineNode } from '../outline/parseOutline';
+import { joinSpellings } from './joinSpellings';
 import { renderSentence, renderToken, type SentenceContext } from './renderSentence';
 import { createToken, type ResolvedToken } from './resolvedToken';
 import { resolveSentence } from './resolveSentence';

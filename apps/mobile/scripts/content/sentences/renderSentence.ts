@@ -11,12 +11,12 @@ import {
   toRomaji,
   type WrittenForm,
 } from '../../../src/game/language';
-import { joinSpellings } from '../../../src/game/language/writtenForm';
 import { readKanjiReadings } from '../../strokes/kanjidic';
 import { getClipPath, PAUSE_TOKEN, type SpeechToken } from '../../voice/speechRequest';
 import type { Voice } from '../../voice/voices';
 import type { CityContext, TaughtIds } from '../context';
 import type { SourceLocation } from '../outline/parseOutline';
+import { joinSpellings } from './joinSpellings';
 import type { ResolvedToken } from './resolvedToken';
 import { listKanji } from './splitSentence';
 

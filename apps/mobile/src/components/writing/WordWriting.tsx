@@ -57,7 +57,8 @@ export function WordWriting({
   );
   const cleanAttempt = session.attempt?.grade.clean ? session.attempt : null;
   useDoubleTapGuard(session.attempt?.grade.clean === false);
-  usePreloadedGlyphs(glyphs);
+  // The session preloads the first glyph.
+  usePreloadedGlyphs(glyphs.slice(1));
 
   function fillBox({ glyph, ink }: WritingAttempt): void {
     const inks = [...written, { glyph, ink }];

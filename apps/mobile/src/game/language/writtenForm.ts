@@ -3,7 +3,3 @@ export interface WrittenForm {
   spelling: string;
   reading: string;
 }
-
-export function joinSpellings(forms: readonly Pick<WrittenForm, 'spelling'>[]): string {
-  return forms.map(form => form.spelling).join('');
-}

@@ -10,11 +10,11 @@ const STEPS_PER_CURVE = 16;
 const pointsCache = new Map<string, Point[][]>();
 
 /** The centre line of each stroke, with points about 1 unit apart. */
-export function getReferencePoints(character: string): Point[][] {
+export function getReferencePoints(character: string): readonly Point[][] {
   const strokes =
     pointsCache.get(character) ?? getGlyph(character).strokes.map(({ path }) => samplePath(path));
   pointsCache.set(character, strokes);
-  return [...strokes];
+  return strokes;
 }
 
 function samplePath(path: string): Point[] {

@@ -35,7 +35,7 @@ export function CityScreen({ route }: StaticScreenProps<{ cityId: string }>): Re
   const save = useSave();
   const city = getCity(route.params.cityId);
   const facts = useCityFacts(city.id);
-  const progress = useCityProgress(city);
+  const progress = useCityProgress(city.id);
   // The screen fills the frame, so the first render needs no measuring.
   const size = useSafeAreaFrame();
   const [sheet, setSheet] = useState<Sheet | null>(null);

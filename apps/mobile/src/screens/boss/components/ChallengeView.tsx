@@ -24,7 +24,7 @@ export function ChallengeView({ boss, onStart }: { boss: Boss; onStart(): void }
   const save = useSave();
   const { difficulty } = useProfile();
   const city = getCity(boss.cityId);
-  const { sealEarned } = useCityProgress(city);
+  const { sealEarned } = useCityProgress(city.id);
   const conversationId = boss.challengeConversationId;
   const hasMet = useSaveSelector(current => isConversationFinished(current, conversationId));
   const terms = [

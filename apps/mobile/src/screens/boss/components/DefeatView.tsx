@@ -5,7 +5,6 @@ import { Button } from '../../../components/Button';
 import { Incremental } from '../../../components/Incremental';
 import { useCityProgress } from '../../../components/story/useStory';
 import { Typography } from '../../../components/Typography';
-import { getCity } from '../../../data/story';
 import type { Boss } from '../../../data/types';
 import { getScore, listMissedQuestions, WINNING_COUNT, type Fight } from '../../../game/boss/fight';
 import { getDefeatRemark } from '../../../game/boss/remarks';
@@ -23,7 +22,7 @@ interface DefeatViewProps {
 
 export function DefeatView({ boss, fight, onRetry }: DefeatViewProps): ReactElement {
   const { t } = useTranslation(['boss', 'common']);
-  const { bossAttempts } = useCityProgress(getCity(boss.cityId));
+  const { bossAttempts } = useCityProgress(boss.cityId);
   const navigation = useStackNavigation();
   const missedQuestions = listMissedQuestions(fight);
   const remark = getDefeatRemark(boss, bossAttempts);

@@ -5,7 +5,6 @@ import { View } from 'react-native';
 import { QuestionView } from '../../../components/questions/QuestionView';
 import { RemovalGuard } from '../../../components/RemovalGuard';
 import { useCityProgress } from '../../../components/story/useStory';
-import { getCity } from '../../../data/story';
 import type { Boss, Expression } from '../../../data/types';
 import {
   getCurrentQuestion,
@@ -49,7 +48,7 @@ function getExpression(fight: Fight): Expression {
 export function DuelView({ boss, fight, actions, onFinish }: DuelViewProps): ReactElement {
   const navigation = useStackNavigation();
   const { difficulty } = useProfile();
-  const { bossAttempts } = useCityProgress(getCity(boss.cityId));
+  const { bossAttempts } = useCityProgress(boss.cityId);
   const isForeground = useIsForeground();
   const [leaveAction, setLeaveAction] = useState<NavigationAction | null>(null);
   const [heardQuestion, setHeardQuestion] = useState<Question | null>(null);

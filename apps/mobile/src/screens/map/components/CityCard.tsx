@@ -7,14 +7,13 @@ import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Icon } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
+import { useCityProgress } from '../../../components/story/useStory';
 import { Typography } from '../../../components/Typography';
 import { getCity, listCities } from '../../../data/story';
 import type { City } from '../../../data/types';
 import { findNextCity } from '../../../game/story/cities';
 import { useIsCompact } from '../../../hooks/useIsCompact';
-import { useSaveSelector } from '../../../hooks/useSave';
 import { useTranslation } from '../../../i18n/useTranslation';
-import { readCityProgress } from '../../../store/story';
 import { SHADOWS } from '../../../theme/tokens';
 
 const STEP_ICONS = { previous: ChevronLeft, next: ChevronRight };
@@ -28,7 +27,7 @@ interface CityCardProps {
 export function CityCard({ city, onSelect, onEnter }: CityCardProps): ReactElement {
   const { t } = useTranslation('map');
   const isCompact = useIsCompact();
-  const state = useSaveSelector(save => readCityProgress(save, city.id).state);
+  const { state } = useCityProgress(city.id);
   const previousCity =
     city.unlockAfterCityId === null ? undefined : getCity(city.unlockAfterCityId);
 
