@@ -4,8 +4,10 @@ import moment from 'moment';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { InkSample } from '../../game/writing/progress';
+import { MAX_STARS } from '../../game/writing/progress';
 import { useRecord } from '../../hooks/useSave';
 import { useTranslation } from '../../i18n/useTranslation';
+import { DeferredBox } from '../DeferredBox';
 import { Icon } from '../Icon';
 import { Typography } from '../Typography';
 import { Handwriting } from '../writing/Handwriting';
@@ -28,7 +30,9 @@ function SampleView({ label, sample, size }: SampleViewProps): ReactElement {
       </Paper>
       <View className="flex-row flex-wrap items-center justify-between pt-1">
         <Typography variant="label">{label}</Typography>
-        <StarRating stars={sample.stars} size={STAR_SIZE} />
+        <DeferredBox height={STAR_SIZE} width={MAX_STARS * STAR_SIZE}>
+          <StarRating stars={sample.stars} size={STAR_SIZE} />
+        </DeferredBox>
       </View>
       <Typography variant="note" color="muted">
         {moment(sample.at).format('ll')}

@@ -26,6 +26,7 @@ function TranscriptEntryView({ utterance }: { utterance: Utterance }): ReactElem
       {narration !== null && <Narration text={narration} />}
       <SpeakerRow
         utterance={utterance}
+        isMountDeferred
         leading={
           <DeferredBox height={SIZES.target}>
             <Portrait look={look} expression={expression} size={SIZES.target} />

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { BottomSheet } from '../../../components/BottomSheet';
 import { Deferred } from '../../../components/Deferred';
 import { Icon } from '../../../components/Icon';
+import { Incremental } from '../../../components/Incremental';
 import { Row } from '../../../components/Row';
 import { SceneStill } from '../../../components/story/SceneStill';
 import { useCityFacts } from '../../../components/story/useStory';
@@ -18,6 +19,8 @@ import { useTranslation } from '../../../i18n/useTranslation';
 
 const THUMBNAIL_SIZE = { width: 56, height: 56 };
 const THUMBNAIL_SCALE = 0.11;
+/** With a row's padding and border. Keeps the sheet's height while its rows render. */
+const MIN_ROW_HEIGHT = THUMBNAIL_SIZE.height + 21;
 
 interface DistrictSheetProps {
   current: District;
@@ -78,20 +81,22 @@ export function DistrictSheet({
 
   return (
     <BottomSheet title={city.name} onClose={onClose}>
-      <View>
-        {city.districtIds.map(getDistrict).map(district => {
-          const isOpen = isConditionMet(district.condition, facts);
-          return (
-            <Row
-              key={district.id}
-              title={district.name}
-              detail={describeDistrict(district)}
-              color={isOpen ? 'ink' : 'muted'}
-              leading={<Thumbnail districtId={district.id} isOpen={isOpen} />}
-              onPress={isOpen ? () => onTravel(district.id) : undefined}
-            />
-          );
-        })}
+      <View style={{ minHeight: city.districtIds.length * MIN_ROW_HEIGHT }}>
+        <Incremental batchSize={city.districtIds.length}>
+          {city.districtIds.map(getDistrict).map(district => {
+            const isOpen = isConditionMet(district.condition, facts);
+            return (
+              <Row
+                key={district.id}
+                title={district.name}
+                detail={describeDistrict(district)}
+                color={isOpen ? 'ink' : 'muted'}
+                leading={<Thumbnail districtId={district.id} isOpen={isOpen} />}
+                onPress={isOpen ? () => onTravel(district.id) : undefined}
+              />
+            );
+          })}
+        </Incremental>
       </View>
     </BottomSheet>
   );

@@ -32,7 +32,7 @@ export function Speech({ flow: { state, revealText }, heading }: SpeechProps): R
 
   return (
     <View testID="speech" className="gap-2">
-      <SpeakerRow utterance={utterance} heading={heading} />
+      <SpeakerRow utterance={utterance} heading={heading} isMountDeferred={state.stepId === 0} />
       {isTextHidden && <HiddenText clipPath={sentence.audio} onReveal={revealText} />}
       {listExpectedUtterances(state).map((expected, index) => (
         <Prerendered key={expected.sentence.jp} isVisible={index === 0 && !isTextHidden}>

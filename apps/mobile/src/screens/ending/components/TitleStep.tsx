@@ -2,6 +2,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
+import { DeferredBox } from '../../../components/DeferredBox';
 import { CastleLayout } from '../../../components/story/CastleLayout';
 import { SealAward } from '../../../components/story/SealAward';
 import { Handwriting } from '../../../components/writing/Handwriting';
@@ -42,7 +43,9 @@ export function TitleStep({
         className="flex-row justify-center"
       >
         {inks.map(({ ink }, index) => (
-          <Handwriting key={index} ink={ink} size={glyphSize} />
+          <DeferredBox key={index} height={glyphSize}>
+            <Handwriting ink={ink} size={glyphSize} />
+          </DeferredBox>
         ))}
       </View>
     </CastleLayout>

@@ -129,7 +129,6 @@ export function SetList(): ReactElement {
   return (
     <ScrollView contentContainerClassName="gap-3 px-5 pb-3">
       <View>
-        <WeakestRow />
         <Row
           leading={
             <SetSymbol>
@@ -140,6 +139,10 @@ export function SetList(): ReactElement {
           detail={t('sets.lookAlikesDetail')}
           onPress={() => navigation.navigate('LookAlikeSets')}
         />
+        {/* Reads the record of every character that has been written. */}
+        <Deferred>
+          <WeakestRow />
+        </Deferred>
       </View>
       <Deferred>
         <WordSets />
