@@ -69,6 +69,7 @@ export function SceneTargets({
   const { t } = useTranslation('city');
   const city = getCity(district.cityId);
   const scene = getScene(district.id);
+  // Not `useCityProgress`, which would render every target again when the district changes.
   const sealEarned = useSaveSelector(save => readCityProgress(save, city.id).sealEarned);
   const isComplete = useIncrementalCount(RENDER_PASS_COUNT, 1, 1) === RENDER_PASS_COUNT;
 
